@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+
+interface StateMessageProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  illustration?: ReactNode;
+  /** Buttons below the message. */
+  children?: ReactNode;
+}
+
+/** The centered content of an empty or failed screen. */
+export function StateMessage({ title, message, icon, illustration, children }: StateMessageProps): ReactElement {
+  return (
+    <Container align="center" justify="center" gap="extraLarge">
+      {illustration}
+      {icon && (
+        <IconDisc>
+          <Icon name={icon} size={34} color="accent" />
+        </IconDisc>
+      )}
+      <TextColumn gap="small">
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="mutedText" align="center">
+            {message}
+          </AppText>
+        )}
+      </TextColumn>
+      {children}
+    </Container>
+  );
+}
+
+const Container = styled(Column)`
+  flex-grow: 1;
+  padding: ${({ theme }) => theme.spacing.large}px;
+`;
+
+const TextColumn = styled(Column)`
+  max-width: 300px;
+`;
+
+const IconDisc = styled.View`
+  padding: 20px;
+  border-radius: 40px;
+  background-color: ${({ theme }) => theme.colors.inset};
+`;

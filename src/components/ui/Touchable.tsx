@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const PRESSED_STYLE: ViewStyle = { opacity: 0.72, transform: [{ scale: 0.98 }] };
+const DISABLED_STYLE: ViewStyle = { opacity: 0.42 };
+
+/** The base of every control: a button that dims and shrinks while pressed. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE, disabled && DISABLED_STYLE]}
+    />
+  );
+}
