@@ -1,0 +1,64 @@
+import Joi from 'joi';
+
+import type { ColonySnapshot } from '../../types/colonySnapshot';
+import { SPECIES_IDS } from '../simulation/species/speciesCatalog';
+
+const VALIDATION_OPTIONS: Joi.ValidationOptions = { allowUnknown: true, convert: false, presence: 'required' };
+
+const COUNT = Joi.number().integer().min(0);
+const AMOUNT = Joi.number().min(0);
+const PERCENTAGE = AMOUNT.max(100);
+
+const HEADER_SCHEMA = Joi.object({
+  id: Joi.string(),
+  name: Joi.string(),
+  speciesId: Joi.valid(...SPECIES_IDS),
+  soilId: Joi.valid('loam', 'sand', 'red_clay', 'chalk', 'peat', 'volcanic'),
+  seed: Joi.string().pattern(/^-?\d{1,19}$/),
+  createdAt: Joi.string(),
+  tick: COUNT,
+  speed: Joi.valid(1, 2, 5, 10, 25),
+  portState: Joi.valid('closed', 'decided_contained', 'open'),
+  phase: Joi.valid('founding', 'growing', 'full', 'expanding'),
+  population: COUNT,
+});
+
+const SNAPSHOT_SCHEMA = Joi.object({
+  habitat: Joi.object({
+    lightMode: Joi.valid('bright', 'soft', 'off'),
+    lightColor: Joi.string(),
+    brightness: AMOUNT,
+    misterAuto: Joi.boolean(),
+    heatMatOn: Joi.boolean(),
+    heatTargetC: Joi.number(),
+    moisturePct: PERCENTAGE,
+    temperatureC: Joi.number(),
+    dryDays: AMOUNT,
+    wetDays: AMOUNT,
+    hotDays: AMOUNT,
+  }),
+  ecology: Joi.object({
+    mouldPct: PERCENTAGE,
+    springtails: AMOUNT,
+    algaePct: PERCENTAGE,
+    mossPct: PERCENTAGE,
+    grassPct: PERCENTAGE,
+  }),
+  rooms: Joi.array().items(
+    Joi.object({ id: COUNT, x: Joi.number(), floorY: Joi.number(), sugarUg: AMOUNT, proteinUg: AMOUNT }).optional(),
+  ),
+  foodItems: Joi.array().items(Joi.object({ id: COUNT, x: Joi.number(), remainingUg: AMOUNT }).optional()),
+});
+
+/** Returns the first problem with the columns of a colony row, or undefined if there is none. */
+export function findHeaderError(header: object): Error | undefined {
+  return HEADER_SCHEMA.validate(header, VALIDATION_OPTIONS).error;
+}
+
+/** Throws on an invalid header or small record. Ants are too many for joi; restoreColony checks them. */
+export function assertValidSave(header: object, { habitat, ecology, rooms, foodItems }: ColonySnapshot): void {
+  const error =
+    findHeaderError(header) ??
+    SNAPSHOT_SCHEMA.validate({ habitat, ecology, rooms, foodItems }, VALIDATION_OPTIONS).error;
+  if (error) throw error;
+}
