@@ -9,6 +9,8 @@ export interface CameraRequest {
   location: SceneLocation;
   /** The width of the view at arrival, in the scene's units. */
   viewWidth: number;
+  /** 'slow' is for tours. */
+  pace: 'instant' | 'normal' | 'slow';
 }
 
 /** What the player is looking at. It lives outside the React tree and is never saved. */

@@ -1,5 +1,6 @@
 import type { SoundPlayer } from './audio';
 import type { Graphics } from './graphics';
+import type { Posture } from './layout';
 import type { SaveStore } from './saveStore';
 import type { Rectangle } from './scene';
 
@@ -23,9 +24,6 @@ export interface ShareSheet {
   /** Resolves when the sheet closes, also when the user cancels. anchor positions the popover on iPad. */
   shareFile(uri: string, options: { mimeType: string; anchor?: Rectangle }): Promise<void>;
 }
-
-/** hinge is in window points and may have zero thickness. Tabletop has a horizontal hinge, book a vertical one. */
-export type Posture = { kind: 'flat' } | { kind: 'tabletop' | 'book'; hinge: Rectangle };
 
 export interface PostureSource {
   /** Returns the same object until the posture changes. */

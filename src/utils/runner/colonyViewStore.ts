@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ColonyViewState, PanelId, SceneId } from '../../types/colonyView';
+import type { CameraRequest, ColonyViewState, PanelId, SceneId } from '../../types/colonyView';
 import type { SceneLocation } from '../../types/scene';
 
 /** Millimetres in the farm, metres on the island. */
@@ -74,9 +74,14 @@ export function stopFollowing(): void {
   updateColonyView(NO_FOLLOW_TARGET);
 }
 
-export function flyTo(location: SceneLocation, viewWidth = DEFAULT_FLIGHT_VIEW_WIDTH[location.scene]): void {
+/** With an antId, the camera follows that ant from location on. */
+export function flyTo(
+  location: SceneLocation,
+  options: Partial<Pick<CameraRequest, 'viewWidth' | 'pace'>> & { antId?: number | null } = {},
+): void {
+  const { viewWidth = DEFAULT_FLIGHT_VIEW_WIDTH[location.scene], pace = 'normal', antId = null } = options;
   showScene(location.scene);
-  updateColonyView({ cameraRequest: { location, viewWidth } });
+  updateColonyView({ cameraRequest: { location, viewWidth, pace }, followedAntId: antId });
 }
 
 export function showCaption(text: string): void {

@@ -1,23 +1,20 @@
 import type { Clock, Unsubscribe } from '../../types/services';
 
-/** A longer gap between frames is a stall, and only this much of it counts as elapsed time. */
-const MAX_FRAME_DELTA_MS = 250;
-
 export interface FrameLoop {
   /** Starts or stops the loop. Time spent stopped is never reported as elapsed. */
   setRunning(isRunning: boolean): void;
 }
 
-export function createFrameLoop(clock: Clock, onFrame: (deltaMs: number) => void): FrameLoop {
+export function createFrameLoop(clock: Clock, onFrame: (elapsedMs: number) => void): FrameLoop {
   let cancelFrame: Unsubscribe | null = null;
   let previousFrameMs = 0;
 
   function runFrame(): void {
     cancelFrame = clock.requestFrame(runFrame);
     const nowMs = clock.getMonotonicMs();
-    const deltaMs = Math.min(nowMs - previousFrameMs, MAX_FRAME_DELTA_MS);
+    const elapsedMs = nowMs - previousFrameMs;
     previousFrameMs = nowMs;
-    onFrame(deltaMs);
+    onFrame(elapsedMs);
   }
 
   return {

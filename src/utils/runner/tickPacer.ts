@@ -1,6 +1,9 @@
 import type { Clock } from '../../types/services';
+import { TICKS_PER_SECOND } from '../simulation/time/calendar';
 
-const TICK_DURATION_MS = 100;
+export const TICK_DURATION_MS = 1000 / TICKS_PER_SECOND;
+/** A longer gap between frames is a stall, and only this much of it is simulated. */
+const MAX_FRAME_DELTA_MS = 250;
 const MIN_WORK_BUDGET_MS = 8;
 /** The share of a slow frame that the simulation may use, so that a slow display alone does not slow the clock. */
 const WORK_BUDGET_RATIO = 0.5;
@@ -10,10 +13,10 @@ const MAX_TICK_FRACTION = 0.999;
 
 export interface TickPacer {
   /**
-   * Calls runTick once for each tick that is due after deltaMs at speed, within the frame's work budget.
+   * Calls runTick once for each tick that is due after elapsedMs at speed, within the frame's work budget.
    * runTick returns false to end the frame early. Returns the number of ticks run.
    */
-  runDueTicks(deltaMs: number, speed: number, runTick: () => boolean): number;
+  runDueTicks(elapsedMs: number, speed: number, runTick: () => boolean): number;
   /** Returns the progress towards the next tick, in [0, 1). */
   getTickFraction(): number;
 }
@@ -22,7 +25,8 @@ export function createTickPacer(clock: Clock): TickPacer {
   let dueTicks = 0;
 
   return {
-    runDueTicks: (deltaMs, speed, runTick) => {
+    runDueTicks: (elapsedMs, speed, runTick) => {
+      const deltaMs = Math.min(elapsedMs, MAX_FRAME_DELTA_MS);
       const deadlineMs = clock.getMonotonicMs() + Math.max(MIN_WORK_BUDGET_MS, deltaMs * WORK_BUDGET_RATIO);
       const maxBacklogTicks = (MAX_BACKLOG_MS * speed) / TICK_DURATION_MS;
       dueTicks = Math.min(dueTicks, maxBacklogTicks) + (deltaMs * speed) / TICK_DURATION_MS;
@@ -38,9 +42,4 @@ export function createTickPacer(clock: Clock): TickPacer {
     },
     getTickFraction: () => Math.min(dueTicks, MAX_TICK_FRACTION),
   };
-}
-
-/** Returns the speed at which tickCount ticks in durationMs of real time ran. */
-export function computeDeliveredSpeed(tickCount: number, durationMs: number): number {
-  return (tickCount * TICK_DURATION_MS) / durationMs;
 }

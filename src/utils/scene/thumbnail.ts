@@ -1,0 +1,67 @@
+import type { Colony } from '../../types/colony';
+import type { Graphics } from '../../types/graphics';
+import type { Camera, SceneFrame } from '../../types/scene';
+import { createFarmRenderer } from '../rendering/farm/createFarmRenderer';
+import { createIslandRenderer } from '../rendering/island/createIslandRenderer';
+import { INITIAL_SPRITE_BUDGET } from '../rendering/spriteBudget';
+import { FARM_WIDTH_MM, GROUND_Y } from '../simulation/farm/farmGeometry';
+
+const VIEWPORT = { widthPt: 390, heightPt: 150, pixelRatio: 2, overscanPt: 0 };
+const JPEG_QUALITY = 82;
+const ISLAND_VIEW_WIDTH_M = 90;
+const FOUNDING_VIEW_WIDTH_MM = 190;
+
+function getThumbnailCamera({ island, farm }: Colony): Camera {
+  if (island) return { centerX: 0, centerY: 0, scale: VIEWPORT.widthPt / ISLAND_VIEW_WIDTH_M };
+
+  const viewWidthMm = farm.workers.length > 0 ? FARM_WIDTH_MM : FOUNDING_VIEW_WIDTH_MM;
+  const scale = VIEWPORT.widthPt / viewWidthMm;
+  const rooms = farm.nest.usableRooms.all;
+  const meanFloorY = rooms.reduce((sum, room) => sum + room.floorY / rooms.length, 0);
+  const centerX = Math.min(
+    Math.max(rooms[0]?.x ?? farm.nest.mound.x, viewWidthMm / 2),
+    FARM_WIDTH_MM - viewWidthMm / 2,
+  );
+  return { centerX, centerY: Math.max(GROUND_Y, meanFloorY - 15), scale };
+}
+
+function createThumbnailFrame(colony: Colony): SceneFrame {
+  return {
+    camera: getThumbnailCamera(colony),
+    viewport: VIEWPORT,
+    time: colony.tick,
+    speed: 0,
+    animationTimeS: 0,
+    dayFraction: 0.5,
+    selectedAntId: null,
+    followedAntId: null,
+    isScentVisible: false,
+    areLabelsVisible: false,
+    isReducedMotion: true,
+    spriteBudget: INITIAL_SPRITE_BUDGET,
+  };
+}
+
+/** Returns a JPEG of the nest or, with the port open, of the island around the lodge. */
+export async function renderThumbnail(graphics: Graphics, colony: Colony): Promise<Uint8Array> {
+  const { widthPt, heightPt, pixelRatio } = VIEWPORT;
+  const renderer = await (colony.island
+    ? createIslandRenderer(graphics, colony)
+    : createFarmRenderer(graphics, colony));
+  // The shaders need the GPU. The surface and its snapshot stay on this thread; only the encoded bytes leave it.
+  const surface = graphics.Skia.Surface.MakeOffscreen(widthPt * pixelRatio, heightPt * pixelRatio);
+  try {
+    if (surface === null) throw new Error('Cannot create the offscreen surface for a thumbnail');
+    const canvas = surface.getCanvas();
+    canvas.scale(pixelRatio, pixelRatio);
+    renderer.draw(canvas, colony, createThumbnailFrame(colony));
+    surface.flush();
+    const snapshot = surface.makeImageSnapshot();
+    const bytes = snapshot.encodeToBytes(graphics.ImageFormat.JPEG, JPEG_QUALITY);
+    snapshot.dispose();
+    return bytes;
+  } finally {
+    surface?.dispose();
+    renderer.dispose();
+  }
+}
