@@ -5,7 +5,7 @@ export type DataTab = 'notes' | 'charts' | 'guide' | 'export';
 export type RootStackParamList = {
   ColonyList: undefined;
   NewColony: undefined;
-  Colony: { colonyId: string };
+  Colony: { isNew: true } | undefined;
   Data: { tab?: DataTab } | undefined;
   FieldGuide: undefined;
   Experiments: { colonyId: string };

@@ -1,10 +1,11 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import { useLayout } from '../../hooks/useLayout';
+import { useSceneCover } from '../../hooks/useSceneCover';
 import { GradientFill } from '../ui/GradientFill';
 
 export interface SheetFrameProps {
@@ -16,6 +17,8 @@ export function BottomSheetFrame({ onClose, children }: SheetFrameProps): ReactE
   const { sheetRect } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { colors, spacing } = useTheme();
+  const [contentHeight, setContentHeight] = useState(0);
+  useSceneCover(Math.min(contentHeight, sheetRect.height));
   return (
     <BottomSheet
       accessible={false}
@@ -31,6 +34,7 @@ export function BottomSheetFrame({ onClose, children }: SheetFrameProps): ReactE
     >
       <BottomSheetScrollView
         onAccessibilityEscape={onClose}
+        onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
         contentContainerStyle={{ gap: spacing.medium, paddingHorizontal: 20, paddingBottom: bottom + spacing.large }}
       >
         {children}

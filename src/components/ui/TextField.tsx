@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
@@ -8,6 +8,7 @@ import { Section } from './Section';
 import { Row } from './Stack';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   errorMessage?: string;
   /** Muted text inside the field's trailing edge, such as a character count. */

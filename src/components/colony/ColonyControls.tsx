@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { useDockedCard } from '../../hooks/useDockedCard';
+import { useLayout } from '../../hooks/useLayout';
+import { CONTROLS_MARGIN, isFolded } from '../../utils/layout/colonyRegions';
+import { Dashboard } from '../dashboard/Dashboard';
+import { DashboardPane } from '../dashboard/DashboardPane';
+import { Region } from '../layout/Region';
+import { BottomBar } from './BottomBar';
+import { CardDock } from './CardDock';
+import { ColonyHeader } from './ColonyHeader';
+
+interface ColonyControlsProps {
+  onBack: () => void;
+}
+
+/** The header and the bar, with the dashboard in the layouts that have one. */
+export function ColonyControls({ onBack }: ColonyControlsProps): ReactElement {
+  const layout = useLayout();
+  const hasDockedCard = useDockedCard() !== null;
+  const isLandscape = layout.kind === 'phoneLandscape';
+  return (
+    <>
+      <Controls rect={layout.controlsRect} style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
+        <HeaderColumn pointerEvents="box-none">
+          <ColonyHeader onBack={onBack} />
+          {isFolded(layout) && (hasDockedCard ? <CardDock /> : <Dashboard isWide={layout.columnCount === 2} />)}
+        </HeaderColumn>
+        <BottomBar isVertical={isLandscape} />
+      </Controls>
+      {layout.dashboardRect && <DashboardPane rect={layout.dashboardRect} />}
+    </>
+  );
+}
+
+const Controls = styled(Region)`
+  gap: ${CONTROLS_MARGIN}px;
+  padding: ${CONTROLS_MARGIN}px;
+`;
+
+const HeaderColumn = styled.View`
+  flex: 1;
+  justify-content: space-between;
+  gap: ${CONTROLS_MARGIN}px;
+`;

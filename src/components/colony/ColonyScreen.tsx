@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useRunnerStatus } from '../../hooks/useColonyValue';
+import { useColonyView } from '../../hooks/useColonyView';
+import { useLayout } from '../../hooks/useLayout';
+import { useLeaveColony } from '../../hooks/useLeaveColony';
+import { useSoundscape } from '../../hooks/useSoundscape';
+import type { ScreenProps } from '../../types/navigation';
+import { getCinematicRect, getSceneInsets } from '../../utils/layout/colonyRegions';
+import { closeTopmostView } from '../../utils/runner/colonyViewStore';
+import { LensOverlay } from '../ant/LensOverlay';
+import { Backdrop } from '../layout/Backdrop';
+import { Region } from '../layout/Region';
+import { PortDecision } from '../port/PortDecision';
+import { ColonyScene } from '../scene/ColonyScene';
+import { ColonyControls } from './ColonyControls';
+import { ColonySheets } from './ColonySheets';
+import { SceneOverlay } from './SceneOverlay';
+import { UnsavedColonyDialog } from './UnsavedColonyDialog';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The scene has one position in the tree in every layout, so a layout change never remounts it. */
+export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): ReactElement {
+  const layout = useLayout();
+  const isFocused = useIsFocused();
+  const isCinematic = useColonyView((view) => view.cinematicMode !== null);
+  const isLensOpen = useColonyView((view) => view.lensAntId !== null);
+  const fatalError = useRunnerStatus((status) => status.fatalError);
+  const sceneRect = isCinematic ? getCinematicRect(layout) : layout.sceneRect;
+  const sceneInsets = useMemo(() => getSceneInsets(layout), [layout]);
+  const [isPortDecisionRequested, setIsPortDecisionRequested] = useState(false);
+  const { hasSaveFailed, saveAndLeave, leaveWithoutSaving, cancelLeaving } = useLeaveColony(navigation.popToTop);
+
+  function goBack(): void {
+    if (!closeTopmostView()) saveAndLeave();
+  }
+
+  useBackHandler(goBack);
+  useSoundscape();
+  if (fatalError) throw fatalError;
+
+  return (
+    <Backdrop>
+      {isFocused && <StatusBar style="light" />}
+      <View style={StyleSheet.absoluteFill} aria-hidden={isLensOpen}>
+        <Region rect={sceneRect} style={{ overflow: 'hidden' }}>
+          <ColonyScene
+            size={sceneRect}
+            insets={isCinematic ? NO_INSETS : sceneInsets}
+            isCovered={!isFocused || isLensOpen}
+            onOpenData={() => navigation.navigate('Data')}
+            onOpenFieldGuide={() => navigation.navigate('FieldGuide')}
+          />
+        </Region>
+        {!isCinematic && (
+          <>
+            <SceneOverlay isResumedColony={!route.params?.isNew} />
+            <ColonyControls onBack={goBack} />
+            <ColonySheets onShowPortDecision={() => setIsPortDecisionRequested(true)} />
+          </>
+        )}
+      </View>
+      <LensOverlay />
+      <PortDecision
+        canShow={isFocused && !isCinematic && !isLensOpen && !hasSaveFailed}
+        isRequested={isPortDecisionRequested}
+        onClose={() => setIsPortDecisionRequested(false)}
+      />
+      {hasSaveFailed && (
+        <UnsavedColonyDialog onRetry={saveAndLeave} onLeave={leaveWithoutSaving} onStay={cancelLeaving} />
+      )}
+    </Backdrop>
+  );
+}

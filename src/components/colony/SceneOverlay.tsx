@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import styled from 'styled-components/native';
+
+import { useColonyView } from '../../hooks/useColonyView';
+import { useDockedCard } from '../../hooks/useDockedCard';
+import { useLayout } from '../../hooks/useLayout';
+import { useSceneCover } from '../../hooks/useSceneCover';
+import { CONTROLS_MARGIN, getSceneInsets, getUncoveredSceneRect, isFolded } from '../../utils/layout/colonyRegions';
+import { FirstRunHint } from '../hints/FirstRunHint';
+import { IslandOverlay } from '../island/IslandOverlay';
+import { Region } from '../layout/Region';
+import { ActivityNotice } from './ActivityNotice';
+import { Caption } from './Caption';
+import { CardDock } from './CardDock';
+import { ColonyWarning } from './ColonyWarning';
+import { hasRoomInHeader, ScentToggle } from './ScentToggle';
+
+interface SceneOverlayProps {
+  isResumedColony: boolean;
+}
+
+/** Everything that floats over the uncovered part of the scene. */
+export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactElement {
+  const layout = useLayout();
+  const sceneId = useColonyView((view) => view.sceneId);
+  const hasDockedCard = useDockedCard() !== null && !isFolded(layout);
+  const [dockHeight, setDockHeight] = useState(0);
+  const isSceneBottomCovered = hasDockedCard && layout.kind !== 'phoneLandscape';
+  useSceneCover(isSceneBottomCovered ? getSceneInsets(layout).bottom + CONTROLS_MARGIN + dockHeight : 0);
+
+  return (
+    <Container rect={getUncoveredSceneRect(layout)}>
+      <FreeArea pointerEvents="box-none">
+        {sceneId === 'island' && <IslandOverlay />}
+        <Messages pointerEvents="box-none">
+          <ColonyWarning />
+          <Caption />
+          <FirstRunHint isResumedColony={isResumedColony} />
+        </Messages>
+        {!hasRoomInHeader(layout) && !hasDockedCard && (
+          <EdgeAnchor>
+            <ScentToggle />
+          </EdgeAnchor>
+        )}
+      </FreeArea>
+      <Messages pointerEvents="box-none">
+        <ActivityNotice />
+      </Messages>
+      {hasDockedCard && <CardDock onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} />}
+    </Container>
+  );
+}
+
+const Container = styled(Region)`
+  gap: ${({ theme }) => theme.spacing.tiny}px;
+  padding: ${CONTROLS_MARGIN}px;
+`;
+
+const FreeArea = styled.View`
+  flex: 1;
+  gap: ${({ theme }) => theme.spacing.small}px;
+`;
+
+const Messages = styled.View`
+  align-self: center;
+  width: 100%;
+  max-width: 440px;
+  gap: ${({ theme }) => theme.spacing.small}px;
+`;
+
+/** This height on the trailing edge is clear of the lodge's props. */
+const EdgeAnchor = styled.View`
+  position: absolute;
+  right: 0;
+  top: 68%;
+`;

@@ -1,0 +1,128 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createCenteredPosture } from '../../../dev/fakes/postureSource';
+import { ColonyScene } from '../../../src/components/scene/ColonyScene';
+import { colonyViewStore, updateColonyView } from '../../../src/utils/runner/colonyViewStore';
+import { openColonyStore } from '../../../src/utils/runner/openColony';
+import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
+import { createServicesWithColonies, createTestColony, pressControl, renderApp } from '../appHarness';
+
+jest.mock('../../../src/components/scene/ColonyScene');
+jest.mock('../../../src/hooks/useThumbnailRefresh');
+
+const DISK_FULL_ERROR = new SaveStoreError('diskFull', 'disk is full');
+
+async function renderColonyScreen() {
+  const services = await createServicesWithColonies(createTestColony());
+  await renderApp(services);
+  await pressControl('Open Clover Hill');
+  await screen.findByRole('button', { name: 'Habitat' });
+  return { services, runner: openColonyStore.getState().runner! };
+}
+
+afterEach(() => jest.mocked(ColonyScene).mockReset());
+
+describe('ColonyScreen', () => {
+  it('disables Map while the port is closed', async () => {
+    await renderColonyScreen();
+    expect(screen.getByRole('button', { name: 'Map' })).toBeDisabled();
+  });
+
+  it('sets the speed', async () => {
+    const { runner } = await renderColonyScreen();
+    await pressControl('Speed, 1×');
+    await pressControl('25×', 'radio');
+    expect(runner.getEffectiveSpeed()).toBe(25);
+  });
+
+  it('pauses the colony', async () => {
+    const { runner } = await renderColonyScreen();
+    await pressControl('Speed, 1×');
+    await pressControl('Pause', 'radio');
+    expect(runner.getEffectiveSpeed()).toBe(0);
+  });
+
+  it('starts Next moment', async () => {
+    const { runner } = await renderColonyScreen();
+    await pressControl('Speed, 1×');
+    await pressControl(/Next moment/);
+    expect(runner.getStatus().isSeekingMoment).toBe(true);
+  });
+
+  it('turns the scent view on', async () => {
+    await renderColonyScreen();
+    await pressControl('Scent trails', 'switch');
+    expect(colonyViewStore.getState().isScentVisible).toBe(true);
+  });
+
+  it('hides the controls in Cinematic', async () => {
+    await renderColonyScreen();
+    act(() => updateColonyView({ cinematicMode: 'hold' }));
+    expect(screen.queryByRole('button', { name: 'Habitat' })).toBeNull();
+  });
+
+  it('keeps a sheet open across a posture change', async () => {
+    const { services } = await renderColonyScreen();
+    await pressControl('Feed');
+    await act(async () => services.postureSource.setPosture(createCenteredPosture('book', 750, 1334)));
+    expect(screen.getByRole('switch', { name: 'Auto-feeder' })).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet before leaving', async () => {
+    await renderColonyScreen();
+    await pressControl('Feed');
+    await pressControl('Back');
+    expect(screen.queryByRole('switch', { name: 'Auto-feeder' })).toBeNull();
+    expect(openColonyStore.getState().runner).not.toBeNull();
+  });
+
+  it('shows the advanced date in the list after leaving', async () => {
+    const { services, runner } = await renderColonyScreen();
+    act(() => {
+      runner.setSpeed(25);
+      services.clock.advanceFrames(35);
+    });
+    await pressControl('Back');
+    expect(await screen.findByText(/Black garden ant · Spring · 2 Apr/)).toBeOnTheScreen();
+  });
+
+  it('warns when an autosave fails', async () => {
+    const { services, runner } = await renderColonyScreen();
+    jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
+    await act(() => runner.save());
+    expect(screen.getByText(/its last save is safe. This device is out of space/)).toBeOnTheScreen();
+  });
+
+  it('asks before leaving a colony that could not be saved', async () => {
+    const { services } = await renderColonyScreen();
+    jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
+    await pressControl('Back');
+    expect(screen.getByRole('button', { name: 'Leave without saving' })).toBeOnTheScreen();
+  });
+});
+
+describe('an unexpected error', () => {
+  async function renderFailedScene() {
+    const result = await renderColonyScreen();
+    const saveColony = jest.spyOn(result.services.saveStore, 'saveColony');
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.mocked(ColonyScene).mockImplementation(() => {
+      throw new Error('renderer failed');
+    });
+    act(() => updateColonyView({ cinematicMode: 'hold' }));
+    logError.mockRestore();
+    return { ...result, saveColony };
+  }
+
+  it('shows a recovery screen that leads back to the list', async () => {
+    await renderFailedScene();
+    await pressControl('Back to your colonies');
+    expect(await screen.findByRole('button', { name: 'Open Clover Hill' })).toBeOnTheScreen();
+  });
+
+  it('never overwrites the last save', async () => {
+    const { services, saveColony } = await renderFailedScene();
+    await act(async () => services.appState.setActive(false));
+    expect(saveColony).not.toHaveBeenCalled();
+  });
+});
