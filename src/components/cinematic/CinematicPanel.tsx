@@ -5,7 +5,7 @@ import type { CinematicMode } from '../../types/colonyView';
 import { updateColonyView } from '../../utils/runner/colonyViewStore';
 import { Sheet } from '../layout/Sheet';
 import { AppText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
+import { ListCard } from '../ui/ListCard';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
