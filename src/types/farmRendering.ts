@@ -1,0 +1,61 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import type { SoilId } from './colony';
+import type { Farm } from './farm';
+import type { Rectangle, SceneFrame, SceneRenderer } from './scene';
+import type { Season } from './simulation';
+import type { SkyState } from './sky';
+import type { SpeciesId } from './species';
+
+export interface FarmRendererOptions {
+  speciesId: SpeciesId;
+  soilId: SoilId;
+}
+
+export interface FarmRenderer extends SceneRenderer {
+  /** Returns the id of the nearest ant that the latest frame showed; a large colony shows only a subset. */
+  findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null;
+}
+
+export interface NestInteriorFrame extends SceneFrame {
+  season: Season;
+  sky: SkyState;
+}
+
+export interface NestInteriorRenderer {
+  /** Follows the contract of SceneRenderer.draw. frame.time is on the interior's own clock. */
+  draw(canvas: SkCanvas, interior: Farm, frame: NestInteriorFrame): boolean;
+  dispose(): void;
+}
+
+export interface FarmImages {
+  backdrop: SkImage;
+  beds: SkImage;
+  grain: SkImage;
+  looseGrains: SkImage;
+  noise: SkImage;
+  pebbles: SkImage;
+  scenery: SkImage;
+  /** Null unless the species builds with it. */
+  log: SkImage | null;
+  thatch: SkImage | null;
+}
+
+/** A frame with the values that every layer derives from it. */
+export interface FarmView {
+  frame: SceneFrame;
+  /** The part of the scene that is on screen, overscan included, in millimeters. */
+  visibleRect: Rectangle;
+  /** Device pixels per millimeter. */
+  pixelsPerMm: number;
+  /** 0 while several rooms are in view, 1 when a single ant fills it. */
+  magnification: number;
+  /** Real seconds since the previous frame; infinite in the first frame, so that it shows every fade completed. */
+  elapsedS: number;
+}
+
+/** Draws one part of the farm in millimeters. */
+export interface FarmLayer {
+  draw(canvas: SkCanvas, farm: Farm, view: FarmView): void;
+  dispose(): void;
+}

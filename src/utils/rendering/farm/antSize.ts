@@ -1,0 +1,11 @@
+const WORKER_BASE_LENGTH_MM = 3.6;
+const WORKER_LENGTH_GAIN = 0.6;
+const QUEEN_BASE_LENGTH_MM = 10;
+const QUEEN_LENGTH_GAIN = 0.7;
+
+/** Returns the length at which an ant of sizeMm is drawn. Small ants are enlarged most, to stay legible on a phone. */
+export function getDrawnLengthMm(sizeMm: number, isQueen: boolean): number {
+  return isQueen
+    ? QUEEN_BASE_LENGTH_MM + sizeMm * QUEEN_LENGTH_GAIN
+    : WORKER_BASE_LENGTH_MM + sizeMm * WORKER_LENGTH_GAIN;
+}
