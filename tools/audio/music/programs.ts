@@ -1,0 +1,20 @@
+/** Zero-based General MIDI program numbers. */
+export const PROGRAMS = {
+  piano: 0,
+  electricPiano: 4,
+  celesta: 8,
+  musicBox: 10,
+  vibraphone: 11,
+  marimba: 12,
+  nylonGuitar: 24,
+  doubleBass: 32,
+  cello: 42,
+  pizzicato: 45,
+  harp: 46,
+  slowStrings: 49,
+  clarinet: 71,
+  flute: 73,
+  warmPad: 89,
+  standardKit: 0,
+  brushKit: 40,
+} as const;
