@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { GuidePage } from '../../types/fieldGuide';
+import { GUIDE_PAGES } from '../../utils/fieldGuide/guidePages';
+import { getSpecies } from '../../utils/simulation/species/speciesCatalog';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+
+/** Aligns the icons, rather than their touch targets, with the page's corner. */
+const TOOLBAR_STYLE = { marginTop: -10, marginRight: -10, marginBottom: -6 };
+
+interface PageFrameProps {
+  page: GuidePage;
+  /** null opens the contents. */
+  onOpenPage: (page: GuidePage | null) => void;
+  children: ReactNode;
+}
+
+/** A sheet of paper with the page's title and the controls that turn it. */
+export function PageFrame({ page, onOpenPage, children }: PageFrameProps): ReactElement {
+  const pageIndex = GUIDE_PAGES.indexOf(page);
+  const previousPage: GuidePage | null = GUIDE_PAGES[pageIndex - 1] ?? null;
+  const nextPage: GuidePage | null = GUIDE_PAGES[pageIndex + 1] ?? null;
+  return (
+    <Card variant="paper" gap="large">
+      <Column gap="none">
+        <Row gap="none" style={TOOLBAR_STYLE}>
+          <Column fill>
+            <AppText variant="overline" color="mutedText">
+              {page.overline}
+            </AppText>
+          </Column>
+          <IconButton
+            icon="chevron-left"
+            label="Previous page"
+            variant="plain"
+            isDisabled={previousPage === null}
+            onPress={() => onOpenPage(previousPage)}
+          />
+          <IconButton icon="format-list-bulleted" label="Contents" variant="plain" onPress={() => onOpenPage(null)} />
+          <IconButton
+            icon="chevron-right"
+            label="Next page"
+            variant="plain"
+            isDisabled={nextPage === null}
+            onPress={() => onOpenPage(nextPage)}
+          />
+        </Row>
+        <AppText role="heading" variant="display">
+          {page.title}
+        </AppText>
+        {page.kind === 'species' && (
+          <AppText variant="scientific" color="mutedText">
+            {getSpecies(page.speciesId).scientificName}
+          </AppText>
+        )}
+      </Column>
+      {children}
+      <Button
+        label={nextPage === null ? 'Back to contents' : `Next: ${nextPage.title}`}
+        variant="secondary"
+        onPress={() => onOpenPage(nextPage)}
+      />
+    </Card>
+  );
+}

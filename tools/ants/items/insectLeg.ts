@@ -1,0 +1,53 @@
+import type { Solid, Vector2 } from '../../../src/types/antModel';
+import { parsePoints } from '../../../src/utils/rendering/ant/model/outline';
+import { OUTLINES } from '../../../src/utils/rendering/ant/model/shapes';
+import { lerp } from '../../../src/utils/rendering/common/math';
+import { createSegment, type SolidOptions } from '../artwork';
+
+const TARSOMERE_SPANS = parsePoints('-0.03 0.42, 0.39 0.64, 0.61 0.82, 0.79 1');
+/** A femur wider than this is a ribbed jumping leg. */
+const MAX_WALKING_FEMUR_HALF_WIDTH = 4;
+
+export interface LegStyle extends SolidOptions {
+  femurHalfWidth: number;
+  tibiaHalfWidth: number;
+}
+
+export function interpolatePoints(start: Vector2, end: Vector2, fraction: number): Vector2 {
+  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction)];
+}
+
+/** Parses "x y, x y, ..." and mirrors the points about y = 0 when side is -1. */
+export function parseJoints(joints: string, side: number): Vector2[] {
+  return parsePoints(joints).map(([x, y]) => [x, y * side]);
+}
+
+/** Returns the tarsomeres, tibia and femur through the hip, knee, ankle and foot. */
+export function createInsectLeg(
+  [hip, knee, ankle, foot]: Vector2[],
+  { femurHalfWidth, tibiaHalfWidth, ...material }: LegStyle,
+): Solid[] {
+  const isJumpingLeg = femurHalfWidth > MAX_WALKING_FEMUR_HALF_WIDTH;
+  const tarsomeres = TARSOMERE_SPANS.map(([start, end]) =>
+    createSegment(interpolatePoints(ankle, foot, start), interpolatePoints(ankle, foot, end), tibiaHalfWidth * 0.62, {
+      ...material,
+      outline: OUTLINES.segment,
+      bristleCount: 3,
+      hasClaws: end === 1,
+    }),
+  );
+  return [
+    ...tarsomeres,
+    createSegment(interpolatePoints(knee, ankle, -0.04), ankle, tibiaHalfWidth, {
+      ...material,
+      outline: OUTLINES.tibia,
+      bristleCount: 16,
+    }),
+    createSegment(hip, interpolatePoints(hip, knee, 1.04), femurHalfWidth, {
+      ...material,
+      outline: isJumpingLeg ? OUTLINES.coxa : OUTLINES.femur,
+      bristleCount: 8,
+      ribCount: isJumpingLeg ? 13 : 0,
+    }),
+  ];
+}
