@@ -19,10 +19,9 @@ export type ExperimentMetric = 'workers' | 'brood' | 'births' | 'foodG';
 /** One value per day for each metric. Index 0 is the start; births is cumulative. */
 export type ExperimentSeries = Record<ExperimentMetric, number[]>;
 
-export interface ExperimentPair {
-  control: ExperimentSeries;
-  treatment: ExperimentSeries;
-}
+export type ExperimentGroup = 'control' | 'treatment';
+
+export type ExperimentPair = Record<ExperimentGroup, ExperimentSeries>;
 
 export interface ExperimentResult {
   id: string;
@@ -32,4 +31,13 @@ export interface ExperimentResult {
   startDay: number;
   design: ExperimentDesign;
   pairs: ExperimentPair[];
+}
+
+export interface ExperimentProgress {
+  replicateIndex: number;
+  group: ExperimentGroup;
+  /** The whole days that the current run has completed. */
+  day: number;
+  /** The completed fraction of the whole experiment, from 0 to 1. */
+  ratio: number;
 }

@@ -1,0 +1,75 @@
+import type { Island, Trail } from '../../../types/island';
+import type { IslandPoint } from '../../../types/terrain';
+import { DAYS_PER_YEAR, TICKS_PER_DAY } from '../time/calendar';
+import { delayAnt, getAntPoint } from './antMovement';
+import { isExposed, killAnt } from './ants';
+import { isNearBounds } from './geometry';
+import { getCellIndex, getCellSizeM } from './terrain/terrainGrid';
+
+/** Scorched ground is fully green again after this long. */
+export const REGROWTH_TICKS = DAYS_PER_YEAR * TICKS_PER_DAY;
+
+/** Each trail and ant is checked against fire and water once in this many ticks. */
+const CHECK_INTERVAL_TICKS = 10;
+/** An ant stops when fire or water lies this many ticks ahead of her. */
+const LOOK_AHEAD_TICKS = 25;
+
+const scratchPoint: IslandPoint = { x: 0, y: 0 };
+
+/** Returns 0 for a cell that has just burnt and 1 for one with its full vegetation. */
+export function getRegrowthRatio(island: Island, cellIndex: number, tick: number): number {
+  const igniteTick = island.burnScars.get(cellIndex);
+  return igniteTick === undefined ? 1 : Math.min((tick - igniteTick) / REGROWTH_TICKS, 1);
+}
+
+function hasHazards(island: Island): boolean {
+  return island.burningCells.length > 0 || island.floods.length > 0;
+}
+
+export function isHazardAt(island: Island, x: number, y: number): boolean {
+  return hasHazards(island) && island.hazardCounts[getCellIndex(island.terrain, x, y)] > 0;
+}
+
+function isTrailCrossed(island: Island, { kind, path }: Trail): boolean {
+  if (kind === 'tube') return false;
+  const marginM = getCellSizeM(island.terrain);
+  const isNearHazard =
+    island.burningCells.length > 0 ||
+    island.floods.some((flood) => isNearBounds(path.bounds, flood.x, flood.y, flood.radiusM + marginM));
+  return isNearHazard && path.points.some((point) => isHazardAt(island, point.x, point.y));
+}
+
+/** Marks the blocked trails, kills the exposed ants in fire or water, and stops those who would walk into it. */
+export function applyHazards(island: Island, tick: number): void {
+  const { trails, ants } = island;
+  const firstIndex = tick % CHECK_INTERVAL_TICKS;
+  const isAnyHazard = hasHazards(island);
+  for (let index = firstIndex; index < trails.length; index += CHECK_INTERVAL_TICKS) {
+    trails[index].isBlocked = isAnyHazard && isTrailCrossed(island, trails[index]);
+  }
+  if (!isAnyHazard) return;
+
+  // Selecting by id keeps an ant's interval regular while removals reorder the list.
+  for (let index = ants.length - 1; index >= 0; index--) {
+    const ant = ants[index];
+    if (ant.id % CHECK_INTERVAL_TICKS !== firstIndex) continue;
+    const isAtRisk = ant.trail
+      ? ant.trail.isBlocked
+      : isHazardAt(island, ant.toX, ant.toY) || isHazardAt(island, ant.fromX, ant.fromY);
+    if (!isAtRisk) continue;
+    getAntPoint(ant, tick, scratchPoint);
+    const isInHazard = isHazardAt(island, scratchPoint.x, scratchPoint.y);
+    if (isInHazard && isExposed(ant, tick)) {
+      killAnt(island, ant, 'deathsWeather');
+      if (island.fireReport && island.burnScars.has(getCellIndex(island.terrain, scratchPoint.x, scratchPoint.y))) {
+        island.fireReport.antsKilled++;
+      }
+      continue;
+    }
+    const lookAheadTick = tick + LOOK_AHEAD_TICKS;
+    getAntPoint(ant, lookAheadTick, scratchPoint);
+    if (ant.startTick < lookAheadTick && (isInHazard || isHazardAt(island, scratchPoint.x, scratchPoint.y))) {
+      delayAnt(ant, tick, CHECK_INTERVAL_TICKS);
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import type { AntIdentity } from '../../../types/ant';
+import type { Colony } from '../../../types/colony';
+import type { Island, OutdoorNest } from '../../../types/island';
+import { scheduleAnt, walkTrailOut } from './antMovement';
+import { addAnt, MAX_INDIVIDUAL_COUNT } from './ants';
+import { getNestBroodDemand } from './nestLife';
+import { getDailyFoodNeedG, listFactionNests, PLAYER_FACTION_ID } from './nests';
+import { getTube } from './trails';
+import { isDormantSeason } from './weather';
+
+/** The workers that the tube and its mouth hold while no nest takes them in. */
+const PIONEER_COUNT = 40;
+
+const DAILY_EMIGRANT_COUNT = { youngColony: 4, establishedColony: 1 };
+const ESTABLISHED_NEST_COUNT = 8;
+/** A nest sends the farm up to this share of its stores each day while they exceed MIN_STORE_DAYS_FOR_FARM. */
+const DAILY_FARM_SHARE = 0.02;
+const MIN_STORE_DAYS_FOR_FARM = 20;
+
+function listSuppliedNests(island: Island): OutdoorNest[] {
+  return island.nests.filter((nest) => nest.isSupplied);
+}
+
+/** Puts a worker who has reached the port into the tube. Beyond MAX_INDIVIDUAL_COUNT she is counted in a nest. */
+export function admitWorker(colony: Colony, island: Island, identity: AntIdentity): void {
+  const [nest] = island.ants.length >= MAX_INDIVIDUAL_COUNT ? listFactionNests(island, PLAYER_FACTION_ID) : [];
+  if (nest) {
+    nest.countedWorkers++;
+    return;
+  }
+  const tube = getTube(island);
+  const ant = addAnt(island, identity, null, tube.path.points[0]);
+  walkTrailOut(ant, 'emigrating', tube, colony.tick);
+  scheduleAnt(island, ant, colony.tick);
+}
+
+/** Returns the number of eggs that the nests joined to the tube can take today. */
+function getBroodDemand(colony: Colony, island: Island): number {
+  if (isDormantSeason(colony.tick)) return 0;
+  return listSuppliedNests(island).reduce((sum, nest) => sum + getNestBroodDemand(nest), 0);
+}
+
+/** Shares eggCount eggs among the nests joined to the tube, in proportion to their demand. */
+export function admitBrood(island: Island, { eggs: eggCount }: Pick<OutdoorNest, 'eggs'>): void {
+  const nests = listSuppliedNests(island);
+  if (nests.length === 0) {
+    island.today.broodDeaths += eggCount;
+    return;
+  }
+  const weights = nests.map((nest) => getNestBroodDemand(nest) + 0.01);
+  let remainingWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  let remainingCount = eggCount;
+  nests.forEach((nest, index) => {
+    const count = Math.round((remainingCount * weights[index]) / remainingWeight);
+    nest.eggs += count;
+    remainingCount -= count;
+    remainingWeight -= weights[index];
+  });
+}
+
+function getEmigrantDemand(colony: Colony, island: Island, suppliedNestCount: number): number {
+  const room = MAX_INDIVIDUAL_COUNT - island.ants.length;
+  if (suppliedNestCount === 0 || isDormantSeason(colony.tick)) {
+    const pioneerCount = island.ants.filter((ant) => ant.nest === null).length;
+    return Math.max(0, Math.min(PIONEER_COUNT - pioneerCount, room));
+  }
+  const { youngColony, establishedColony } = DAILY_EMIGRANT_COUNT;
+  return Math.min(suppliedNestCount < ESTABLISHED_NEST_COUNT ? youngColony : establishedColony, room);
+}
+
+/** Returns the most workers and eggs that the island takes from the farm today. */
+export function getIslandDemand(colony: Colony, island: Island): { workerCount: number; broodCount: number } {
+  return {
+    workerCount: getEmigrantDemand(colony, island, listSuppliedNests(island).length),
+    broodCount: getBroodDemand(colony, island),
+  };
+}
+
+/** Takes up to requestedG of spare food from the nests joined to the tube, and returns the grams taken. */
+export function takeFoodForFarm(island: Island, requestedG: number): number {
+  let takenG = 0;
+  for (const nest of listSuppliedNests(island)) {
+    if (nest.foodG < getDailyFoodNeedG(nest) * MIN_STORE_DAYS_FOR_FARM) continue;
+    const shareG = Math.min(nest.foodG * DAILY_FARM_SHARE, requestedG - takenG);
+    nest.foodG -= shareG;
+    takenG += shareG;
+  }
+  return takenG;
+}
