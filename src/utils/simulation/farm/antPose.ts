@@ -1,0 +1,162 @@
+import type { Ant, AntPose } from '../../../types/ant';
+import type { FarmNest, Route } from '../../../types/farmNest';
+import { PATH_STEP_MM } from './nest/routes';
+import { getSurfaceY } from './nest/surface';
+
+// Poses are only drawn and never feed back into the rules, so engine-dependent rounding is harmless here.
+// eslint-disable-next-line no-restricted-properties
+const { atan2, sqrt, PI } = Math;
+
+/** She completes a turn over this distance. */
+const TURN_DISTANCE_MM = 4;
+/** Her offset from a tunnel's centre line fades in and out over this distance. */
+const LANE_FADE_MM = 9;
+/** Her greatest offset from the centre line, in tunnel radii. */
+const LANE_REACH_RATIO = 0.6;
+const WEAVE_CYCLES_PER_MM = 1 / 46;
+const GOLDEN_RATIO = 0.618034;
+/** Half the distance over which the surface's slope is measured. */
+const SLOPE_SPAN_MM = 3;
+
+export function createAntPose(): AntPose {
+  return { x: 0, y: 0, heading: 0, view: 'top', isWalking: false, walkedMm: 0 };
+}
+
+function turnTowards(fromHeading: number, toHeading: number, ratio: number): number {
+  const difference = toHeading - fromHeading;
+  return (
+    fromHeading + ratio * (difference > PI ? difference - 2 * PI : difference < -PI ? difference + 2 * PI : difference)
+  );
+}
+
+/** Measures the movement that the ant has just been given. Sets pathLengthMm and the fields that only poses read. */
+export function measureMovement(ant: Ant): void {
+  const { route } = ant;
+  const entry = route ? route.points[1] : null;
+  const leadInX = (entry ? entry.x : ant.toX) - ant.fromX;
+  const leadInY = (entry ? entry.y : ant.toY) - ant.fromY;
+  ant.walkedMm += ant.pathLengthMm;
+  ant.startHeading = ant.endHeading;
+  ant.leadInMm = sqrt(leadInX * leadInX + leadInY * leadInY);
+  ant.leadInHeading = ant.leadInMm > 0.2 ? atan2(leadInY, leadInX) : ant.startHeading;
+  if (!route) {
+    ant.pathLengthMm = ant.leadInMm;
+    ant.endHeading = ant.leadInHeading;
+    return;
+  }
+  const exit = route.points[route.points.length - 2];
+  const leadOutX = ant.toX - exit.x;
+  const leadOutY = ant.toY - exit.y;
+  const leadOutMm = sqrt(leadOutX * leadOutX + leadOutY * leadOutY);
+  ant.pathLengthMm = ant.leadInMm + route.lengthMm + leadOutMm;
+  ant.endHeading = leadOutMm > 0.2 ? atan2(leadOutY, leadOutX) : getExitHeading(route);
+}
+
+function getExitHeading({ points }: Route): number {
+  const exit = points[points.length - 2];
+  const beyond = points[points.length - 1];
+  return atan2(beyond.y - exit.y, beyond.x - exit.x);
+}
+
+function setSurfacePose(nest: FarmNest, x: number, isFacingRight: boolean, pose: AntPose): void {
+  const riseMm = getSurfaceY(nest, x + SLOPE_SPAN_MM) - getSurfaceY(nest, x - SLOPE_SPAN_MM);
+  pose.x = x;
+  pose.y = getSurfaceY(nest, x);
+  pose.heading = isFacingRight ? atan2(riseMm, 2 * SLOPE_SPAN_MM) : atan2(-riseMm, -2 * SLOPE_SPAN_MM);
+  pose.view = 'side';
+}
+
+/** Follows the route as a quadratic B-spline, weaving across the tunnel in her own phase. */
+function setRoutePose(ant: Ant, route: Route, distanceMm: number, pose: AntPose): void {
+  const position = distanceMm / PATH_STEP_MM + 0.5;
+  const index = position | 0;
+  const fraction = position - index;
+  const previous = route.points[index];
+  const current = route.points[index + 1];
+  const next = route.points[index + 2];
+  const inX = (current.x - previous.x) * (1 - fraction);
+  const inY = (current.y - previous.y) * (1 - fraction);
+  const outX = (next.x - current.x) * fraction;
+  const outY = (next.y - current.y) * fraction;
+  const tangentX = inX + outX;
+  const tangentY = inY + outY;
+
+  const cycle = distanceMm * WEAVE_CYCLES_PER_MM + ant.id * GOLDEN_RATIO;
+  const phase = 2 * (cycle - (cycle | 0)) - 1;
+  const weave = 4 * phase * (phase > 0 ? 1 - phase : 1 + phase);
+  const remainingMm = route.lengthMm - distanceMm;
+  const endDistanceMm = distanceMm < remainingMm ? distanceMm : remainingMm;
+  const fade = endDistanceMm < LANE_FADE_MM ? endDistanceMm / LANE_FADE_MM : 1;
+  const lane = (0.55 * weave + (ant.id & 3) * 0.3 - 0.45) * fade * current.radiusMm * (LANE_REACH_RATIO / PATH_STEP_MM);
+
+  pose.x = current.x + (outX * fraction - inX * (1 - fraction)) / 2 - tangentY * lane;
+  pose.y = current.y + (outY * fraction - inY * (1 - fraction)) / 2 + tangentX * lane;
+  const heading = atan2(tangentY, tangentX);
+  pose.heading =
+    distanceMm < TURN_DISTANCE_MM ? turnTowards(ant.leadInHeading, heading, distanceMm / TURN_DISTANCE_MM) : heading;
+}
+
+function setLeadOutPose(ant: Ant, route: Route, distanceMm: number, pose: AntPose): void {
+  const exit = route.points[route.points.length - 2];
+  const leadOutMm = ant.pathLengthMm - ant.leadInMm - route.lengthMm;
+  const ratio = leadOutMm > 0 ? distanceMm / leadOutMm : 1;
+  const turnRatio = leadOutMm < TURN_DISTANCE_MM ? ratio : distanceMm / TURN_DISTANCE_MM;
+  pose.x = exit.x + (ant.toX - exit.x) * ratio;
+  pose.y = exit.y + (ant.toY - exit.y) * ratio;
+  pose.heading = turnRatio < 1 ? turnTowards(getExitHeading(route), ant.endHeading, turnRatio) : ant.endHeading;
+}
+
+function setLeadInPose(ant: Ant, distanceMm: number, pose: AntPose): void {
+  const entry = ant.route ? ant.route.points[1] : null;
+  const ratio = distanceMm / ant.leadInMm;
+  const turnRatio = ant.leadInMm < TURN_DISTANCE_MM ? ratio : distanceMm / TURN_DISTANCE_MM;
+  pose.x = ant.fromX + ((entry ? entry.x : ant.toX) - ant.fromX) * ratio;
+  pose.y = ant.fromY + ((entry ? entry.y : ant.toY) - ant.fromY) * ratio;
+  pose.heading = turnRatio < 1 ? turnTowards(ant.startHeading, ant.leadInHeading, turnRatio) : ant.leadInHeading;
+}
+
+function setWalkingPose(nest: FarmNest, ant: Ant, time: number, pose: AntPose): void {
+  const { route, leadInMm } = ant;
+  const ratio = time > ant.startTick ? (time - ant.startTick) / (ant.arriveTick - ant.startTick) : 0;
+  const distanceMm = ratio * ant.pathLengthMm;
+  pose.isWalking = true;
+  pose.walkedMm = ant.walkedMm + distanceMm;
+  pose.view = 'top';
+  if (route) {
+    if (distanceMm < leadInMm) setLeadInPose(ant, distanceMm, pose);
+    else if (distanceMm < leadInMm + route.lengthMm) setRoutePose(ant, route, distanceMm - leadInMm, pose);
+    else setLeadOutPose(ant, route, distanceMm - leadInMm - route.lengthMm, pose);
+  } else if (ant.toFooting === 'surface' && ant.fromFooting === 'surface') {
+    setSurfacePose(nest, ant.fromX + (ant.toX - ant.fromX) * ratio, ant.toX > ant.fromX, pose);
+  } else {
+    setLeadInPose(ant, distanceMm, pose);
+    if (ant.toFooting !== 'floor' || ant.fromFooting !== 'floor') return;
+    pose.heading = ant.leadInHeading;
+    pose.view = 'side';
+  }
+}
+
+/** Writes the ant's pose at the fractional tick time into pose. */
+export function computeAntPose(nest: FarmNest, ant: Ant, time: number, pose: AntPose): void {
+  if (time < ant.arriveTick) {
+    setWalkingPose(nest, ant, time, pose);
+    return;
+  }
+  const { toFooting, endHeading } = ant;
+  pose.isWalking = false;
+  pose.walkedMm = ant.walkedMm + ant.pathLengthMm;
+  pose.x = ant.toX;
+  pose.y = ant.toY;
+  if (toFooting === 'wall') {
+    pose.heading = endHeading;
+    pose.view = 'top';
+    return;
+  }
+  const isFacingRight = endHeading > -PI / 2 && endHeading < PI / 2;
+  if (toFooting === 'surface') {
+    setSurfacePose(nest, ant.toX, isFacingRight, pose);
+    return;
+  }
+  pose.heading = isFacingRight ? 0 : PI;
+  pose.view = 'side';
+}

@@ -1,0 +1,97 @@
+import type { FarmNest, PathPoint } from '../../../../types/farmNest';
+import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../farmGeometry';
+import type { RoomPlan } from './passageShapes';
+import { getSurfaceY } from './surface';
+
+const GLASS_MARGIN_MM = 6;
+const MIN_COVER_MM = 5;
+/** Rooms stay this far below the ground line unless the species lives in its mound. */
+const TOPSOIL_DEPTH_MM = 12;
+const LOG_BARK_MM = 12;
+const LOG_END_MM = 30;
+/** The nest may widen by this much on each side per millimetre above its base. */
+const NEST_FLARE_RATIO = 0.55;
+const MIN_WALL_MM = 2.5;
+/** The vertical gap between rooms grows by its own size over this depth. */
+const GAP_DOUBLING_DEPTH_MM = 600;
+
+/** Returns true when the circle at point comes within marginMm of the room's final outline. */
+export function isNearRoom(point: PathPoint, room: RoomPlan, marginMm: number): boolean {
+  const reachMm = point.radiusMm + marginMm;
+  const rise = room.floorY - point.y;
+  if (rise < -reachMm || rise > room.plannedHeightMm + reachMm) return false;
+  const offsetX = (point.x - room.x) / (room.plannedWidthMm / 2 + reachMm);
+  const offsetY = rise > 0 ? rise / (room.plannedHeightMm * 1.15 + reachMm) : 0;
+  return offsetX * offsetX + offsetY * offsetY * offsetY * offsetY < 1;
+}
+
+function isRoomInBounds(nest: FarmNest, room: RoomPlan): boolean {
+  const { architecture, log } = nest;
+  const halfWidthMm = room.plannedWidthMm / 2;
+  const top = room.floorY - room.plannedHeightMm;
+  const right = log ? log.x + log.width - LOG_END_MM : FARM_WIDTH_MM - GLASS_MARGIN_MM;
+  if (room.x - halfWidthMm < GLASS_MARGIN_MM || room.x + halfWidthMm > right) return false;
+  const heightAboveBaseMm = architecture.maxFloorY - room.floorY;
+  const maxOffsetMm = architecture.baseHalfWidthMm + heightAboveBaseMm * NEST_FLARE_RATIO;
+  if (heightAboveBaseMm < 0 || Math.abs(room.x - FARM_WIDTH_MM / 2) > maxOffsetMm) return false;
+  if (log) return top > log.y + LOG_BARK_MM && room.floorY < log.y + log.height - LOG_BARK_MM;
+  if (!architecture.mound.isInhabited) return top > GROUND_Y + TOPSOIL_DEPTH_MM;
+  const shoulderY = room.floorY - room.plannedHeightMm * 0.6;
+  return (
+    top > getSurfaceY(nest, room.x) + MIN_COVER_MM &&
+    shoulderY > getSurfaceY(nest, room.x - halfWidthMm) + MIN_COVER_MM &&
+    shoulderY > getSurfaceY(nest, room.x + halfWidthMm) + MIN_COVER_MM
+  );
+}
+
+/** Returns true when room is buried and leaves a wall to every other room. */
+export function hasSpaceForRoom(nest: FarmNest, room: RoomPlan): boolean {
+  if (!isRoomInBounds(nest, room)) return false;
+  const { roomGapMm } = nest.architecture;
+  const verticalGapMm = roomGapMm * (1 + Math.max(0, room.floorY - GROUND_Y) / GAP_DOUBLING_DEPTH_MM);
+  return !nest.rooms.some(
+    (other) =>
+      other.floorY > room.floorY - room.plannedHeightMm - verticalGapMm &&
+      room.floorY > other.floorY - other.plannedHeightMm - verticalGapMm &&
+      Math.abs(other.x - room.x) < (other.plannedWidthMm + room.plannedWidthMm) / 2 + roomGapMm * 0.4,
+  );
+}
+
+/** Returns true when room leaves a wall to every one of obstacles. */
+export function isRoomClearOf(room: RoomPlan, obstacles: readonly PathPoint[]): boolean {
+  const top = room.floorY - room.plannedHeightMm - 10;
+  const bottom = room.floorY + 10;
+  return !obstacles.some((point) => point.y > top && point.y < bottom && isNearRoom(point, room, MIN_WALL_MM));
+}
+
+function isPointInBounds(nest: FarmNest, point: PathPoint): boolean {
+  const marginMm = point.radiusMm + GLASS_MARGIN_MM / 2;
+  if (point.x < marginMm || point.x > FARM_WIDTH_MM - marginMm || point.y > FARM_HEIGHT_MM - marginMm) return false;
+  return point.y > getSurfaceY(nest, point.x) + point.radiusMm + MIN_COVER_MM / 2;
+}
+
+/**
+ * Returns true when path stays buried and breaks into no room other than joinedRooms. Outside those rooms and away
+ * from origin, it must also leave a wall to every one of obstacles.
+ */
+export function isPathClear(
+  nest: FarmNest,
+  origin: PathPoint,
+  path: readonly PathPoint[],
+  joinedRooms: readonly RoomPlan[],
+  obstacles: readonly PathPoint[],
+): boolean {
+  return path.every((point) => {
+    if (!isPointInBounds(nest, point)) return false;
+    if (joinedRooms.some((room) => isNearRoom(point, room, -point.radiusMm))) return true;
+    if (nest.rooms.some((room) => isNearRoom(point, room, MIN_WALL_MM / 2) && !joinedRooms.includes(room)))
+      return false;
+    const reachMm = point.radiusMm * 2 + MIN_WALL_MM;
+    const isWithinReach = (other: PathPoint): boolean =>
+      Math.abs(other.y - point.y) < reachMm && Math.abs(other.x - point.x) < reachMm;
+    if (isWithinReach(origin)) return true;
+    return !obstacles.some(
+      (other) => isWithinReach(other) && !joinedRooms.some((room) => isNearRoom(other, room, -other.radiusMm)),
+    );
+  });
+}

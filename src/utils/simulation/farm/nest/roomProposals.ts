@@ -1,0 +1,178 @@
+import type { FarmNest, NestNode, PathPoint, Room, RoomPurpose } from '../../../../types/farmNest';
+import { lerp, roundTo } from '../../math';
+import { nextChance, nextFloat, nextIndex, nextInRange, pickItem } from '../../random/randomStream';
+import { GROUND_Y } from '../farmGeometry';
+import { hasSpaceForRoom, isPathClear, isRoomClearOf } from './clearance';
+import {
+  clampToDoors,
+  getWalkwayPoint,
+  type RoomPlan,
+  getForkIndex,
+  traceRoomLink,
+  traceTunnel,
+  traceWalkway,
+} from './passageShapes';
+import { ROOM_GROWTH_STEP_COUNT } from './roomShape';
+
+/** A new room, with the passage from an existing node to its centre. */
+export interface RoomProposal {
+  room: RoomPlan;
+  start: NestNode;
+  /** The first shaftPointCount points of path extend the shaft with index shaftIndex. */
+  path: PathPoint[];
+  shaftIndex: number;
+  shaftPointCount: number;
+}
+
+/** What one planning round knows about the soil. */
+export interface Survey {
+  purpose: RoomPurpose;
+  /** The line of each shaft, dug or not. */
+  shaftLines: PathPoint[][];
+  /** Every node, and the undug remainder of every shaft. */
+  obstacles: PathPoint[];
+}
+
+const MIN_QUEEN_ROOM_MM = { width: 44, height: 15 };
+const FIRST_FOOD_ROOM_MM = { width: 30, height: 11 };
+const MAX_MIDDEN_MM = { width: 50, height: 18 };
+const FOUNDING_DEPTH_MM = 44;
+/** A room may lie this many nodes beyond the dug end of its shaft. */
+const MAX_SHAFT_EXTENSION = 8;
+/** Each side shaft can be started once the nest has this many more rooms. */
+const ROOMS_PER_SHAFT = 3;
+const MOUND_ROOM_CHANCE = 0.2;
+/** Once the shafts are lined with rooms, at least this share of the attempts start from a room. */
+const CROWDED_CHAIN_CHANCE = 0.5;
+const GALLERY_SPACING_MM = 25;
+const FIRST_GALLERY_DEPTH_MM = 30;
+
+/** Early rooms are smaller than the species' range, and so are those fitted into the last gaps. */
+function createRoomPlan(nest: FarmNest, purpose: RoomPurpose): RoomPlan {
+  const { random, architecture, rooms } = nest;
+  const scale = Math.min(1, 0.62 + 0.07 * rooms.length) * Math.max(0.62, 1 - 0.03 * nest.failedPlanCount);
+  const size = nextFloat(random);
+  let width = lerp(architecture.roomWidthMm.min, architecture.roomWidthMm.max, size) * scale;
+  let height = lerp(architecture.roomHeightMm.min, architecture.roomHeightMm.max, (size + nextFloat(random)) / 2);
+  height *= architecture.roomHeightMm.min > 25 ? scale : (1 + scale) / 2;
+  if (purpose === 'queen')
+    [width, height] = [Math.max(width, MIN_QUEEN_ROOM_MM.width), Math.max(height, MIN_QUEEN_ROOM_MM.height)];
+  if (purpose === 'midden')
+    [width, height] = [Math.min(width, MAX_MIDDEN_MM.width), Math.min(height, MAX_MIDDEN_MM.height)];
+  if (rooms.length === 1) [width, height] = [FIRST_FOOD_ROOM_MM.width, FIRST_FOOD_ROOM_MM.height];
+  return { x: 0, floorY: 0, plannedWidthMm: roundTo(width, 10), plannedHeightMm: roundTo(height, 10) };
+}
+
+/** In a log, floors follow the grain at regular levels. */
+function positionRoom(nest: FarmNest, room: RoomPlan, x: number, floorY: number): void {
+  room.x = roundTo(x, 10);
+  room.floorY = roundTo(floorY, 10);
+  if (!nest.log) return;
+  const firstFloorY = nest.log.y + FIRST_GALLERY_DEPTH_MM;
+  const level = Math.max(0, Math.round((floorY - firstFloorY) / GALLERY_SPACING_MM));
+  room.floorY = roundTo(firstFloorY + level * GALLERY_SPACING_MM + nextInRange(nest.random, -1.2, 1.2), 10);
+}
+
+function proposeRoomBeside(
+  nest: FarmNest,
+  survey: Survey,
+  line: PathPoint[],
+  anchor: PathPoint,
+): Pick<RoomProposal, 'room' | 'path'> | null {
+  const { random, architecture } = nest;
+  const room = createRoomPlan(nest, survey.purpose);
+  const offset = nextInRange(random, architecture.roomOffset.min, architecture.roomOffset.max);
+  const tunnelLengthMm = Math.max(0, (offset - 0.43) * room.plannedWidthMm);
+  const x = anchor.x + (nextChance(random, 0.5) ? 1 : -1) * offset * room.plannedWidthMm;
+  positionRoom(nest, room, x, anchor.y + architecture.tunnelRadiusMm + tunnelLengthMm * nextInRange(random, 0, 0.6));
+  if (!hasSpaceForRoom(nest, room)) return null;
+
+  // Where the species builds its rooms around a shaft, that shaft is no obstacle.
+  const isAroundShaft = architecture.roomOffset.min < 0.5;
+  const isOnLine = (point: PathPoint): boolean => line.some((other) => other.x === point.x && other.y === point.y);
+  const nearby = survey.obstacles.filter((point) => Math.abs(point.y - room.floorY) < room.plannedHeightMm + 30);
+  const obstacles = nearby.filter((point) => !isOnLine(point));
+  if (!isRoomClearOf(room, isAroundShaft ? obstacles : nearby)) return null;
+
+  const door = getWalkwayPoint(nest, room, clampToDoors(room, anchor.x));
+  const isAtDoor = Math.abs(door.x - anchor.x) + Math.abs(door.y - anchor.y) < 3;
+  const path = [
+    ...(isAtDoor ? [] : traceTunnel(nest, anchor, door, nextInRange(random, -0.12, 0.12))),
+    ...traceWalkway(door, getWalkwayPoint(nest, room, room.x)),
+  ];
+  return path.length > 0 && isPathClear(nest, anchor, path, [room], obstacles) ? { room, path } : null;
+}
+
+function isNodeDug(node: NestNode): boolean {
+  return node.id === 0 || node.tunnels.length > 0;
+}
+
+function proposeShaftRoom(nest: FarmNest, survey: Survey): RoomProposal | null {
+  const shaftCount = Math.min(nest.shafts.length, 1 + Math.floor(nest.rooms.length / ROOMS_PER_SHAFT));
+  const shaftIndex = nextIndex(nest.random, shaftCount);
+  const line = survey.shaftLines[shaftIndex];
+  const { nodeIds } = nest.shafts[shaftIndex];
+  const lastIndex = Math.max(0, nodeIds.length - 1);
+  const anchorIndex = 1 + nextIndex(nest.random, Math.min(line.length - 1, lastIndex + MAX_SHAFT_EXTENSION));
+  if (nest.rooms.length === 0 && line[anchorIndex].y < GROUND_Y + FOUNDING_DEPTH_MM) return null;
+  if (nest.rooms.length === 1 && anchorIndex > lastIndex + 1) return null;
+
+  const startId =
+    nodeIds.length > 0 ? nodeIds[Math.min(anchorIndex, lastIndex)] : nest.shafts[0].nodeIds[getForkIndex(shaftIndex)];
+  const start = nest.nodes[startId];
+  const proposal = isNodeDug(start) ? proposeRoomBeside(nest, survey, line, line[anchorIndex]) : null;
+  if (!proposal) return null;
+  const extension = line.slice(lastIndex + 1, anchorIndex + 1);
+  return {
+    room: proposal.room,
+    start,
+    path: [...extension, ...proposal.path],
+    shaftIndex,
+    shaftPointCount: extension.length,
+  };
+}
+
+function proposeMoundRoom(nest: FarmNest, survey: Survey): RoomProposal | null {
+  const line = nest.chimneyNodeIds.map((nodeId) => nest.nodes[nodeId]);
+  const start = pickItem(nest.random, line);
+  const proposal = proposeRoomBeside(nest, survey, [...line, ...survey.shaftLines[0].slice(0, 3)], start);
+  return proposal && { ...proposal, start, shaftIndex: 0, shaftPointCount: 0 };
+}
+
+function proposeChainedRoom(nest: FarmNest, survey: Survey, source: Room): RoomProposal | null {
+  if (source.growthStep < ROOM_GROWTH_STEP_COUNT) return null;
+  const { random, architecture } = nest;
+  const room = createRoomPlan(nest, survey.purpose);
+  const spanMm = (source.plannedWidthMm + room.plannedWidthMm) / 2;
+  const gapMm = architecture.roomGapMm * nextInRange(random, 1.1, 2.4);
+  const direction = nextFloat(random);
+  if (direction < 0.4) {
+    const riseMm = nextInRange(random, -0.7, 1) * room.plannedHeightMm;
+    positionRoom(nest, room, source.x + (direction < 0.2 ? 1 : -1) * (spanMm + gapMm), source.floorY + riseMm);
+  } else {
+    const isBelow = direction < 0.8;
+    const floorY = isBelow
+      ? source.floorY + room.plannedHeightMm + gapMm
+      : source.floorY - source.plannedHeightMm - gapMm;
+    positionRoom(nest, room, source.x + nextInRange(random, -1, 1) * spanMm, floorY);
+  }
+  if (!hasSpaceForRoom(nest, room) || !isRoomClearOf(room, survey.obstacles)) return null;
+
+  const start = nest.nodes[source.nodeId];
+  const path = traceRoomLink(nest, source, room);
+  if (!isPathClear(nest, start, path, [source, room], survey.obstacles)) return null;
+  return { room, start, path, shaftIndex: 0, shaftPointCount: 0 };
+}
+
+/** Tries one random position for a room. Returns null when the room or its passage does not fit there. */
+export function proposeRoom(nest: FarmNest, survey: Survey): RoomProposal | null {
+  const { random, architecture, rooms } = nest;
+  if (rooms.length === 0) return proposeShaftRoom(nest, survey);
+  if (architecture.mound.isInhabited && rooms.length > 1 && nextChance(random, MOUND_ROOM_CHANCE)) {
+    return proposeMoundRoom(nest, survey);
+  }
+  const chainChance =
+    nest.failedPlanCount > 2 ? Math.max(CROWDED_CHAIN_CHANCE, architecture.chainChance) : architecture.chainChance;
+  if (nextChance(random, chainChance)) return proposeChainedRoom(nest, survey, pickItem(random, rooms));
+  return proposeShaftRoom(nest, survey);
+}

@@ -1,0 +1,89 @@
+import type { Ant, BroodItem } from '../../../../types/ant';
+import type { Farm } from '../../../../types/farm';
+import type { Room } from '../../../../types/farmNest';
+import { nextChance, nextFloat, pickItem } from '../../random/randomStream';
+import { findBroodItem, liftBroodItem, setDownBroodItem } from '../brood';
+import { drawDuration, getCurrentRoom, walkToRoom } from '../movement';
+import { getQueenRoom, pickSpaciousRoom } from '../roomChoice';
+import { startPatrol } from './idle';
+
+/** About this many nurses set out to attend the queen per round of decisions, whatever the colony's size. */
+const RETINUE_COUNT = 12;
+const MAX_ATTENDANCE_CHANCE = 0.25;
+const FEEDING_CHANCE = 0.35;
+const GARDENING_CHANCE = 0.4;
+const STAY_WITH_BROOD_CHANCE = 0.6;
+/** The queen's chamber keeps this many eggs; nurses move the others to the egg rooms. */
+const QUEEN_ROOM_EGG_COUNT = 40;
+
+/** Returns true when the item lies in a room that is not meant for its stage, and a better one exists. */
+function isMisplaced(farm: Farm, item: BroodItem): boolean {
+  const room = farm.nest.rooms[item.roomId];
+  const suitableRooms = farm.nest.usableRooms[item.stage];
+  if (item.isCarried || suitableRooms.length === 0) return false;
+  if (item.stage === 'egg' && room.type === 'queen') {
+    return suitableRooms.length > 1 && room.broodCounts.egg > QUEEN_ROOM_EGG_COUNT;
+  }
+  return !suitableRooms.includes(room);
+}
+
+function startBroodCare(farm: Farm, nurse: Ant, room: Room): void {
+  const item = pickItem(farm.random, farm.brood);
+  const broodRoom = farm.nest.rooms[item.roomId];
+  const { storage } = farm.nest.usableRooms;
+  if (isMisplaced(farm, item)) {
+    nurse.targetId = item.id;
+    walkToRoom(farm, nurse, 'collectBrood', broodRoom, 8);
+  } else if (item.stage === 'larva' && storage.length > 0 && nextChance(farm.random, FEEDING_CHANCE)) {
+    nurse.targetId = broodRoom.id;
+    walkToRoom(farm, nurse, 'collectLarvalFood', pickItem(farm.random, storage), 15);
+  } else {
+    const { egg, larva, pupa } = room.broodCounts;
+    const isStaying = egg + larva + pupa > 0 && nextChance(farm.random, STAY_WITH_BROOD_CHANCE);
+    walkToRoom(farm, nurse, 'tendBrood', isStaying ? room : broodRoom, drawDuration(farm, 40, 130));
+  }
+}
+
+export function startNursing(farm: Farm, nurse: Ant, room: Room): void {
+  const { fungus } = farm.nest.usableRooms;
+  const draw = nextFloat(farm.random);
+  if (farm.queen && draw < MAX_ATTENDANCE_CHANCE && draw * farm.roleCounts.nurse < RETINUE_COUNT) {
+    walkToRoom(farm, nurse, 'attendQueen', getQueenRoom(farm), drawDuration(farm, 60, 160));
+  } else if (fungus.length > 0 && draw > 1 - GARDENING_CHANCE) {
+    const garden = room.type === 'fungus' ? room : pickSpaciousRoom(farm, fungus);
+    walkToRoom(farm, nurse, 'tendFungus', garden, drawDuration(farm, 50, 140));
+  } else if (farm.brood.length > 0) {
+    startBroodCare(farm, nurse, room);
+  } else {
+    startPatrol(farm, nurse);
+  }
+}
+
+/** The mouthful itself is accounted for in the colony's daily consumption. */
+export function finishCollectingLarvalFood(farm: Farm, nurse: Ant): void {
+  const store = getCurrentRoom(farm, nurse);
+  if (!store || store.proteinUg === 0) return;
+  nurse.load = farm.species.diet.proteinLoad;
+  walkToRoom(farm, nurse, 'feedLarvae', farm.nest.rooms[nurse.targetId], drawDuration(farm, 30, 70));
+}
+
+export function finishFeedingLarvae(_farm: Farm, nurse: Ant): void {
+  nurse.load = null;
+}
+
+export function finishCollectingBrood(farm: Farm, nurse: Ant): void {
+  const item = findBroodItem(farm, nurse.targetId);
+  if (!item || item.roomId !== getCurrentRoom(farm, nurse)?.id || !isMisplaced(farm, item)) return;
+  const rooms = farm.nest.usableRooms[item.stage].filter((room) => room.id !== item.roomId);
+  liftBroodItem(farm, item);
+  nurse.load = item.stage;
+  walkToRoom(farm, nurse, 'carryBrood', pickSpaciousRoom(farm, rooms), 10);
+}
+
+/** The item may have emerged, died or left for the island on the way. */
+export function finishCarryingBrood(farm: Farm, nurse: Ant): void {
+  const item = findBroodItem(farm, nurse.targetId);
+  const room = getCurrentRoom(farm, nurse);
+  if (item && room) setDownBroodItem(item, room);
+  nurse.load = null;
+}
