@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +18,7 @@ import { PortDecision } from '../port/PortDecision';
 import { ColonyScene } from '../scene/ColonyScene';
 import { ColonyControls } from './ColonyControls';
 import { ColonySheets } from './ColonySheets';
+import { DarkStatusBar } from './DarkStatusBar';
 import { SceneOverlay } from './SceneOverlay';
 import { UnsavedColonyDialog } from './UnsavedColonyDialog';
 
@@ -46,7 +46,7 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
 
   return (
     <Backdrop>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <DarkStatusBar />}
       <View style={StyleSheet.absoluteFill} aria-hidden={isLensOpen}>
         <Region rect={sceneRect} style={{ overflow: 'hidden' }}>
           <ColonyScene

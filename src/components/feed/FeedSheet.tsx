@@ -71,7 +71,7 @@ export function FeedSheet({ onClose }: FeedSheetProps): ReactElement {
       <ListRow
         icon="timer-sand"
         title="Auto-feeder"
-        subtitle={`Tops up with ${species.diet.feederDescription}`}
+        subtitle={species.diet.feederDescription}
         trailing={
           <Toggle
             label="Auto-feeder"

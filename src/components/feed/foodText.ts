@@ -47,7 +47,7 @@ export function describeFoodWarning(farm: Farm): string | null {
   if (nutrient === null) return null;
   const { sugarLoad, proteinLoad, feederDescription } = farm.species.diet;
   // A species whose one staple supplies both nutrients is short of that staple.
-  if (sugarLoad === proteinLoad) return `The colony is running out of ${feederDescription}.`;
+  if (sugarLoad === proteinLoad) return `Food is running out. The colony needs ${feederDescription.toLowerCase()}.`;
   return nutrient === 'sugar' ? 'The workers are running out of sugar.' : 'The larvae are running out of insects.';
 }
 

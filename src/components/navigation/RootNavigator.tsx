@@ -1,11 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import type { RootStackParamList } from '../../types/navigation';
+import { openColonyStore } from '../../utils/runner/openColony';
 import { ColonyScreen } from '../colony/ColonyScreen';
 import { ColonyListScreen } from '../colonyList/ColonyListScreen';
 import { DataScreen } from '../data/DataScreen';
@@ -17,13 +18,23 @@ import { FieldGuideScreen } from './FieldGuideScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** An open colony outlives the React tree, for example when Android restarts the activity. */
+function getInitialState(): InitialState | undefined {
+  return openColonyStore.getState().runner ? { routes: [{ name: 'ColonyList' }, { name: 'Colony' }] } : undefined;
+}
+
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const [initialState] = useState(getInitialState);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ formatter: () => 'Queenright' }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={navigationTheme}
+      documentTitle={{ formatter: () => 'Queenright' }}
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
         <Stack.Screen name="ColonyList" component={ColonyListScreen} />

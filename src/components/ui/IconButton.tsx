@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { GradientFill } from './GradientFill';
@@ -38,9 +37,7 @@ export function IconButton({
     >
       {isAccented && <GradientFill gradient="accent" radius={radii.button} />}
       {!isAccented && variant === 'panel' && <GradientFill gradient="panel" radius={radii.button} hasBorder />}
-      <View>
-        <Icon name={icon} color={isAccented ? 'onAccent' : restingColor} />
-      </View>
+      <Icon name={icon} color={isAccented ? 'onAccent' : restingColor} />
     </Container>
   );
 }

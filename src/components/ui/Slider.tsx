@@ -1,6 +1,10 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+
+import { clamp } from '../../utils/simulation/math';
+import { DISABLED_OPACITY } from './Touchable';
 
 interface SliderProps {
   /** The accessible name. */
@@ -18,6 +22,8 @@ interface SliderProps {
   isDisabled?: boolean;
 }
 
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 export function Slider({
   label,
   valueText,
@@ -30,22 +36,41 @@ export function Slider({
   isDisabled,
 }: SliderProps): ReactElement {
   const { colors, sizes, isDark } = useTheme();
+
+  // The native slider reports no end of a drag for a screen reader's adjustment, so the wrapper handles those.
+  function adjustValue({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (isDisabled) return;
+    const adjustedValue = clamp(value + (actionName === 'increment' ? step : -step), min, max);
+    onChange?.(adjustedValue);
+    onCommit?.(adjustedValue);
+  }
+
   return (
-    <NativeSlider
-      accessibilityLabel={label}
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
       aria-valuetext={valueText}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
-      step={step}
-      disabled={isDisabled}
-      tapToSeek
-      onValueChange={onChange}
-      onSlidingComplete={onCommit}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={isDark ? colors.thumb : colors.accent}
-      style={{ height: sizes.control, opacity: isDisabled ? 0.42 : 1 }}
-    />
+      aria-disabled={isDisabled}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustValue}
+    >
+      <NativeSlider
+        aria-hidden
+        importantForAccessibility="no-hide-descendants"
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        disabled={isDisabled}
+        tapToSeek
+        onValueChange={onChange}
+        onSlidingComplete={onCommit}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={isDark ? colors.thumb : colors.accent}
+        style={{ height: sizes.control, opacity: isDisabled ? DISABLED_OPACITY : 1 }}
+      />
+    </View>
   );
 }

@@ -6,8 +6,10 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
 }
 
+export const DISABLED_OPACITY = 0.42;
+
 const PRESSED_STYLE: ViewStyle = { opacity: 0.72, transform: [{ scale: 0.98 }] };
-const DISABLED_STYLE: ViewStyle = { opacity: 0.42 };
+const DISABLED_STYLE: ViewStyle = { opacity: DISABLED_OPACITY };
 
 /** The base of every control: a button that dims and shrinks while pressed. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {

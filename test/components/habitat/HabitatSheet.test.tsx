@@ -26,10 +26,16 @@ describe('HabitatSheet', () => {
     const { runner } = await renderSheet();
     const dispatch = jest.spyOn(runner, 'dispatch');
     const slider = screen.getByLabelText('Heat mat temperature');
-    fireEvent(slider, 'valueChange', 30);
-    fireEvent(slider, 'valueChange', 31);
-    fireEvent(slider, 'slidingComplete', 31);
+    fireEvent(slider, 'change', 30);
+    fireEvent(slider, 'change', 31);
+    fireEvent(slider, 'commit', 31);
     expect(dispatch.mock.calls).toEqual([[{ type: 'setHeatMat', enabled: true, targetC: 31 }]]);
+  });
+
+  it('lets a screen reader adjust the brightness', async () => {
+    const { colony } = await renderSheet();
+    fireEvent(screen.getByLabelText('Brightness'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(colony.farm.habitat.brightness).toBe(1.1);
   });
 
   it('sets the light color', async () => {

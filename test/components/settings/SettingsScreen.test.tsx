@@ -20,7 +20,7 @@ describe('SettingsScreen', () => {
   });
 
   it('sets the ambient volume', () => {
-    fireEvent(screen.getByLabelText('Ambient volume'), 'valueChange', 25);
+    fireEvent(screen.getByLabelText('Ambient volume'), 'change', 25);
     expect(settingsStore.getState().ambientVolume).toBe(0.25);
   });
 
