@@ -2,6 +2,7 @@ import type { AntNature, AntRole, Caste } from '../../types/ant';
 import type { Colony } from '../../types/colony';
 import type { RecordScope } from '../../types/records';
 import { describeAnt } from '../simulation/colony/antQueries';
+import { PLAYER_FACTION_ID } from '../simulation/island/nests';
 import { roundTo } from '../simulation/math';
 import { getDay } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
@@ -27,14 +28,14 @@ export const ANT_COLUMNS: CsvColumn<AntRow>[] = [
   { name: 'birth_day', getValue: (ant) => ant.birthDay },
   { name: 'age_days', getValue: (ant) => ant.day - ant.birthDay },
   { name: 'nature', getValue: (ant) => ant.nature },
-  { name: 'size_mm', getValue: (ant) => (ant.sizeMm === null ? null : roundTo(ant.sizeMm, 2)) },
+  { name: 'size_mm', getValue: (ant) => (ant.sizeMm === null ? null : roundTo(ant.sizeMm, 100)) },
   { name: 'activity', getValue: (ant) => ant.activity },
 ];
 
 function listAdultIds({ farm, island }: Colony, scope: RecordScope): number[] {
   const farmIds = scope === 'outdoor' ? [] : [...farm.adultsById.keys()];
   const islandAnts = scope === 'farm' ? [] : (island?.ants ?? []);
-  return farmIds.concat(islandAnts.filter((ant) => ant.factionId === 0).map((ant) => ant.id));
+  return farmIds.concat(islandAnts.filter((ant) => ant.factionId === PLAYER_FACTION_ID).map((ant) => ant.id));
 }
 
 export function countAntRows(colony: Colony, scope: RecordScope): number {

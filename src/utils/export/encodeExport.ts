@@ -14,8 +14,9 @@ export interface EncodedExport {
 type ReportProgress = (progress: number) => Promise<void>;
 type FinishSlice = () => Promise<void>;
 
-// Compression runs in JavaScript, so the fastest level is used.
-const COMPRESSION_LEVEL = 1;
+// Compressing in JavaScript would triple the export's time. Entries are still deflate streams, because Java's
+// ZipInputStream rejects streamed entries of the method "stored".
+const COMPRESSION_LEVEL = 0;
 
 async function encodeCsv({ slices }: CsvDocument, finishSlice: FinishSlice): Promise<string> {
   let text = '';

@@ -21,11 +21,11 @@ export const NEST_COLUMNS: CsvColumn<NestRow>[] = [
   { name: 'kind', getValue: (nest) => nest.kind },
   { name: 'species', getValue: (nest) => nest.speciesId },
   { name: 'biome', getValue: (nest) => nest.biome },
-  { name: 'x_m', getValue: (nest) => roundTo(nest.x, 2) },
-  { name: 'y_m', getValue: (nest) => roundTo(nest.y, 2) },
+  { name: 'x_m', getValue: (nest) => roundTo(nest.x, 100) },
+  { name: 'y_m', getValue: (nest) => roundTo(nest.y, 100) },
   { name: 'founded_day', getValue: (nest) => getDay(nest.foundedTick) },
   { name: 'population', getValue: (nest) => nest.population },
-  { name: 'territory_m2', getValue: (nest) => (nest.territoryM2 === null ? null : roundTo(nest.territoryM2, 1)) },
+  { name: 'territory_m2', getValue: (nest) => (nest.territoryM2 === null ? null : roundTo(nest.territoryM2, 10)) },
 ];
 
 /** The farm is at the island's origin. Rival nests are listed with the outdoor ones. */

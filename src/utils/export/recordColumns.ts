@@ -24,8 +24,8 @@ export const WEATHER_EVENT_COLUMNS: CsvColumn<WeatherEvent>[] = [
   ...EVENT_COLUMNS,
   { name: 'kind', getValue: (event) => event.kind },
   { name: 'source', getValue: (event) => event.source },
-  { name: 'x_m', getValue: (event) => roundTo(event.x, 2) },
-  { name: 'y_m', getValue: (event) => roundTo(event.y, 2) },
-  { name: 'radius_m', getValue: (event) => roundTo(event.radiusM, 2) },
+  { name: 'x_m', getValue: (event) => roundTo(event.x, 100) },
+  { name: 'y_m', getValue: (event) => roundTo(event.y, 100) },
+  { name: 'radius_m', getValue: (event) => roundTo(event.radiusM, 100) },
   { name: 'ants_killed', getValue: (event) => event.antsKilled },
 ];

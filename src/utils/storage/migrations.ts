@@ -2,7 +2,8 @@ const COLONY_REFERENCE = 'colony_id TEXT NOT NULL REFERENCES colony (id) ON DELE
 
 /**
  * A state table keeps each entity as JSON text in `data`, because SQLite's conversion of doubles from and to text is
- * not exact, and a colony must resume exactly. `columns` are generated from that text and take no space.
+ * not exact, and a colony must resume exactly. `columns` are generated from that text and take no space. The table
+ * is not STRICT, so that the type of a generated value cannot make a save fail.
  */
 function defineStateTable(name: string, columns: string): string {
   return `CREATE TABLE ${name} (
@@ -12,7 +13,7 @@ function defineStateTable(name: string, columns: string): string {
     data TEXT NOT NULL,
     ${columns},
     PRIMARY KEY (colony_id, scene, position)
-  ) STRICT, WITHOUT ROWID`;
+  ) WITHOUT ROWID`;
 }
 
 const INITIAL_SCHEMA = [
@@ -58,16 +59,19 @@ const INITIAL_SCHEMA = [
   ),
   defineStateTable(
     'ant',
-    `id ANY AS (data ->> 0),
-     caste ANY AS (data ->> 1),
-     role ANY AS (data ->> 2),
-     birth_tick ANY AS (data ->> 3),
-     nature ANY AS (data ->> 4),
-     size_mm ANY AS (data ->> 5)`,
+    `id INTEGER AS (data ->> 0),
+     caste TEXT AS (data ->> 1),
+     role TEXT AS (data ->> 2),
+     birth_tick INTEGER AS (data ->> 3),
+     nature TEXT AS (data ->> 4),
+     size_mm REAL AS (data ->> 5),
+     x_mm REAL AS (iif(size_mm IS NULL, NULL, (data ->> 6) / iif(scene = 'farm', 10.0, 1.0))),
+     y_mm REAL AS (iif(size_mm IS NULL, NULL, (data ->> 7) / iif(scene = 'farm', 10.0, 1.0))),
+     nest_id INTEGER AS (iif(scene = 'farm', 0, data ->> 8))`,
   ),
   defineStateTable(
     'nest',
-    `id INTEGER AS (data ->> 'id'),
+    `id INTEGER AS (coalesce(data ->> 'id', 0)),
      kind TEXT AS (coalesce(data ->> 'kind', 'farm')),
      biome TEXT AS (coalesce(data ->> 'biome', 'farm')),
      x REAL AS (data ->> 'x'),
