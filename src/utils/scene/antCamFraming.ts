@@ -7,6 +7,7 @@ import { describeAnt } from '../simulation/colony/antQueries';
 
 /** The view's width at 1×, in lengths of the followed ant. Outdoors she walks three times as fast. */
 const VIEW_WIDTH_IN_BODY_LENGTHS = { farm: 2.2, island: 10 };
+const MAX_FARM_VIEW_WIDTH_MM = 130;
 const MM_PER_METER = 1000;
 /** The view widens with this power of the speed, so that the ground stays readable at 25×. */
 const SPEED_EXPONENT = 0.6;
@@ -18,7 +19,7 @@ export function getAntCamViewWidth({ colony }: SimulationRunner, antId: number, 
   const ant = describeAnt(colony, antId);
   const bodyLengthMm = getDrawnLengthMm(ant?.sizeMm ?? 0, ant?.caste === 'queen');
   const widthMm = bodyLengthMm * VIEW_WIDTH_IN_BODY_LENGTHS[scene] * colony.speed ** SPEED_EXPONENT;
-  return scene === 'farm' ? widthMm : widthMm / MM_PER_METER;
+  return scene === 'farm' ? Math.min(widthMm, MAX_FARM_VIEW_WIDTH_MM) : widthMm / MM_PER_METER;
 }
 
 /** Returns the scale of the flight that brings target into view, or null when it is in view already. */

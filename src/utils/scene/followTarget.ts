@@ -3,6 +3,7 @@ import type { SimulationRunner } from '../../types/runner';
 import type { SceneLocation } from '../../types/scene';
 import {
   colonyViewStore,
+  deselectAnt,
   followAnt,
   showCaption,
   showScene,
@@ -36,12 +37,15 @@ export function updateFollowTarget(runner: SimulationRunner): SceneLocation | nu
   if (followedFoodItemId !== null) followFoodCarrier(runner, followedFoodItemId);
 
   const { followedAntId, selectedAntId, sceneId } = colonyViewStore.getState();
+  if (selectedAntId !== null && locateAnt(runner.colony, selectedAntId, runner.getTime()) === null) {
+    deselectAnt();
+    showCaption(LOST_ANT_CAPTIONS[sceneId === 'farm' ? 'farm' : 'island']);
+  }
   if (followedAntId === null) return null;
 
   const location = locateAnt(runner.colony, followedAntId, runner.getTime());
   if (location === null) {
     stopFollowing();
-    if (selectedAntId === followedAntId) showCaption(LOST_ANT_CAPTIONS[sceneId === 'farm' ? 'farm' : 'island']);
   } else if (location.scene !== sceneId) {
     updateColonyView({ sceneId: location.scene, nestId: null, camera: null });
   }

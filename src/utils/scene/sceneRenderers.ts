@@ -50,7 +50,7 @@ export async function createNestSceneRenderer(
   const { seed, speciesId, foodG } = nest;
   const renderer = await createNestInteriorRenderer(graphics, { speciesId, soilId: BIOME_SOILS[nest.biome] });
   const interior = createNestInterior({
-    seed,
+    seed: String(seed),
     speciesId,
     foodG,
     workerCount: getNestWorkerCount(nest),

@@ -1,9 +1,9 @@
 import type { Colony } from '../../types/colony';
 import type { Graphics } from '../../types/graphics';
-import type { Camera, SceneFrame } from '../../types/scene';
+import type { Camera } from '../../types/scene';
 import { createFarmRenderer } from '../rendering/farm/createFarmRenderer';
 import { createIslandRenderer } from '../rendering/island/createIslandRenderer';
-import { INITIAL_SPRITE_BUDGET } from '../rendering/spriteBudget';
+import { createStillFrame } from '../rendering/stillFrame';
 import { FARM_WIDTH_MM, GROUND_Y } from '../simulation/farm/farmGeometry';
 
 const VIEWPORT = { widthPt: 390, heightPt: 150, pixelRatio: 2, overscanPt: 0 };
@@ -25,23 +25,6 @@ function getThumbnailCamera({ island, farm }: Colony): Camera {
   return { centerX, centerY: Math.max(GROUND_Y, meanFloorY - 15), scale };
 }
 
-function createThumbnailFrame(colony: Colony): SceneFrame {
-  return {
-    camera: getThumbnailCamera(colony),
-    viewport: VIEWPORT,
-    time: colony.tick,
-    speed: 0,
-    animationTimeS: 0,
-    dayFraction: 0.5,
-    selectedAntId: null,
-    followedAntId: null,
-    isScentVisible: false,
-    areLabelsVisible: false,
-    isReducedMotion: true,
-    spriteBudget: INITIAL_SPRITE_BUDGET,
-  };
-}
-
 /** Returns a JPEG of the nest or, with the port open, of the island around the lodge. */
 export async function renderThumbnail(graphics: Graphics, colony: Colony): Promise<Uint8Array> {
   const { widthPt, heightPt, pixelRatio } = VIEWPORT;
@@ -54,7 +37,7 @@ export async function renderThumbnail(graphics: Graphics, colony: Colony): Promi
     if (surface === null) throw new Error('Cannot create the offscreen surface for a thumbnail');
     const canvas = surface.getCanvas();
     canvas.scale(pixelRatio, pixelRatio);
-    renderer.draw(canvas, colony, createThumbnailFrame(colony));
+    renderer.draw(canvas, colony, createStillFrame(getThumbnailCamera(colony), VIEWPORT, colony.tick));
     surface.flush();
     const snapshot = surface.makeImageSnapshot();
     const bytes = snapshot.encodeToBytes(graphics.ImageFormat.JPEG, JPEG_QUALITY);
