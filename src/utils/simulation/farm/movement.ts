@@ -18,7 +18,7 @@ const SURFACE_MARGIN_MM = 8;
 /** Positions in a room avoid this many outline segments at each end. */
 const ROOM_END_SEGMENT_COUNT = 2;
 const WALL_MARGIN_MM = 2;
-const FLOOR_CHANCE = 0.3;
+const FLOOR_CHANCE = 0.2;
 const POSITION_STEP_COUNT = 1024;
 
 /** Positions are multiples of 0.1 mm, so that a save holds them as integers. */

@@ -24,7 +24,7 @@ export const CARPENTER_ANT: Species = {
   },
   nest: {
     entranceX: { min: 150, max: 196 },
-    shafts: [{ offsetMm: -26, endY: 146 }],
+    shafts: [{ offsetMm: -26, endY: 138 }],
     tunnelRadiusMm: 4.2,
     meanderMm: 7,
     roomWidthMm: { min: 56, max: 135 },
@@ -36,7 +36,7 @@ export const CARPENTER_ANT: Species = {
     loopsPerRoom: 0.5,
     maxFloorY: 360,
     baseHalfWidthMm: 150,
-    starterAreaMm2: 4800,
+    starterAreaMm2: 4400,
     areaPerWorkerMm2: 6.5,
     firstRooms: ['queen', 'food', 'larva', 'pupa', 'midden'],
     laterRooms: ['general', 'pupa', 'food', 'larva', 'general', 'egg'],

@@ -36,7 +36,7 @@ export const FIRE_ANT: Species = {
     roomWidthMm: { min: 26, max: 38 },
     roomHeightMm: { min: 9.5, max: 12.5 },
     roomSquareness: 0,
-    roomOffset: { min: 0.15, max: 0.7 },
+    roomOffset: { min: 0.36, max: 0.7 },
     roomGapMm: 4.5,
     chainChance: 0.3,
     loopsPerRoom: 0.45,

@@ -26,7 +26,7 @@ export const HARVESTER_ANT: Species = {
     entranceX: { min: 128, max: 160 },
     shafts: [{ offsetMm: 14, endY: 380 }],
     tunnelRadiusMm: 4.3,
-    meanderMm: 14,
+    meanderMm: 12,
     roomWidthMm: { min: 54, max: 80 },
     roomHeightMm: { min: 17, max: 24 },
     roomSquareness: 0,

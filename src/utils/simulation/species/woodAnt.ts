@@ -35,7 +35,7 @@ export const WOOD_ANT: Species = {
     roomWidthMm: { min: 44, max: 64 },
     roomHeightMm: { min: 14, max: 19 },
     roomSquareness: 0,
-    roomOffset: { min: 0.15, max: 0.65 },
+    roomOffset: { min: 0.36, max: 0.65 },
     roomGapMm: 7,
     chainChance: 0.2,
     loopsPerRoom: 0.3,

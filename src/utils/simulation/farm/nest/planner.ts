@@ -32,7 +32,9 @@ function surveyNest(nest: FarmNest): Survey {
   const shaftLines = nest.shafts.map((shaft, index) =>
     index === 0 ? mainLine : traceShaft(nest, shaft, mainLine[getForkIndex(index)]),
   );
-  const undugPoints = shaftLines.flatMap((line, index) => line.slice(nest.shafts[index].nodeIds.length));
+  // The queen's own two rooms may lie where a side shaft will later pass.
+  const reservedLines = nest.rooms.length < 2 ? [mainLine] : shaftLines;
+  const undugPoints = reservedLines.flatMap((line, index) => line.slice(nest.shafts[index].nodeIds.length));
   return { purpose: chooseRoomPurpose(nest), shaftLines, obstacles: [...nest.nodes, ...undugPoints] };
 }
 

@@ -35,10 +35,12 @@ export interface Survey {
 
 const MIN_QUEEN_ROOM_MM = { width: 44, height: 15 };
 const FIRST_FOOD_ROOM_MM = { width: 30, height: 11 };
+/** Up to this height a scaled-down room loses less height than width, so that ants still fit. */
+const MAX_FLAT_ROOM_HEIGHT_MM = 20;
 const MAX_MIDDEN_MM = { width: 50, height: 18 };
-const FOUNDING_DEPTH_MM = 44;
+const FOUNDING_DEPTH_MM = 48;
 /** A room may lie this many nodes beyond the dug end of its shaft. */
-const MAX_SHAFT_EXTENSION = 8;
+const MAX_SHAFT_EXTENSION = 9;
 /** Each side shaft can be started once the nest has this many more rooms. */
 const ROOMS_PER_SHAFT = 3;
 const MOUND_ROOM_CHANCE = 0.2;
@@ -51,10 +53,10 @@ const FIRST_GALLERY_DEPTH_MM = 30;
 function createRoomPlan(nest: FarmNest, purpose: RoomPurpose): RoomPlan {
   const { random, architecture, rooms } = nest;
   const scale = Math.min(1, 0.62 + 0.07 * rooms.length) * Math.max(0.62, 1 - 0.03 * nest.failedPlanCount);
-  const size = nextFloat(random);
+  const size = nextFloat(random) * (rooms.length === 0 ? 0.5 : 1);
   let width = lerp(architecture.roomWidthMm.min, architecture.roomWidthMm.max, size) * scale;
   let height = lerp(architecture.roomHeightMm.min, architecture.roomHeightMm.max, (size + nextFloat(random)) / 2);
-  height *= architecture.roomHeightMm.min > 25 ? scale : (1 + scale) / 2;
+  height = Math.max(height * scale, Math.min((height * (1 + scale)) / 2, MAX_FLAT_ROOM_HEIGHT_MM));
   if (purpose === 'queen')
     [width, height] = [Math.max(width, MIN_QUEEN_ROOM_MM.width), Math.max(height, MIN_QUEEN_ROOM_MM.height)];
   if (purpose === 'midden')
@@ -107,15 +109,25 @@ function isNodeDug(node: NestNode): boolean {
   return node.id === 0 || node.tunnels.length > 0;
 }
 
+/** Returns a random position on a shaft that is dug as far as lastIndex. The queen keeps her own digging short. */
+function chooseAnchorIndex(nest: FarmNest, line: readonly PathPoint[], lastIndex: number): number {
+  const { random, rooms, failedPlanCount } = nest;
+  const maxIndex = line.length - 1;
+  if (rooms.length === 0) {
+    const foundingIndex = line.filter((point) => point.y < GROUND_Y + FOUNDING_DEPTH_MM).length;
+    return Math.min(maxIndex, foundingIndex + nextIndex(random, 2 + failedPlanCount));
+  }
+  const extension = rooms.length === 1 ? 1 + failedPlanCount : MAX_SHAFT_EXTENSION;
+  return 1 + nextIndex(random, Math.min(maxIndex, lastIndex + extension));
+}
+
 function proposeShaftRoom(nest: FarmNest, survey: Survey): RoomProposal | null {
   const shaftCount = Math.min(nest.shafts.length, 1 + Math.floor(nest.rooms.length / ROOMS_PER_SHAFT));
   const shaftIndex = nextIndex(nest.random, shaftCount);
   const line = survey.shaftLines[shaftIndex];
   const { nodeIds } = nest.shafts[shaftIndex];
   const lastIndex = Math.max(0, nodeIds.length - 1);
-  const anchorIndex = 1 + nextIndex(nest.random, Math.min(line.length - 1, lastIndex + MAX_SHAFT_EXTENSION));
-  if (nest.rooms.length === 0 && line[anchorIndex].y < GROUND_Y + FOUNDING_DEPTH_MM) return null;
-  if (nest.rooms.length === 1 && anchorIndex > lastIndex + 1) return null;
+  const anchorIndex = chooseAnchorIndex(nest, line, lastIndex);
 
   const startId =
     nodeIds.length > 0 ? nodeIds[Math.min(anchorIndex, lastIndex)] : nest.shafts[0].nodeIds[getForkIndex(shaftIndex)];

@@ -13,10 +13,10 @@ import { startPatrol } from './idle';
 const SHARED_LOAD_MM2 = 700;
 const LOAD_MM2 = { min: 6, max: 60 };
 /** The queen takes several bites before each trip to the surface. */
-const QUEEN_BITES_PER_LOAD = 10;
+const QUEEN_BITES_PER_LOAD = 12;
 /** Her bite is this share of the area of one of her species' largest rooms, plus a minimum. */
 const QUEEN_BITE_RATIO = 0.011;
-const MIN_QUEEN_BITE_MM2 = 48;
+const MIN_QUEEN_BITE_MM2 = 58;
 const QUEEN_BITE_TICKS = 3;
 /** She steps straight on to a face that is this near, instead of returning to her last node. */
 const NEAR_FACE_MM = 9;
