@@ -7,28 +7,33 @@ import type { FarmView } from '../../../types/farmRendering';
 import type { SpeciesId } from '../../../types/species';
 import { hasWings, isCallow } from '../../simulation/farm/adults';
 import { computeAntPose, createAntPose } from '../../simulation/farm/antPose';
+import { getSpecies } from '../../simulation/species/speciesCatalog';
 import { getMajorMinLengthMm } from '../ant/antForm';
 import { createLiveAntRenderer } from '../ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../ant/spriteBatch';
+import { createSelectionRingPainter, FAST_GAIT_LENGTHS_PER_SECOND, setAntAnimation } from '../common/antMarks';
 import type { DrawingScope } from '../common/drawingScope';
 import { getDrawnLengthMm } from './antSize';
 import { createCrowd, type CrowdMember, updateCrowd } from './crowd';
 import { isNearRectangle } from './farmView';
-import { createSelectionRingPainter } from './selectionRing';
 
 export interface AntLayer {
-  /** Returns true while an ant is fading in or out. */
-  draw(canvas: SkCanvas, farm: Farm, view: FarmView): boolean;
+  /** Poses the workers other than the selected and the followed ant. Returns true while one is fading in or out. */
+  poseCrowd(farm: Farm, view: FarmView): boolean;
+  /** Most workers pass behind the piles of brood and food, which they would otherwise hide. */
+  drawRearCrowd(canvas: SkCanvas): void;
+  drawFrontCrowd(canvas: SkCanvas): void;
+  /** Draws the queen, the selected ant and the followed ant, in full detail if they are large. */
+  drawFeaturedAnts(canvas: SkCanvas, farm: Farm, view: FarmView): void;
   findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null;
 }
 
 /** The opacity of each batch of fading ants. A batch shares one opacity, because that keeps it one draw call. */
 const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
+/** One worker in this many walks in front of the piles. */
+const FRONT_ANT_INTERVAL = 4;
 const CULLING_MARGIN_MM = 12;
 const LIVE_ANT_MIN_LENGTH_PX = 170;
-/** Above this speed a true gait would alias into flicker, so the legs move at a fixed rate. */
-const MAX_TRUE_GAIT_SPEED = 2;
-const FAST_GAIT_LENGTHS_PER_SECOND = 4.5;
 /** From this speed on, a faint streak joins each ant to her previous position. */
 const MIN_STREAK_SPEED = 10;
 const MAX_STREAK_LENGTH_MM = 13;
@@ -37,20 +42,20 @@ const BODY_HEIGHT_RATIO = 0.2;
 
 export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprites: AntSprites): AntLayer {
   const { graphics } = scope;
-  const opaqueBatch = scope.track(createSpriteBatch(graphics, sprites));
+  const [rearBatch, frontBatch, featuredBatch] = [0, 1, 2].map(() => scope.track(createSpriteBatch(graphics, sprites)));
   const fadeBatches = FADE_OPACITIES.map(() => scope.track(createSpriteBatch(graphics, sprites)));
   const liveAnts = scope.track(createLiveAntRenderer(graphics, speciesId, sprites));
   const drawSelectionRing = createSelectionRingPainter(scope);
   const streakPaint = scope.createPaint('#24120638', { strokeWidth: 1.3 });
   const majorMinLengthMm = getMajorMinLengthMm(speciesId);
-  const crowd = createCrowd();
+  const crowd = createCrowd(getSpecies(speciesId));
   const pose = createAntPose();
   const sprite = createAntSprite();
+  let streakPoints: SkPoint[] = [];
   let featuredPositions: { id: number; x: number; y: number }[] = [];
 
   function poseSprite(farm: Farm, ant: Ant, lengthMm: number, { frame }: FarmView): void {
     computeAntPose(farm.nest, ant, frame.time, pose);
-    const phaseOffset = (ant.id % 97) * 0.37;
     sprite.x = pose.x;
     sprite.y = pose.y;
     sprite.heading = pose.heading;
@@ -58,22 +63,19 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     sprite.length = lengthMm;
     sprite.load = ant.load;
     sprite.isWalking = pose.isWalking;
-    sprite.idleSeconds = frame.animationTimeS + phaseOffset;
-    sprite.gaitDistance =
-      frame.speed > MAX_TRUE_GAIT_SPEED
-        ? sprite.idleSeconds * FAST_GAIT_LENGTHS_PER_SECOND
-        : pose.walkedMm / lengthMm + phaseOffset;
+    setAntAnimation(sprite, ant.id, pose.walkedMm, frame);
     sprite.form = isCallow(ant, farm.tick) ? 'callow' : ant.sizeMm >= majorMinLengthMm ? 'major' : 'minor';
   }
 
-  function addStreak(streakPoints: SkPoint[], member: CrowdMember): void {
+  function addStreak(member: CrowdMember): void {
     const distanceMm = Math.abs(sprite.x - member.x) + Math.abs(sprite.y - member.y);
     if (sprite.view === 'top' && distanceMm < MAX_STREAK_LENGTH_MM) {
       streakPoints.push({ x: member.x, y: member.y }, { x: sprite.x, y: sprite.y });
     }
   }
 
-  function drawCrowd(canvas: SkCanvas, farm: Farm, view: FarmView): void {
+  function poseCrowd(farm: Farm, view: FarmView): boolean {
+    const isFading = updateCrowd(crowd, farm, view.frame, view.elapsedS);
     const { selectedAntId, followedAntId, time, speed, isReducedMotion } = view.frame;
     const { visibleRect } = view;
     const [left, top] = [visibleRect.x - CULLING_MARGIN_MM, visibleRect.y - CULLING_MARGIN_MM];
@@ -81,34 +83,39 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
       left + visibleRect.width + 2 * CULLING_MARGIN_MM,
       top + visibleRect.height + 2 * CULLING_MARGIN_MM,
     ];
-    const streakPoints: SkPoint[] | null = speed >= MIN_STREAK_SPEED && !isReducedMotion ? [] : null;
-    for (const batch of [opaqueBatch, ...fadeBatches]) batch.begin(view.pixelsPerMm);
+    const hasStreaks = speed >= MIN_STREAK_SPEED && !isReducedMotion;
+    streakPoints = [];
+    for (const batch of [rearBatch, frontBatch, ...fadeBatches]) batch.begin(view.pixelsPerMm);
 
     for (let index = 0; index < crowd.members.length; index++) {
       const member = crowd.members[index];
       const { ant, opacity } = member;
       const isStandingOutOfView =
         time >= ant.arriveTick && (ant.toX < left || ant.toX > right || ant.toY < top || ant.toY > bottom);
-      if (isStandingOutOfView || ant.id === selectedAntId || ant.id === followedAntId) {
+      if (opacity === 0 || isStandingOutOfView || ant.id === selectedAntId || ant.id === followedAntId) {
         member.x = NaN;
         continue;
       }
       poseSprite(farm, ant, member.lengthMm, view);
       const { x, y } = sprite;
       if (x > left && x < right && y > top && y < bottom) {
-        if (streakPoints !== null && sprite.isWalking) addStreak(streakPoints, member);
-        (opacity < 1 ? fadeBatches[(opacity * fadeBatches.length) | 0] : opaqueBatch).addAnt(sprite);
+        if (hasStreaks && sprite.isWalking) addStreak(member);
+        if (opacity < 1) fadeBatches[(opacity * fadeBatches.length) | 0].addAnt(sprite);
+        else if (ant.id % FRONT_ANT_INTERVAL === 0) frontBatch.addAnt(sprite);
+        else rearBatch.addAnt(sprite);
       }
       member.x = x;
       member.y = sprite.view === 'side' ? y - member.lengthMm * BODY_HEIGHT_RATIO : y;
     }
-
-    if (streakPoints?.length) canvas.drawPoints(graphics.PointMode.Lines, streakPoints, streakPaint);
-    fadeBatches.forEach((batch, index) => batch.draw(canvas, FADE_OPACITIES[index]));
-    opaqueBatch.draw(canvas);
+    return isFading;
   }
 
-  /** Draws the queen, the selected ant or the followed ant in front of the crowd. */
+  function drawRearCrowd(canvas: SkCanvas): void {
+    if (streakPoints.length > 0) canvas.drawPoints(graphics.PointMode.Lines, streakPoints, streakPaint);
+    fadeBatches.forEach((batch, index) => batch.draw(canvas, FADE_OPACITIES[index]));
+    rearBatch.draw(canvas);
+  }
+
   function drawFeaturedAnt(canvas: SkCanvas, farm: Farm, ant: Ant, view: FarmView): void {
     const { frame, pixelsPerMm, visibleRect } = view;
     const isQueen = ant.caste === 'queen';
@@ -122,23 +129,23 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     if (sprite.length * pixelsPerMm >= LIVE_ANT_MIN_LENGTH_PX) {
       liveAnts.drawLiveAnt(canvas, sprite, pixelsPerMm);
     } else {
-      opaqueBatch.begin(pixelsPerMm);
-      opaqueBatch.addAnt(sprite);
-      opaqueBatch.draw(canvas);
+      featuredBatch.begin(pixelsPerMm);
+      featuredBatch.addAnt(sprite);
+      featuredBatch.draw(canvas);
     }
-    if (ant.id === frame.selectedAntId) drawSelectionRing(canvas, { x: sprite.x, y: centerY }, sprite.length, view);
+    if (ant.id !== frame.selectedAntId) return;
+    // In the Ant cam close-up she is the only subject, and a ring would spoil the picture.
+    const ringOpacity = ant.id === frame.followedAntId ? 1 - view.magnification : 1;
+    drawSelectionRing(canvas, { x: sprite.x, y: centerY, length: sprite.length }, frame.camera.scale, ringOpacity);
   }
 
-  function draw(canvas: SkCanvas, farm: Farm, view: FarmView): boolean {
-    const { spriteBudget, selectedAntId, followedAntId } = view.frame;
-    const isFading = updateCrowd(crowd, farm, spriteBudget, view.elapsedS);
-    drawCrowd(canvas, farm, view);
+  function drawFeaturedAnts(canvas: SkCanvas, farm: Farm, view: FarmView): void {
+    const { selectedAntId, followedAntId } = view.frame;
     featuredPositions = [];
     for (const antId of new Set([farm.queen?.id ?? null, selectedAntId, followedAntId])) {
       const ant = antId === null ? undefined : farm.adultsById.get(antId);
       if (ant) drawFeaturedAnt(canvas, farm, ant, view);
     }
-    return isFading;
   }
 
   function findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null {
@@ -154,5 +161,11 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     return nearestId;
   }
 
-  return { draw, findDrawnAnt };
+  return {
+    poseCrowd,
+    drawRearCrowd,
+    drawFrontCrowd: (canvas) => frontBatch.draw(canvas),
+    drawFeaturedAnts,
+    findDrawnAnt,
+  };
 }

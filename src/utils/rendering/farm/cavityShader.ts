@@ -9,7 +9,9 @@ uniform shader looseGrains; // One stone per unit square.
 uniform float3 wallColor;
 uniform float3 lipColor;
 
-const float OUTLINE_NOISE_MM = 3.0;
+float getOutlineOffset(float3 patches) {
+  return patches.r * 4.4 + patches.g * 1.5;
+}
 
 float3 hashCell(float2 cell) {
   float3 value = fract(cell.xyx * float3(0.1031, 0.1030, 0.0973));
@@ -29,7 +31,7 @@ float4 sampleLooseGrain(float2 p, float cellSize, float2 axis, float2 band, floa
   if (dot(local, local) > 0.25) return float4(0.0);
 
   float3 coverage = mask.eval(center).rgb;
-  float edge = toDistance(coverage.r) + sampleNoise(center).r * OUTLINE_NOISE_MM;
+  float edge = toDistance(coverage.r) + getOutlineOffset(sampleNoise(center));
   if (edge < band.x || edge > band.y * (0.35 + random.y) || coverage.b > 0.55) return float4(0.0);
 
   float upness = smoothstep(-0.12, 0.2, mask.eval(center - float2(0.0, 1.2)).r - coverage.r);
@@ -50,13 +52,13 @@ half4 main(float2 p) {
   float roughness = 1.0 - 0.65 * timber;
   float3 grainColor = sampleGrain(p * mix(float2(1.0), float2(0.08, 1.6), step(0.5, timber)) + 11.0, defocus);
   float fine = grainColor.g - 0.5;
-  float outlineOffset = patches.r * OUTLINE_NOISE_MM * roughness;
+  float outlineOffset = getOutlineOffset(patches) * roughness;
   float smoothEdge = toDistance(coverage.r) + outlineOffset;
-  float edge = smoothEdge + fine * 0.9 * roughness;
+  float edge = smoothEdge + fine * mix(1.7, 0.7, smoothstep(0.35, 0.1, pixelSize)) * roughness;
   float ground = smoothstep(0.75, 0.3, coverage.b);
 
   // Light spills from the cavity onto the surrounding soil.
-  float3 spill = wallColor * wallColor * mix(0.1, 0.2, magnification) * sqrt(coverage.g) * (1.0 + 1.6 * fine);
+  float3 spill = wallColor * wallColor * mix(0.08, 0.16, magnification) * sqrt(coverage.g) * (1.0 + 1.6 * fine);
   float4 result = float4(spill, spill.r) * smoothstep(0.004, 0.04, coverage.g);
   if (smoothEdge > 2.6) return half4(result * ground);
 
@@ -72,17 +74,17 @@ half4 main(float2 p) {
   if (edge < softness) {
     // The hard-edged cast shadow is what makes the cavity read as concave.
     float towardLamp = toDistance(mask.eval(p - float2(1.9, 2.3)).r) + outlineOffset * 0.6;
-    float penumbra = mix(1.0, 1.9, magnification);
-    float lit = smoothstep(penumbra, -penumbra, towardLamp + patches.g * 2.0 + fine * 0.5 * (1.0 - magnification));
+    float penumbra = mix(0.8, 1.9, magnification);
+    float lit = smoothstep(penumbra, -penumbra, towardLamp + patches.g * 2.6 + fine * 0.9 * (1.0 - magnification));
     float relief = (patches.g - sampleNoise(p - float2(0.3, 0.6)).g) * roughness;
     float backGrain = mix(fine, softGrain.eval(p * 1.3).g - 0.5, magnification * (1.0 - timber));
     float3 baseColor = mix(wallColor, float3(0.96, 0.74, 0.45), timber);
-    float3 wall = baseColor * (1.0 + patches.g * 0.2 + relief * 0.5 + backGrain * mix(0.3, 0.5, timber));
+    float3 wall = baseColor * (1.0 + patches.g * 0.24 + relief * 0.8 + backGrain * mix(0.36 + 0.3 * magnification, 0.5, timber));
 
     // Rooms darken toward the vault and glow toward the floor.
     float vault = smoothstep(0.0, 0.42, mask.eval(p + float2(0.0, 4.0)).g - mask.eval(p - float2(0.0, 5.0)).g);
-    wall *= mix(float3(1.0), float3(0.8, 0.7, 0.6), vault * smoothstep(0.5, 0.8, coverage.g + vault * 0.2));
-    float3 shade = mix(float3(0.19, 0.12, 0.08), float3(0.72, 0.59, 0.47), smoothstep(0.3, -2.0, edge));
+    wall *= mix(float3(1.0), float3(0.78, 0.71, 0.64), vault * smoothstep(0.5, 0.8, coverage.g + vault * 0.2));
+    float3 shade = mix(float3(0.17, 0.12, 0.09), float3(0.68, 0.59, 0.52), smoothstep(0.3, -2.0, edge));
     float openness = max(smoothstep(0.3, -2.0, edge), upness);
     wall *= mix(shade, mix(float3(0.7, 0.6, 0.5), float3(1.0), openness), lit);
 
@@ -93,12 +95,12 @@ half4 main(float2 p) {
     float3 floorColor = mix(baseColor, lipColor, 0.6) * (0.92 + floorGrain * mix(0.6, 1.15, magnification));
     wall = mix(wall, floorColor, floorMask * mix(0.4, 0.95, lit));
 
-    wall = mix(wall / max(1.0, wall.r), soilColor, 0.07);
+    wall = mix(wall * 0.97 / max(1.0, wall.r * 0.97), soilColor, 0.07);
     result = mix(result, float4(wall, 1.0), smoothstep(softness, -softness, edge));
   }
   result *= ground;
 
-  float grainOpacity = smoothstep(0.42, 0.2, pixelSize) * (1.0 - defocus) * (1.0 - timber);
+  float grainOpacity = smoothstep(0.75, 0.3, pixelSize) * (1.0 - defocus) * (1.0 - timber);
   if (grainOpacity > 0.0 && smoothEdge > -1.5) {
     float4 stone = sampleLooseGrain(p, 1.05, float2(0.94, 0.34), float2(-0.3, 1.2), soilColor) * grainOpacity;
     result = result * (1.0 - stone.a) + stone;

@@ -60,7 +60,12 @@ function drawSnow(canvas: SkCanvas, scope: DrawingScope, { nest }: Farm): void {
 function drawDistanceShade(canvas: SkCanvas, scope: DrawingScope): void {
   const [clear, dark] = ['#14100c00', '#14100cf0'];
   const depthShade = scope.createLinearGradient([0, FARM_HEIGHT_MM - 30], [0, FARM_HEIGHT_MM + 70], [clear, dark]);
-  const sideShade = scope.createLinearGradient([-FARM_WIDTH_MM, 0], [2 * FARM_WIDTH_MM, 0], [dark, clear, clear, dark]);
+  const sideShade = scope.createLinearGradient(
+    [-FARM_WIDTH_MM, 0],
+    [2 * FARM_WIDTH_MM, 0],
+    [dark, clear, clear, dark],
+    [0, 0.28, 0.72, 1],
+  );
   canvas.drawPaint(scope.createPaint(depthShade));
   canvas.drawPaint(scope.createPaint(sideShade));
 }

@@ -1,16 +1,23 @@
 import type { Ant } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
+import type { SceneFrame } from '../../../types/scene';
+import type { Species } from '../../../types/species';
 import { clamp } from '../common/math';
 import { getDrawnLengthMm } from './antSize';
+import { claimCell, createStandingGrid, NO_CELL, releaseCell, type StandingGrid } from './standingGrid';
 
 /** A worker that is being drawn. */
 export interface CrowdMember {
   ant: Ant;
   lengthMm: number;
-  /** From 0 to 1; it rises after she joins and falls once isLeaving is set. */
+  /** From 0 to 1. */
   opacity: number;
   isLeaving: boolean;
-  /** Where the latest frame drew her; NaN before the first. */
+  /** The cell of her destination. With NO_CELL, another ant stands there, and she fades out behind her on arrival. */
+  cellIndex: number;
+  /** The startTick of the movement for which cellIndex was claimed. */
+  claimTick: number;
+  /** Where the latest frame drew her, or NaN. */
   x: number;
   y: number;
 }
@@ -19,30 +26,36 @@ export interface CrowdMember {
 export interface Crowd {
   members: CrowdMember[];
   memberIds: Set<number>;
-  /** The index in Farm.workers of the next candidate. */
+  grid: StandingGrid;
+  /** The index in Farm.workers of the latest candidate. */
   scanIndex: number;
 }
 
-/** Every worker of a colony up to this size is drawn. */
+type CrowdFrame = Pick<SceneFrame, 'time' | 'speed' | 'spriteBudget'>;
+
+/** In a colony of up to this many workers, every one is drawn at all times. */
+const MAX_UNTHINNED_WORKER_COUNT = 60;
 const MIN_CROWD_SIZE = 150;
 const MAX_CROWD_SIZE = 560;
 /** The cavity area that keeps one ant distinct from her neighbors, as a multiple of the square of her length. */
-const AREA_PER_ANT_RATIO = 1.05;
+const AREA_PER_ANT_RATIO = 0.95;
 const FADE_DURATION_S = 0.5;
-const CANDIDATES_PER_SECOND = 3600;
-/** A stride through Farm.workers that is prime, so that a partial scan still samples all ages. */
+const CANDIDATES_PER_SECOND = 1800;
+/** A prime stride through Farm.workers, so that a partial scan still samples all ages. */
 const SCAN_STRIDE = 7919;
 /** The number of ants by which priority members may exceed the limit before others make way for them. */
 const PRIORITY_MARGIN = 24;
 
-export function createCrowd(): Crowd {
-  return { members: [], memberIds: new Set(), scanIndex: 0 };
+function getTypicalLengthMm({ workerLengthMm: { min, max }, isPolymorphic }: Species): number {
+  return getDrawnLengthMm(min + (max - min) * (isPolymorphic ? 0.3 : 0.5), false);
+}
+
+export function createCrowd(species: Species): Crowd {
+  return { members: [], memberIds: new Set(), grid: createStandingGrid(getTypicalLengthMm(species)), scanIndex: 0 };
 }
 
 function getCrowdLimit({ nest, species }: Farm, spriteBudget: number): number {
-  const { min, max } = species.workerLengthMm;
-  const typicalLengthMm = getDrawnLengthMm(min + (max - min) * (species.isPolymorphic ? 0.3 : 0.5), false);
-  const legibleCount = nest.dugAreaMm2 / (AREA_PER_ANT_RATIO * typicalLengthMm ** 2);
+  const legibleCount = nest.dugAreaMm2 / (AREA_PER_ANT_RATIO * getTypicalLengthMm(species) ** 2);
   return Math.floor(Math.min(clamp(legibleCount, MIN_CROWD_SIZE, MAX_CROWD_SIZE), spriteBudget - PRIORITY_MARGIN));
 }
 
@@ -52,60 +65,87 @@ function hasPriority(farm: Farm, ant: Ant): boolean {
   return ant.foodItemId >= 0 && farm.foodItems.some(({ id, type }) => id === ant.foodItemId && type !== 'auto');
 }
 
-function addMember(crowd: Crowd, ant: Ant): void {
-  const lengthMm = getDrawnLengthMm(ant.sizeMm, false);
-  crowd.members.push({ ant, lengthMm, opacity: 0, isLeaving: false, x: NaN, y: NaN });
-  crowd.memberIds.add(ant.id);
-}
-
+/** Prefers workers whose destination is free, which spreads the crowd evenly over the nest. */
 function admitWorkers(crowd: Crowd, farm: Farm, limit: number, candidateCount: number): void {
   const { workers } = farm;
-  for (let count = 0; count < candidateCount; count++) {
+  const isThinned = workers.length > MAX_UNTHINNED_WORKER_COUNT;
+  for (let count = 0; count < candidateCount && crowd.members.length < limit + PRIORITY_MARGIN; count++) {
     crowd.scanIndex = (crowd.scanIndex + SCAN_STRIDE) % workers.length;
     const ant = workers[crowd.scanIndex];
-    const vacancyCount = limit - crowd.members.length;
-    const isAdmitted = vacancyCount > 0 || (vacancyCount > -PRIORITY_MARGIN && hasPriority(farm, ant));
-    if (isAdmitted && !crowd.memberIds.has(ant.id)) addMember(crowd, ant);
+    const isRequired = !isThinned || hasPriority(farm, ant);
+    if ((!isRequired && crowd.members.length >= limit) || crowd.memberIds.has(ant.id)) continue;
+    const cellIndex = claimCell(crowd.grid, ant.toX, ant.toY);
+    if (!isRequired && cellIndex === NO_CELL) continue;
+    const lengthMm = getDrawnLengthMm(ant.sizeMm, false);
+    crowd.members.push({
+      ant,
+      lengthMm,
+      opacity: 0,
+      isLeaving: false,
+      cellIndex,
+      claimTick: ant.startTick,
+      x: NaN,
+      y: NaN,
+    });
+    crowd.memberIds.add(ant.id);
   }
 }
 
-/** Resting ants leave first, and the others only if the crowd is still far too large. */
+/** Ants without a spot of their own leave first, then resting ants, and others only if far too many remain. */
 function dismissSurplus({ members }: Crowd, limit: number): void {
   if (members.length <= limit) return;
   let surplusCount = members.filter((member) => !member.isLeaving).length - limit;
-  for (const isRestingOnly of [true, false]) {
-    for (const member of members) {
-      if (surplusCount <= (isRestingOnly ? 0 : PRIORITY_MARGIN)) break;
-      if (member.isLeaving || (isRestingOnly && member.ant.task !== 'rest')) continue;
-      member.isLeaving = true;
+  const dismissWhere = (isDismissible: (member: CrowdMember) => boolean, toleratedCount: number): void => {
+    for (let index = 0; index < members.length && surplusCount > toleratedCount; index++) {
+      if (members[index].isLeaving || !isDismissible(members[index])) continue;
+      members[index].isLeaving = true;
       surplusCount--;
     }
-  }
+  };
+  dismissWhere(({ opacity, cellIndex }) => opacity === 0 && cellIndex === NO_CELL, 0);
+  dismissWhere(({ ant }) => ant.task === 'rest', 0);
+  dismissWhere(() => true, PRIORITY_MARGIN);
 }
 
 /** Removes the dead, fills or trims the crowd to its limit, and advances the fades. Returns true during a fade. */
-export function updateCrowd(crowd: Crowd, farm: Farm, spriteBudget: number, elapsedS: number): boolean {
-  const { members } = crowd;
+export function updateCrowd(
+  crowd: Crowd,
+  farm: Farm,
+  { time, speed, spriteBudget }: CrowdFrame,
+  elapsedS: number,
+): boolean {
+  const { members, grid } = crowd;
   const { workers } = farm;
+  const isThinned = workers.length > MAX_UNTHINNED_WORKER_COUNT;
   const limit = getCrowdLimit(farm, spriteBudget);
-  const candidateCount =
-    workers.length <= MIN_CROWD_SIZE ? workers.length : Math.ceil(elapsedS * CANDIDATES_PER_SECOND);
+  const candidateCount = isThinned ? Math.ceil(elapsedS * CANDIDATES_PER_SECOND) : workers.length;
   admitWorkers(crowd, farm, limit, Math.min(workers.length, candidateCount));
   dismissSurplus(crowd, limit);
 
-  const fadeStep = elapsedS / FADE_DURATION_S;
+  const fadeStep = (elapsedS / FADE_DURATION_S) * Math.sqrt(Math.max(1, speed));
   let isFading = false;
   let keptCount = 0;
   for (let index = 0; index < members.length; index++) {
     const member = members[index];
     const { ant } = member;
-    if (member.isLeaving || member.opacity < 1) {
-      member.opacity = member.isLeaving ? member.opacity - fadeStep : Math.min(1, member.opacity + fadeStep);
-      isFading ||= member.opacity < 1;
+    if (member.claimTick !== ant.startTick) {
+      releaseCell(grid, member.cellIndex);
+      member.cellIndex = claimCell(grid, ant.toX, ant.toY);
+      member.claimTick = ant.startTick;
     }
-    if (workers[ant.workerIndex] === ant && member.opacity >= 0) members[keptCount++] = member;
-    else crowd.memberIds.delete(ant.id);
+    const isHidden = member.isLeaving || (member.cellIndex === NO_CELL && isThinned && time >= ant.arriveTick);
+    if (member.opacity !== (isHidden ? 0 : 1)) {
+      member.opacity = clamp(member.opacity + (isHidden ? -fadeStep : fadeStep), 0, 1);
+      isFading ||= member.opacity !== (isHidden ? 0 : 1);
+    }
+    const hasLeft = member.opacity === 0 && isHidden && (member.isLeaving || ant.task === 'rest');
+    if (!hasLeft && workers[ant.workerIndex] === ant) {
+      members[keptCount++] = member;
+    } else {
+      releaseCell(grid, member.cellIndex);
+      crowd.memberIds.delete(ant.id);
+    }
   }
   members.length = keptCount;
-  return isFading || keptCount < Math.min(limit, workers.length);
+  return isFading;
 }

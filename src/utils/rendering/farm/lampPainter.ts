@@ -2,6 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Habitat } from '../../../types/farm';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../../simulation/farm/farmGeometry';
+import { DEFAULT_LIGHT_COLOR } from '../../simulation/farm/habitat';
 import { mixHexColors, parseHexColor } from '../common/color';
 import type { DrawingScope } from '../common/drawingScope';
 import { lerp, smoothstep } from '../common/math';
@@ -16,7 +17,7 @@ export interface LampPainter {
 }
 
 /** The artwork is painted as if under a lamp of this color. */
-const PAINTED_LAMP_COLOR = parseHexColor('#ffd9a0');
+const PAINTED_LAMP_COLOR = parseHexColor(DEFAULT_LIGHT_COLOR);
 /** The share of a colored lamp's tint that is applied; the remainder keeps the ants legible. */
 const TINT_STRENGTH = 0.72;
 const VIEWING_LIGHT_GAINS = [0.62, 0.2, 0.15];
@@ -45,7 +46,7 @@ export function getLightGains(settings: LightSettings): number[] {
 }
 
 export function createLampPainter(scope: DrawingScope, drawScenery: SceneryPainter): LampPainter {
-  const airColors = ['#6c5a2c', '#4c5030', '#34482e', '#6c7c46'];
+  const airColors = ['#6c5c28', '#4c5028', '#364828', '#6c7c40'];
   const airPaint = scope.createPaint(
     scope.createLinearGradient([0, 0], [0, AIR_RECT.height], airColors, [0, 0.2, 0.56, 1]),
   );
@@ -63,7 +64,7 @@ export function createLampPainter(scope: DrawingScope, drawScenery: SceneryPaint
     drawAir(canvas, habitat) {
       const { color, intensity } = getLampLight(habitat);
       canvas.drawRect(AIR_RECT, airPaint);
-      const tint = mixHexColors(color, '#ffc060', 0.4);
+      const tint = mixHexColors(color, '#ffc858', 0.62);
       drawScenery(canvas, 'lampGlow', { x: FARM_WIDTH_MM / 2, y: 0, tint, opacity: intensity ** 0.7 });
     },
     drawLight(canvas, habitat) {
@@ -78,7 +79,7 @@ export function createLampPainter(scope: DrawingScope, drawScenery: SceneryPaint
         canvas.drawRect(GLASS_RECT, brighteningPaint);
       }
       if (habitat.heatMatOn) {
-        heatPaint.setAlphaf(lerp(0.12, 1, smoothstep(18, 36, habitat.heatTargetC) ** 2));
+        heatPaint.setAlphaf(lerp(0.12, 1, smoothstep(20, 36, habitat.heatTargetC) ** 3));
         canvas.drawRect(HEAT_GLOW_RECT, heatPaint);
       }
     },

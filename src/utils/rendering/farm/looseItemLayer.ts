@@ -89,7 +89,9 @@ export function createLooseItemLayer(graphics: Graphics, sprites: AntSprites): F
     draw(canvas, farm, view) {
       batch.begin(view.pixelsPerMm);
       addShedWings(batch, farm);
-      for (const item of farm.foodItems) if (item.remainingUg > 0) addFoodItem(batch, farm, item, view.frame.time);
+      // A nest without a queen is outdoors, where there is no dish.
+      for (const item of farm.queen ? farm.foodItems : [])
+        if (item.remainingUg > 0) addFoodItem(batch, farm, item, view.frame.time);
       for (const { id, x, y, sizeMm } of farm.corpses.slice(0, MAX_CORPSE_COUNT)) {
         const lengthMm = getDrawnLengthMm(sizeMm, false) * 0.7;
         batch.addItem('corpse', id, x, y - lengthMm * 0.2, hashToFloat(id, 6) - 0.5, lengthMm);

@@ -6,8 +6,10 @@ import type { FarmImages, FarmRendererOptions, FarmView } from '../../../types/f
 import type { Graphics } from '../../../types/graphics';
 import type { Rectangle, SceneFrame } from '../../../types/scene';
 import { loadAntSprites } from '../ant/antSprites';
+import { withTransform } from '../common/canvas';
 import { createDrawingScope, type DrawingScope } from '../common/drawingScope';
 import { type AntLayer, createAntLayer } from './antLayer';
+import { createDefocusPainter } from './defocusPainter';
 import { disposeFarmImages, loadFarmImages } from './farmImages';
 import { advanceFade, createFarmView, GLASS_RECT } from './farmView';
 import { createGroundPainter } from './groundPainter';
@@ -32,7 +34,7 @@ export interface Surroundings {
   /** Behind the soil. */
   drawAir(view: FarmView): void;
   /** In front of the soil and behind the ants. */
-  drawFixtures?(view: FarmView): void;
+  drawFixtures(view: FarmView): void;
   /** In front of the ants. */
   drawLight(view: FarmView): void;
 }
@@ -48,6 +50,8 @@ export interface NestScene extends Pick<AntLayer, 'findDrawnAnt'> {
 }
 
 const DEFOCUS_FADE_DURATION_S = 0.4;
+/** The opacity that the other workers lose in the Ant cam, so that the followed ant stands out from them. */
+const CROWD_FADING = 0.5;
 const BACKDROP_RECT = { ...GLASS_RECT, height: BACKDROP_HEIGHT_MM };
 /** Plants are recorded again each time their cover grows by one of this many steps. */
 const COVER_STEP_COUNT = 200;
@@ -63,18 +67,11 @@ function drawInMillimeters(graphics: Graphics, canvas: SkCanvas, view: FarmView,
   canvas.restore();
 }
 
-/** Runs draw for the glass's own width, and for its mirror image on each side that is in view. */
-function drawMirrored(canvas: SkCanvas, { visibleRect }: FarmView, draw: () => void): void {
+/** Runs draw for the glass's own width, and for a copy on each side that is in view. */
+function drawRepeated(canvas: SkCanvas, { visibleRect }: FarmView, draw: () => void): void {
   draw();
-  for (const edgeX of [0, GLASS_RECT.width]) {
-    const isBeyondEdgeVisible = edgeX === 0 ? visibleRect.x < 0 : visibleRect.x + visibleRect.width > edgeX;
-    if (!isBeyondEdgeVisible) continue;
-    canvas.save();
-    canvas.translate(2 * edgeX, 0);
-    canvas.scale(-1, 1);
-    draw();
-    canvas.restore();
-  }
+  if (visibleRect.x < 0) withTransform(canvas, { x: -GLASS_RECT.width }, draw);
+  if (visibleRect.x + visibleRect.width > GLASS_RECT.width) withTransform(canvas, { x: GLASS_RECT.width }, draw);
 }
 
 function createBackdropPainter(
@@ -104,6 +101,7 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
   const drawScenery = createSceneryPainter(scope, images.scenery);
   const drawBackdrop = createBackdropPainter(scope, images);
   const drawVignette = createVignettePainter(scope);
+  const drawDefocused = createDefocusPainter(scope);
   const groundPainter = createGroundPainter(scope, images, palette);
   const ants = createAntLayer(scope, options.speciesId, sprites);
   const mask = scope.track(createNestMask(graphics));
@@ -121,9 +119,9 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
     const ground = { farm, view, mask: mask.update(nest, view.elapsedS), defocus: followingRatio * view.magnification };
     const covers = [vegetation.mossCover, vegetation.grassCover].map((cover) => Math.round(cover * COVER_STEP_COUNT));
     const plantKey = `${nest.shapeSeed} ${nest.mound.heightMm} ${covers} ${vegetation.tint}`;
-    drawMirrored(canvas, view, () => drawBackdrop(canvas, vegetation.grassCover));
+    drawRepeated(canvas, view, () => drawBackdrop(canvas, vegetation.grassCover));
     groundPainter.drawSoil(canvas, ground);
-    drawMirrored(canvas, view, () => {
+    drawRepeated(canvas, view, () => {
       pebbles.draw(canvas, farm, view);
       rootCache.draw(canvas, plantKey, (pictureCanvas) => drawRoots(pictureCanvas, drawScenery, nest, vegetation));
     });
@@ -138,18 +136,21 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
     followingRatio = advanceFade(followingRatio, followingTarget, DEFOCUS_FADE_DURATION_S, view);
     if (view.visibleRect.width <= 0 || view.visibleRect.height <= 0) return false;
 
-    const pendingStates = [followingRatio !== followingTarget];
+    const defocus = followingRatio * view.magnification;
+    const pendingStates = [followingRatio !== followingTarget, ants.poseCrowd(farm, view)];
     drawInMillimeters(graphics, canvas, view, () => {
       surroundings.drawAir(view);
       drawGround(canvas, farm, view, surroundings.vegetation);
-      pendingStates.push(roomContents.draw(canvas, farm, view));
       looseItems.draw(canvas, farm, view);
-      surroundings.drawFixtures?.(view);
+      surroundings.drawFixtures(view);
       scent.draw(canvas, farm, view);
-      pendingStates.push(ants.draw(canvas, farm, view));
+      drawDefocused(canvas, defocus, CROWD_FADING, () => ants.drawRearCrowd(canvas));
+      drawDefocused(canvas, defocus, 0, () => pendingStates.push(roomContents.draw(canvas, farm, view)));
+      drawDefocused(canvas, defocus, CROWD_FADING, () => ants.drawFrontCrowd(canvas));
+      ants.drawFeaturedAnts(canvas, farm, view);
       surroundings.drawLight(view);
     });
-    drawVignette(canvas, view, followingRatio * view.magnification);
+    drawVignette(canvas, view, defocus);
     pendingStates.push(drawLabels(canvas, farm, view), scent.isFading(), !mask.isCurrent(farm.nest));
     return pendingStates.includes(true);
   }

@@ -24,11 +24,11 @@ interface Pebble {
 
 /** Large stones keep to the gravel at the bottom and to the sides, where the ants seldom dig. */
 const PEBBLE_GROUPS = [
-  { zone: 'soil', count: 430, minSizeMm: 1.8, maxSizeMm: 4.4 },
-  { zone: 'soil', count: 70, minSizeMm: 4, maxSizeMm: 9 },
-  { zone: 'sides', count: 16, minSizeMm: 8, maxSizeMm: 17 },
-  { zone: 'gravel', count: 240, minSizeMm: 2.5, maxSizeMm: 8 },
-  { zone: 'gravel', count: 56, minSizeMm: 8, maxSizeMm: 20 },
+  { zone: 'soil', count: 430, minSizeMm: 2.4, maxSizeMm: 5.5 },
+  { zone: 'soil', count: 80, minSizeMm: 5, maxSizeMm: 11 },
+  { zone: 'sides', count: 16, minSizeMm: 10, maxSizeMm: 21 },
+  { zone: 'gravel', count: 240, minSizeMm: 3, maxSizeMm: 10 },
+  { zone: 'gravel', count: 60, minSizeMm: 11, maxSizeMm: 25 },
 ] as const;
 const CLUSTER_COUNT = 22;
 
@@ -45,7 +45,7 @@ function createPebbles(palette: SoilPalette): Pebble[] {
     sides: (index: number) => ({ x: Math.abs((index % 2) * FARM_WIDTH_MM - random() * 34), y: nextSoilY() + 6 }),
     gravel: (index: number, count: number, size: number) => ({
       x: ((index + random()) / count) * FARM_WIDTH_MM,
-      y: FARM_HEIGHT_MM + 1 - Math.abs(nextNormal()) * (size > 8 ? 11 : 15),
+      y: FARM_HEIGHT_MM + 1 - Math.abs(nextNormal()) * (size > 10 ? 11 : 15),
     }),
   };
   return PEBBLE_GROUPS.flatMap(({ zone, count, minSizeMm, maxSizeMm }) =>
@@ -54,10 +54,10 @@ function createPebbles(palette: SoilPalette): Pebble[] {
       const { x, y } = createPosition[zone](index, count, size);
       const stoneColor = mixHexColors(
         palette.stones[Math.floor(random() * palette.stones.length)],
-        palette.beds[1],
+        palette.beds[2],
         0.3,
       );
-      const color = mixHexColors(stoneColor, '#140a02', 0.26 * smoothstep(220, FARM_HEIGHT_MM, y));
+      const color = mixHexColors(stoneColor, '#140a02', 0.18 * smoothstep(220, FARM_HEIGHT_MM, y));
       return { x, y, size, color, variant: Math.floor(random() * PEBBLE_COLUMN_COUNT ** 2) };
     }),
   );

@@ -64,6 +64,7 @@ export function createRoomContentsLayer(
         y,
         scale: pile.halfWidthMm * 1.1,
         scaleY: pile.heightMm * 0.62,
+        opacity: 0.7,
       });
       const items = listPileItems(room, pile);
       for (const item of items) batch.addItem(item.kind, item.variant, item.x, item.y, item.angle, item.lengthMm);

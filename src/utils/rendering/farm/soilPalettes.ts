@@ -26,7 +26,7 @@ export const SOIL_PALETTES: Record<SoilId, SoilPalette> = {
   sand: {
     beds: ['#7a5630', '#d0a460', '#ecca88', '#c48c4c', '#f6e0b0', '#dcb068', '#a87c4c'],
     grainContrast: 0.6,
-    wall: '#dca05c',
+    wall: '#d69a58',
     lip: '#ffdf9f',
     spoil: '#dcae68',
     stones: ['#e8dcc4', '#a89884', '#c8a070', '#80766c'],
@@ -42,7 +42,7 @@ export const SOIL_PALETTES: Record<SoilId, SoilPalette> = {
   chalk: {
     beds: ['#5c5040', '#c4b89e', '#e8e0cc', '#b4a88e', '#f4eedd', '#d2c7ae', '#a39a88'],
     grainContrast: 0.55,
-    wall: '#c8b088',
+    wall: '#bea67e',
     lip: '#fffaea',
     spoil: '#e0d6be',
     stones: ['#4c4e54', '#f4f0e4', '#74767a', '#d8d0bc'],

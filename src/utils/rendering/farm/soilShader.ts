@@ -20,12 +20,13 @@ half4 main(float2 p) {
 
   float3 patches = sampleNoise(p * float2(0.7, 1.0));
   float3 coarse = clod.eval(float2(p.x + p.y * 0.21, p.y - p.x * 0.21)).rgb;
-  float3 color = beds.eval(p + float2(0.0, (coarse.g - 0.5) * mix(5.0, 1.0, magnification) + (fine.r - 0.5) * 2.0)).rgb;
+  float3 color = beds.eval(p + float2(0.0, patches.g * 3.0 + (coarse.g - 0.5) * mix(7.0, 1.0, magnification) + (fine.r - 0.5) * 2.0)).rgb;
   float spoil = smoothstep(groundY + 1.0, groundY - 6.0, p.y + patches.g * 10.0 + (coarse.g - 0.5) * 7.0);
   color = mix(color, spoilColor * mix(1.25, 0.95, smoothstep(0.0, 3.5, depth)), spoil);
 
-  float coarseness = mix(0.2, 0.6, max(spoil, smoothstep(-0.15, 0.2, patches.b))) * (1.0 - 0.8 * magnification);
-  float contrast = grainContrast * mix(0.66, 1.05, magnification);
+  color *= mix(0.84 + patches.g * 0.36 + patches.b * 0.16, 0.95, max(spoil, 1.0 - grainContrast));
+  float coarseness = mix(0.3, 0.75, max(spoil, smoothstep(-0.15, 0.2, patches.b))) * (1.0 - 0.8 * magnification);
+  float contrast = grainContrast * mix(0.8, 1.15, magnification);
   color *= mix(float3(1.0), fine * 2.0, contrast) * mix(float3(1.0), coarse * 1.95, coarseness * grainContrast);
   color *= 1.0 + float3(0.34, 0.3, 0.2) * smoothstep(3.5, 0.0, depth) * (1.0 - spoil);
 

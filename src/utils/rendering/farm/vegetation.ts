@@ -78,7 +78,7 @@ export function drawRoots(
       y: getGroundY(nest, x) + 2,
       scale,
       isMirrored: index % 2 === 1,
-      opacity: 0.55 + grassCover,
+      opacity: 0.6 + grassCover * 0.2,
     }),
   );
 }
@@ -105,7 +105,7 @@ export function drawPlants(
     const x = (index + hashToFloat(index, 1) * 0.6) * (FARM_WIDTH_MM / MOSS_SITE_COUNT);
     // Moss starts on the damp side, under the mister, and spreads from there.
     const minCover = hashToFloat(index, 2) * 0.35 + (1 - x / FARM_WIDTH_MM) * 0.25 - 0.06;
-    const scale = lerp(0.7, 1.1, hashToFloat(index, 3)) * getGrowth(x, mossCover, Math.max(0, minCover));
+    const scale = lerp(0.7, 1.35, hashToFloat(index, 3)) * getGrowth(x, mossCover, Math.max(0, minCover));
     const name = hashToFloat(index, 4) < 0.5 ? 'roundMoss' : 'flatMoss';
     drawScenery(canvas, name, { x, y: getSurfaceY(nest, x), scale, isMirrored: index % 3 === 0, tint });
   }
