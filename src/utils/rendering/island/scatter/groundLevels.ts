@@ -1,0 +1,113 @@
+import { lerp, smoothstep } from '../../common/math';
+import { NO_TINT } from '../sprites/atlasBatch';
+import type { GroundSpriteName } from '../sprites/spriteCatalog';
+import { ZOOM_RANGES } from '../zoomLevels';
+import type { Placement, ScatterLevel } from './scatterLevel';
+import type { Site } from './site';
+
+const COVER_PASS = { humus: 0, litter: 1, plants: 2 };
+const GRASSY_HUMUS_TINT = Float32Array.of(0.15, 0.21, 0.07, 0.8);
+const PEATY_HUMUS_TINT = Float32Array.of(0.15, 0.1, 0.06, 0.72);
+const GRIT_TINT = Float32Array.of(0.9, 0.88, 0.86, 1);
+
+/** Returns 1 on turf and 0 on open sand, rock and water. */
+function getFertility(site: Site): number {
+  return site.isDry ? smoothstep(0.6, 0.3, site.sand) * smoothstep(0.6, 0.35, site.rock) : 0;
+}
+
+function placeLitter(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+  const fertility = getFertility(site);
+  const leafChance = fertility * (0.16 + site.woodland * 0.5 - site.heath * 0.13);
+  if (chance < leafChance) return { name: 'leaf', radiusM: lerp(0.042, 0.06, size) };
+  const mossChance = fertility * (0.62 + site.wetland * 0.2 - site.heath * 0.25 + site.getPatch(0.7, 20) * 0.3);
+  return 1 - chance < mossChance ? { name: 'moss', radiusM: lerp(0.045, 0.07, size) } : null;
+}
+
+function placeSmallPlant(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+  const fertility = getFertility(site);
+  if (chance < fertility * site.heath * 0.8) return { name: 'heatherSprig', radiusM: lerp(0.045, 0.075, size) };
+  const openness = fertility * (site.meadow + site.wetland * 0.6 + site.woodland * 0.3);
+  if (1 - chance < openness * 0.09) return { name: 'daisy', radiusM: lerp(0.011, 0.016, size), tint: NO_TINT };
+  return 1 - chance < openness * 0.5 ? { name: 'clover', radiusM: lerp(0.032, 0.046, size) } : null;
+}
+
+function placeDebris(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+  if (!site.isDry) return null;
+  const woodland = site.woodland * getFertility(site);
+  if (chance < 0.05 + woodland * 0.16 - site.sand * 0.04) return { name: 'twig', radiusM: lerp(0.055, 0.085, size) };
+  if (chance < 0.03 + woodland * 0.3) return { name: 'acorn', radiusM: lerp(0.015, 0.019, size) };
+  if (1 - chance < site.sand * 0.06) return { name: 'shell', radiusM: lerp(0.011, 0.02, size) };
+  const pebbleChance = 0.3 + site.rock * 0.6 + site.heath * 0.2 - site.sand * 0.18;
+  return 1 - chance < pebbleChance ? { name: 'pebble', radiusM: 0.007 + size * size * 0.014 } : null;
+}
+
+export const TUFT_LEVEL: ScatterLevel<GroundSpriteName> = {
+  tileSizeM: 3,
+  reachM: 0.35,
+  passes: [{ zoomRange: ZOOM_RANGES.tufts, shadowOpacity: 0 }],
+  layers: [
+    {
+      passIndex: 0,
+      spacingM: 0.19,
+      clearanceM: 0.1,
+      maxTurn: 0.8,
+      place(site, chance, size) {
+        const radiusM = lerp(0.1, 0.155, size);
+        const density = getFertility(site) * (0.9 - site.woodland * 0.55 - site.heath * 0.55);
+        if (chance < density * (0.85 + site.getPatch(1.7, 21) * 0.5)) return { name: 'tuft', radiusM };
+        const isMarram =
+          site.isDry && site.coastM > 3 && 1 - chance < site.dunes * smoothstep(0.2, 0.8, site.getPatch(2.3, 22)) * 0.5;
+        return isMarram ? { name: 'dryTuft', radiusM } : null;
+      },
+    },
+  ],
+};
+
+export const COVER_LEVEL: ScatterLevel<GroundSpriteName> = {
+  tileSizeM: 1,
+  reachM: 0.25,
+  passes: [
+    { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0 },
+    { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0.62 },
+    { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0.62 },
+  ],
+  layers: [
+    {
+      passIndex: COVER_PASS.humus,
+      spacingM: 0.1,
+      clearanceM: 0.05,
+      maxTurn: Math.PI,
+      place: (site, chance, size) =>
+        chance < getFertility(site)
+          ? {
+              name: 'humus',
+              radiusM: lerp(0.11, 0.15, size),
+              tint: size < site.meadow * 0.8 + site.wetland ? GRASSY_HUMUS_TINT : PEATY_HUMUS_TINT,
+            }
+          : null,
+    },
+    { passIndex: COVER_PASS.litter, spacingM: 0.078, clearanceM: 0, maxTurn: 0.7, place: placeLitter },
+    { passIndex: COVER_PASS.plants, spacingM: 0.13, clearanceM: -0.5, maxTurn: 0.6, place: placeDebris },
+    { passIndex: COVER_PASS.plants, spacingM: 0.11, clearanceM: 0, maxTurn: 0.6, place: placeSmallPlant },
+  ],
+};
+
+export const FINE_LITTER_LEVEL: ScatterLevel<GroundSpriteName> = {
+  tileSizeM: 0.25,
+  reachM: 0.03,
+  passes: [{ zoomRange: ZOOM_RANGES.fineLitter, shadowOpacity: 0.4 }],
+  layers: [
+    {
+      passIndex: 0,
+      spacingM: 0.017,
+      clearanceM: -0.5,
+      maxTurn: 0.8,
+      place(site, chance, size) {
+        if (!site.isDry) return null;
+        if (chance < getFertility(site) * 0.1) return { name: 'fragment', radiusM: 0.0025 + size ** 3 * 0.007 };
+        if (chance < 0.3 + site.sand * 0.45) return null;
+        return { name: chance > 0.85 ? 'pebble' : 'grit', radiusM: 0.0006 + size ** 7 * 0.0036, tint: GRIT_TINT };
+      },
+    },
+  ],
+};

@@ -1,0 +1,36 @@
+import type { IslandWeather } from '../../../../types/island';
+import type { SkyState } from '../../../../types/sky';
+import { lerp, smoothstep } from '../../common/math';
+
+type Light = [red: number, green: number, blue: number];
+
+/** Night stays bright enough to watch the ants. */
+const MOONLIGHT: Light = [0.34, 0.42, 0.68];
+const DAYLIGHT: Light = [1, 1, 1];
+const TWILIGHT: Light = [0.98, 0.7, 0.58];
+const OVERCAST_LIGHT: Light = [0.84, 0.87, 0.94];
+const STORM_LIGHT: Light = [0.5, 0.5, 0.7];
+const DROUGHT_LIGHT: Light = [1, 0.95, 0.82];
+/** The Scent view dims the land, so that the trails glow. */
+const SCENT_LIGHT: Light = [0.42, 0.46, 0.6];
+
+function mixLights(start: Light, end: Light, fraction: number): Light {
+  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction), lerp(start[2], end[2], fraction)];
+}
+
+/** Returns the factor for each color channel. Of the sky, the weather and the Scent view, the darkest wins. */
+export function getSkyLight(
+  { daylight, twilight }: Pick<SkyState, 'daylight' | 'twilight'>,
+  { cloudCover, storm, drought }: Pick<IslandWeather, 'cloudCover' | 'storm' | 'drought'>,
+  isScentVisible: boolean,
+): number[] {
+  const timeLight = mixLights(mixLights(MOONLIGHT, DAYLIGHT, daylight), TWILIGHT, twilight * 0.6);
+  const fairLight = mixLights(DAYLIGHT, DROUGHT_LIGHT, drought);
+  const weatherLight = mixLights(
+    mixLights(fairLight, OVERCAST_LIGHT, smoothstep(0.6, 0.85, cloudCover)),
+    STORM_LIGHT,
+    storm,
+  );
+  const viewLight = isScentVisible ? SCENT_LIGHT : DAYLIGHT;
+  return timeLight.map((channel, index) => Math.min(channel, weatherLight[index], viewLight[index]));
+}

@@ -1,0 +1,58 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Graphics } from '../../../src/types/graphics';
+import { clamp } from '../../../src/utils/rendering/common/math';
+import type { Rgb } from '../geometry';
+
+/** A square of premultiplied RGBA values in [0, 1]. */
+export interface Bitmap {
+  size: number;
+  pixels: Float32Array;
+}
+
+export function createOpaqueBitmap(size: number, getColor: (column: number, row: number) => Rgb): Bitmap {
+  const pixels = new Float32Array(size * size * 4).fill(1);
+  for (let index = 0; index < size * size; index++) {
+    pixels.set(getColor(index % size, Math.floor(index / size)), index * 4);
+  }
+  return { size, pixels };
+}
+
+export function halveBitmap({ size, pixels }: Bitmap): Bitmap {
+  const halfSize = size / 2;
+  const rowLength = size * 4;
+  const halved = new Float32Array(halfSize * halfSize * 4).map((_, index) => {
+    const pixelIndex = index >> 2;
+    const source = Math.floor(pixelIndex / halfSize) * 2 * rowLength + (pixelIndex % halfSize) * 8 + (index & 3);
+    return (pixels[source] + pixels[source + 4] + pixels[source + rowLength] + pixels[source + rowLength + 4]) / 4;
+  });
+  return { size: halfSize, pixels: halved };
+}
+
+/** Applies two box blurs to a square field. Each pass blurs the rows and transposes the result. */
+export function blurField(field: Float32Array, size: number, radius: number, isTiled = false): Float32Array {
+  const resolveColumn = (column: number): number => (isTiled ? (column + size) % size : clamp(column, 0, size - 1));
+  let source = field;
+  for (let pass = 0; pass < 4; pass++) {
+    const transposed = new Float32Array(size * size);
+    for (let row = 0; row < size; row++) {
+      const start = row * size;
+      let sum = 0;
+      for (let column = -radius; column <= radius; column++) sum += source[start + resolveColumn(column)];
+      for (let column = 0; column < size; column++) {
+        transposed[column * size + row] = sum / (2 * radius + 1);
+        sum += source[start + resolveColumn(column + radius + 1)] - source[start + resolveColumn(column - radius)];
+      }
+    }
+    source = transposed;
+  }
+  return source;
+}
+
+export function convertBitmapToImage({ Skia, AlphaType, ColorType }: Graphics, { size, pixels }: Bitmap): SkImage {
+  const bytes = Uint8Array.from(pixels, (value) => Math.round(clamp(value, 0, 1) * 255));
+  const info = { width: size, height: size, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
+  const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), size * 4);
+  if (!image) throw new Error(`Cannot create an image of size ${size}`);
+  return image;
+}
