@@ -93,9 +93,15 @@ export interface Route {
   startNodeId: number;
   endNodeId: number;
   tunnels: Tunnel[];
-  /** The points to walk, with one extrapolated point before the first and after the last. */
-  points: PathPoint[];
+  /** The steps left out at the start. A route begins and ends just inside a room, not at its centre. */
+  skippedStepCount: number;
+  entry: PathPoint;
+  exit: PathPoint;
+  /** The point before exit. */
+  approach: PathPoint;
   lengthMm: number;
+  /** Filled in by getRoutePoints when the route is first drawn. */
+  points: PathPoint[] | null;
 }
 
 /** Derived from the graph on demand. It is not saved and does not affect any outcome. */

@@ -48,7 +48,10 @@ function restoreRecords({ nextNoteId, nextWeatherEventId, noteMemory }: ColonySt
 /** Rebuilds a colony that continues exactly as the original would. Throws when snapshot holds a bad value. */
 export function restoreColony(snapshot: ColonySnapshot, terrain: Terrain | null): Colony {
   const { state, island, tick } = snapshot;
-  assertValid(state.modelVersion === MODEL_VERSION, `modelVersion is ${state.modelVersion}`);
+  assertValid(
+    isCount(state.modelVersion) && state.modelVersion <= MODEL_VERSION,
+    `modelVersion is ${state.modelVersion}`,
+  );
   assertValid(SPECIES_IDS.includes(snapshot.speciesId), `speciesId is ${snapshot.speciesId}`);
   assertValid(isCount(tick), `tick is ${tick}`);
   assertValid(

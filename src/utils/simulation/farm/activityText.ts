@@ -30,7 +30,7 @@ const ACTIVITY_TEXTS: Record<AntTask, [onTheWay: string, atWork: string] | strin
   huntSpringtail: 'Stalking a springtail',
   carryFoodHome: 'Carrying {load} home and laying a trail',
   carryFoodDown: 'Carrying {load} to the stores',
-  storeFood: 'Putting {load} in store',
+  storeFood: ['Carrying {load} to the stores', 'Putting {load} in store'],
   walkToPort: 'Leaving for the island',
   climbToPort: 'Climbing to the port',
   collectCorpse: ['Going to fetch a dead nestmate', 'Lifting a dead nestmate'],

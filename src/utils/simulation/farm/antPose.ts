@@ -1,6 +1,6 @@
 import type { Ant, AntPose } from '../../../types/ant';
 import type { FarmNest, Route } from '../../../types/farmNest';
-import { PATH_STEP_MM } from './nest/routes';
+import { getRoutePoints, PATH_STEP_MM } from './nest/routePath';
 import { getSurfaceY } from './nest/surface';
 
 // Poses are only drawn and never feed back into the rules, so engine-dependent rounding is harmless here.
@@ -32,7 +32,7 @@ function turnTowards(fromHeading: number, toHeading: number, ratio: number): num
 /** Measures the movement that the ant has just been given. Sets pathLengthMm and the fields that only poses read. */
 export function measureMovement(ant: Ant): void {
   const { route } = ant;
-  const entry = route ? route.points[1] : null;
+  const entry = route && route.entry;
   const leadInX = (entry ? entry.x : ant.toX) - ant.fromX;
   const leadInY = (entry ? entry.y : ant.toY) - ant.fromY;
   ant.walkedMm += ant.pathLengthMm;
@@ -44,7 +44,7 @@ export function measureMovement(ant: Ant): void {
     ant.endHeading = ant.leadInHeading;
     return;
   }
-  const exit = route.points[route.points.length - 2];
+  const { exit } = route;
   const leadOutX = ant.toX - exit.x;
   const leadOutY = ant.toY - exit.y;
   const leadOutMm = sqrt(leadOutX * leadOutX + leadOutY * leadOutY);
@@ -52,10 +52,8 @@ export function measureMovement(ant: Ant): void {
   ant.endHeading = leadOutMm > 0.2 ? atan2(leadOutY, leadOutX) : getExitHeading(route);
 }
 
-function getExitHeading({ points }: Route): number {
-  const exit = points[points.length - 2];
-  const beyond = points[points.length - 1];
-  return atan2(beyond.y - exit.y, beyond.x - exit.x);
+function getExitHeading({ exit, approach }: Route): number {
+  return atan2(exit.y - approach.y, exit.x - approach.x);
 }
 
 function setSurfacePose(nest: FarmNest, x: number, isFacingRight: boolean, pose: AntPose): void {
@@ -71,9 +69,10 @@ function setRoutePose(ant: Ant, route: Route, distanceMm: number, pose: AntPose)
   const position = distanceMm / PATH_STEP_MM + 0.5;
   const index = position | 0;
   const fraction = position - index;
-  const previous = route.points[index];
-  const current = route.points[index + 1];
-  const next = route.points[index + 2];
+  const points = route.points ?? getRoutePoints(route);
+  const previous = points[index];
+  const current = points[index + 1];
+  const next = points[index + 2];
   const inX = (current.x - previous.x) * (1 - fraction);
   const inY = (current.y - previous.y) * (1 - fraction);
   const outX = (next.x - current.x) * fraction;
@@ -97,7 +96,7 @@ function setRoutePose(ant: Ant, route: Route, distanceMm: number, pose: AntPose)
 }
 
 function setLeadOutPose(ant: Ant, route: Route, distanceMm: number, pose: AntPose): void {
-  const exit = route.points[route.points.length - 2];
+  const { exit } = route;
   const leadOutMm = ant.pathLengthMm - ant.leadInMm - route.lengthMm;
   const ratio = leadOutMm > 0 ? distanceMm / leadOutMm : 1;
   const turnRatio = leadOutMm < TURN_DISTANCE_MM ? ratio : distanceMm / TURN_DISTANCE_MM;
@@ -107,7 +106,7 @@ function setLeadOutPose(ant: Ant, route: Route, distanceMm: number, pose: AntPos
 }
 
 function setLeadInPose(ant: Ant, distanceMm: number, pose: AntPose): void {
-  const entry = ant.route ? ant.route.points[1] : null;
+  const entry = ant.route && ant.route.entry;
   const ratio = distanceMm / ant.leadInMm;
   const turnRatio = ant.leadInMm < TURN_DISTANCE_MM ? ratio : distanceMm / TURN_DISTANCE_MM;
   pose.x = ant.fromX + ((entry ? entry.x : ant.toX) - ant.fromX) * ratio;

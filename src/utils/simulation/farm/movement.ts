@@ -2,7 +2,7 @@ import type { Ant, AntTask, Footing } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
 import type { Room, Route } from '../../../types/farmNest';
 import { clamp } from '../math';
-import { nextIndex } from '../random/randomStream';
+import { nextIndex, nextInRange } from '../random/randomStream';
 import { MAX_DELAY_TICKS, scheduleItem } from '../time/timingWheel';
 import { measureMovement } from './antPose';
 import { FARM_WIDTH_MM } from './farmGeometry';
@@ -12,8 +12,11 @@ import { getSurfaceY } from './nest/surface';
 
 const TRAVEL_SPEED_MM_PER_TICK = 2;
 /** Within one room she strolls. */
-const ROOM_SPEED_MM_PER_TICK = 0.9;
+const ROOM_SPEED_MM_PER_TICK = 0.7;
 const BOLD_SPEED_RATIO = 1.15;
+/** Rests and unhurried jobs last their full time in a colony of this many workers, and this share of it in a new one. */
+const UNHURRIED_WORKER_COUNT = 3000;
+const MIN_DURATION_RATIO = 0.3;
 const SURFACE_MARGIN_MM = 8;
 /** Positions in a room avoid this many outline segments at each end. */
 const ROOM_END_SEGMENT_COUNT = 2;
@@ -112,4 +115,10 @@ export function workInPlace(farm: Farm, ant: Ant, task: AntTask, workTicks: numb
 /** Returns a duration in [minTicks, maxTicks). */
 export function drawDuration(farm: Farm, minTicks: number, maxTicks: number): number {
   return minTicks + nextIndex(farm.random, maxTicks - minTicks);
+}
+
+/** Returns a duration in [minTicks, maxTicks), shortened in a small colony, where every worker is needed. */
+export function drawUnhurriedDuration(farm: Farm, minTicks: number, maxTicks: number): number {
+  const ratio = MIN_DURATION_RATIO + ((1 - MIN_DURATION_RATIO) * farm.workers.length) / UNHURRIED_WORKER_COUNT;
+  return (nextInRange(farm.random, minTicks, maxTicks) * (ratio < 1 ? ratio : 1)) | 0;
 }

@@ -27,7 +27,7 @@ export interface NestInteriorOptions {
 }
 
 /** Larger nests are shown at this size, with their brood in proportion. */
-const MAX_WORKER_COUNT = 2400;
+const MAX_WORKER_COUNT = 1800;
 const MIN_ROOM_COUNT = 2;
 const EXCAVATION_STEP_MM2 = 250;
 const MIN_AGE_DAYS = 4;

@@ -6,7 +6,7 @@ import { isNearRoom } from './clearance';
 import { logNestChange } from './nestChanges';
 import { addNode, addTunnel, indexUsableRooms, isTunnelOpen, openTunnel } from './nestGraph';
 import { getRoomArea, ROOM_GROWTH_STEP_COUNT, updateRoomOutline, USABLE_GROWTH_STEP } from './roomShape';
-import { PATH_STEP_MM } from './routes';
+import { PATH_STEP_MM } from './routePath';
 import { getSurfaceY, updateSurface } from './surface';
 
 const CHIMNEY_STEP_MM = 8;

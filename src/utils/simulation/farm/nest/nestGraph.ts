@@ -3,7 +3,8 @@ import { getDistance, lerp } from '../../math';
 import { hashToFloat } from '../../random/hash';
 import { getRoomPurpose } from './roomLabel';
 import { updateRoomOutline, USABLE_GROWTH_STEP } from './roomShape';
-import { PATH_STEP_MM, updateRouteCache } from './routes';
+import { PATH_STEP_MM } from './routePath';
+import { updateRouteCache } from './routes';
 
 const RADIUS_ROUGHNESS = 0.16;
 

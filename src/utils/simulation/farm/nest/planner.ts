@@ -7,7 +7,8 @@ import { addNode, addRoom, addTunnel } from './nestGraph';
 import { getForkIndex, traceRoomLink, traceShaft } from './passageShapes';
 import { proposeRoom, type RoomProposal, type Survey } from './roomProposals';
 import { ROOM_GROWTH_STEP_COUNT } from './roomShape';
-import { getNodeDistances, PATH_STEP_MM } from './routes';
+import { PATH_STEP_MM } from './routePath';
+import { getNodeDistances } from './routes';
 
 const ATTEMPTS_PER_ROUND = 24;
 const PROPOSALS_PER_ROUND = 3;

@@ -1,21 +1,19 @@
-import type { FarmNest, NestNode, PathPoint, Room, Route, RouteCache, Tunnel } from '../../../../types/farmNest';
+import type { FarmNest, Route, RouteCache, Tunnel } from '../../../../types/farmNest';
 import { hashToFloat } from '../../random/hash';
 import { USABLE_GROWTH_STEP } from './roomShape';
+import { createRoute } from './routePath';
 
-/** The nominal distance between two points of a tunnel or a route. */
-export const PATH_STEP_MM = 3;
+export const WANDER_VARIANT_COUNT = 10;
 
-export const WANDER_VARIANT_COUNT = 12;
-
+/** A wandering ant walks on through rooms until she has come this far. */
+const MIN_WANDER_TUNNEL_COUNT = 14;
 const MAX_WANDER_TUNNEL_COUNT = 40;
 const UNREACHABLE = 1e6;
 /** Exceeds every node id, so that a pair of ids maps to one integer key. */
 const NODE_KEY_FACTOR = 4096;
 const MAX_CACHED_ROUTE_COUNT = 6000;
-/** A forager ignores a branch that makes the rest of her way this many times longer than the shortest. */
+/** A forager ignores a branch that is this many times longer than the distance that it gains her. */
 const MAX_DETOUR_RATIO = 2.2;
-/** A route stops this close to the centre of its room, in planned widths, and the ant walks on freely. */
-const ROOM_CORE_RATIO = 0.28;
 
 export function createRouteCache(): RouteCache {
   return { distances: new Map(), routes: new Map(), branches: new Map(), wanderRoutes: new Map() };
@@ -62,44 +60,6 @@ export function getNodeDistances(nest: FarmNest, goalNodeId: number): readonly n
   }
   nest.routeCache.distances.set(goalNodeId, distances);
   return distances;
-}
-
-function isInRoomCore(point: PathPoint, room: Room | null, center: NestNode): boolean {
-  if (!room) return false;
-  return Math.abs(point.x - center.x) < room.plannedWidthMm * ROOM_CORE_RATIO && Math.abs(point.y - center.y) < 2;
-}
-
-function extrapolatePoint(end: PathPoint, neighbor: PathPoint): PathPoint {
-  return { x: 2 * end.x - neighbor.x, y: 2 * end.y - neighbor.y, radiusMm: end.radiusMm };
-}
-
-/** Builds the route through tunnels, which must be consecutive and not empty, from startNodeId. */
-export function createRoute(nest: FarmNest, startNodeId: number, tunnels: Tunnel[]): Route {
-  const start = nest.nodes[startNodeId];
-  const firstPoints = tunnels[0].points;
-  const origin = firstPoints[tunnels[0].fromNodeId === startNodeId ? 0 : firstPoints.length - 1];
-  // Index 0 is reserved for the extrapolated point.
-  const path = [origin, origin];
-  let pointCount = 2;
-  let endNodeId = startNodeId;
-  for (let tunnelIndex = 0; tunnelIndex < tunnels.length; tunnelIndex++) {
-    const tunnel = tunnels[tunnelIndex];
-    const { points } = tunnel;
-    const lastIndex = points.length - 1;
-    const isForward = tunnel.fromNodeId === endNodeId;
-    for (let step = 1; step <= lastIndex; step++) path[pointCount++] = points[isForward ? step : lastIndex - step];
-    endNodeId = isForward ? tunnel.toNodeId : tunnel.fromNodeId;
-  }
-
-  const end = nest.nodes[endNodeId];
-  let first = 1;
-  let last = pointCount - 1;
-  while (last - first > 1 && isInRoomCore(path[first + 1], start.room, start)) first++;
-  while (last - first > 1 && isInRoomCore(path[last - 1], end.room, end)) last--;
-  path[first - 1] = extrapolatePoint(path[first], path[first + 1]);
-  path[last + 1] = extrapolatePoint(path[last], path[last - 1]);
-  const points = path.slice(first - 1, last + 2);
-  return { startNodeId, endNodeId, tunnels, points, lengthMm: (last - first) * PATH_STEP_MM };
 }
 
 /** Returns the shortest route, or null when both nodes are the same. Throws when no dug route exists. */
@@ -150,10 +110,8 @@ function listOnwardPassages(nest: FarmNest, nodeId: number, goalNodeId: number):
       stepCount += tunnel.points.length - 1;
       endNodeId = getOtherNodeId(tunnel, endNodeId);
     }
-    const isNearer = distances[endNodeId] < distances[nodeId];
-    if (isNearer && stepCount + distances[endNodeId] <= distances[nodeId] * MAX_DETOUR_RATIO) {
-      passages.push({ tunnels, endNodeId });
-    }
+    const gainedStepCount = distances[nodeId] - distances[endNodeId];
+    if (stepCount <= gainedStepCount * MAX_DETOUR_RATIO) passages.push({ tunnels, endNodeId });
   }
   return passages;
 }
@@ -177,23 +135,26 @@ export function listBranches(nest: FarmNest, nodeId: number, goalNodeId: number)
 function traceWanderRoute(nest: FarmNest, startNodeId: number, seed: number): Route | null {
   const tunnels: Tunnel[] = [];
   let node = nest.nodes[startNodeId];
+  let tunnelCountToRoom = 0;
   while (tunnels.length < MAX_WANDER_TUNNEL_COUNT) {
     const previous = tunnels[tunnels.length - 1];
     const exitCount = node.tunnels.length - (previous ? 1 : 0);
-    if (exitCount === 0) return null;
+    if (exitCount === 0) break;
     const exit = node.tunnels[(hashToFloat(seed, tunnels.length) * exitCount) | 0];
     // The last tunnel stands in for the one that she came by.
     const tunnel = exit === previous ? node.tunnels[exitCount] : exit;
     tunnels.push(tunnel);
     node = nest.nodes[getOtherNodeId(tunnel, node.id)];
-    if (node.room) return node.room.growthStep >= USABLE_GROWTH_STEP ? createRoute(nest, startNodeId, tunnels) : null;
+    if (!node.room || node.room.growthStep < USABLE_GROWTH_STEP) continue;
+    tunnelCountToRoom = tunnels.length;
+    if (tunnelCountToRoom >= MIN_WANDER_TUNNEL_COUNT) break;
   }
-  return null;
+  return tunnelCountToRoom > 0 ? createRoute(nest, startNodeId, tunnels.slice(0, tunnelCountToRoom)) : null;
 }
 
 /**
- * Returns a walk from startNodeId that takes random turnings until it reaches a usable room, or null if it meets a
- * dead end. variant, below WANDER_VARIANT_COUNT, selects the turnings.
+ * Returns a walk from startNodeId that takes random turnings and ends in a usable room, or null if it finds
+ * none. variant, below WANDER_VARIANT_COUNT, selects the turnings.
  */
 export function getWanderRoute(nest: FarmNest, startNodeId: number, variant: number): Route | null {
   const key = startNodeId * WANDER_VARIANT_COUNT + variant;

@@ -38,7 +38,7 @@ import {
 /** Applies a finished task's effect, and may start the task that follows from it. */
 type TaskHandler = (farm: Farm, ant: Ant) => void;
 
-const BREAK_CHANCE = 0.85;
+const BREAK_CHANCE = 0.95;
 
 /** Null marks a task with no effect. The order defines the task codes in saves. */
 const TASK_HANDLERS: Record<AntTask, TaskHandler | null> = {
@@ -94,7 +94,7 @@ function applyMortality(farm: Farm, worker: Ant, room: Room): boolean {
 }
 
 function isBreakDue(farm: Farm, worker: Ant): boolean {
-  if (worker.task === 'rest') return false;
+  if (worker.task === 'rest' || worker.task === 'groom' || worker.task === 'meet') return false;
   // The smell of fresh food keeps the foragers going.
   if (worker.role === 'forager' && farm.foodItems.length > 1 && farm.foodItems.some(isUneatenOffering)) return false;
   return nextChance(farm.random, BREAK_CHANCE);

@@ -31,6 +31,7 @@ const OFFERING_SMELL_RANGE_MM = 110;
 /** Rich food earns a stronger trail. */
 const OFFERING_SCENT = 6;
 const FOOD_APPROACH_MM = 9;
+const STORING_TICKS = 12;
 
 const SPRINGTAIL_PROTEIN_UG = 30;
 /** This many springtails always find shelter. */
@@ -153,9 +154,13 @@ function chooseStore(farm: Farm, ant: Ant): Room {
 function carryFoodDown(farm: Farm, ant: Ant): void {
   const store = farm.nest.rooms[ant.targetId];
   const route = chooseStretch(farm, ant, store.nodeId);
-  if (route && route.endNodeId !== store.nodeId) setJunctionDestination(farm, ant, route);
-  else setRoomDestination(farm, ant, route, store);
-  startTask(farm, ant, 'carryFoodDown', 0);
+  if (route && route.endNodeId !== store.nodeId) {
+    setJunctionDestination(farm, ant, route);
+    startTask(farm, ant, 'carryFoodDown', 0);
+  } else {
+    setRoomDestination(farm, ant, route, store);
+    startTask(farm, ant, 'storeFood', STORING_TICKS);
+  }
 }
 
 export function finishCarryingFoodHome(farm: Farm, ant: Ant): void {
@@ -168,10 +173,10 @@ export function finishCarryingFoodHome(farm: Farm, ant: Ant): void {
 
 export function finishCarryingFoodDown(farm: Farm, ant: Ant): void {
   if (ant.route) depositScent(ant.route);
-  if (ant.nodeId === farm.nest.rooms[ant.targetId].nodeId) workInPlace(farm, ant, 'storeFood', 12);
-  else carryFoodDown(farm, ant);
+  carryFoodDown(farm, ant);
 }
 
 export function finishStoringFood(farm: Farm, ant: Ant): void {
+  if (ant.route) depositScent(ant.route);
   storeFoodLoad(farm, ant, farm.nest.rooms[ant.targetId]);
 }

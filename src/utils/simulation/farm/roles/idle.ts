@@ -1,9 +1,9 @@
-import type { Ant } from '../../../../types/ant';
+import type { Ant, AntTask } from '../../../../types/ant';
 import type { Farm } from '../../../../types/farm';
 import type { Room, Route } from '../../../../types/farmNest';
 import { nextFloat, nextIndex, nextInRange, pickItem } from '../../random/randomStream';
 import {
-  drawDuration,
+  drawUnhurriedDuration,
   setDestination,
   setRoomDestination,
   startTask,
@@ -11,18 +11,16 @@ import {
   walkToRoom,
   workInPlace,
 } from '../movement';
-import { createRoute, getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/routes';
+import { createRoute } from '../nest/routePath';
+import { getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/routes';
 import { pickSpaciousRoom } from '../roomChoice';
 
-const REST_TICKS = { min: 140, max: 380 };
+const REST_TICKS = { min: 200, max: 500 };
 const CALM_REST_RATIO = 1.3;
-/** In a young colony every worker is needed, and rests are this much shorter. */
-const YOUNG_COLONY_WORKER_COUNT = 30;
-const YOUNG_COLONY_REST_RATIO = 0.5;
-const GROOM_CHANCE = 0.08;
-const MEET_CHANCE = 0.08;
+const GROOM_CHANCE = 0.06;
+const MEET_CHANCE = 0.06;
 const REST_IN_PASSAGE_CHANCE = 0.07;
-const REST_ELSEWHERE_CHANCE = 0.3;
+const REST_ELSEWHERE_CHANCE = 0.45;
 
 function pickWanderRoute(farm: Farm, ant: Ant): Route | null {
   return getWanderRoute(farm.nest, ant.nodeId, nextIndex(farm.random, WANDER_VARIANT_COUNT));
@@ -46,15 +44,20 @@ function tryRestingInPassage(farm: Farm, ant: Ant, restTicks: number): boolean {
   return true;
 }
 
-/** She wanders along any passage to a neighbouring room or, failing that, heads for a random one. */
-export function startPatrol(farm: Farm, ant: Ant, task: 'patrol' | 'inspectWalls' = 'patrol'): void {
+/** She takes random turnings to a nearby room. Where those lead nowhere pleasant, she heads for any spacious room. */
+function wanderToRoom(farm: Farm, ant: Ant, task: AntTask, workTicks: number): void {
   const { nest } = farm;
-  const workTicks = drawDuration(farm, 20, 90);
   const route = ant.toFooting === 'surface' ? null : pickWanderRoute(farm, ant);
   const room = route && nest.nodes[route.endNodeId].room;
-  if (!room) return walkToRoom(farm, ant, task, pickSpaciousRoom(farm, nest.usableRooms.all), workTicks);
+  if (!room || room.type === 'midden' || (task === 'rest' && room.type === 'queen')) {
+    return walkToRoom(farm, ant, task, pickSpaciousRoom(farm, nest.usableRooms.all), workTicks);
+  }
   setRoomDestination(farm, ant, route, room);
   startTask(farm, ant, task, workTicks);
+}
+
+export function startPatrol(farm: Farm, ant: Ant, task: 'patrol' | 'inspectWalls' = 'patrol'): void {
+  wanderToRoom(farm, ant, task, drawUnhurriedDuration(farm, 30, 140));
 }
 
 /** The ant must be on the surface. */
@@ -62,21 +65,24 @@ export function returnToEntrance(farm: Farm, ant: Ant): void {
   walkOnSurface(farm, ant, 'returnToNest', farm.nest.mound.x, 0);
 }
 
+function startRest(farm: Farm, ant: Ant, room: Room): void {
+  const natureRatio = ant.nature === 'calm' ? CALM_REST_RATIO : 1;
+  const restTicks = (drawUnhurriedDuration(farm, REST_TICKS.min, REST_TICKS.max) * natureRatio) | 0;
+  const draw = nextFloat(farm.random);
+  if (draw < REST_IN_PASSAGE_CHANCE && tryRestingInPassage(farm, ant, restTicks)) return;
+  const isQuiet = room.type !== 'midden' && room.type !== 'food' && room.type !== 'queen';
+  if (isQuiet && draw > REST_ELSEWHERE_CHANCE) walkToRoom(farm, ant, 'rest', room, restTicks);
+  else wanderToRoom(farm, ant, 'rest', restTicks);
+}
+
 /** Starts a rest or, now and then, a spell of grooming or a meeting with a nestmate. */
 export function startBreak(farm: Farm, ant: Ant, room: Room): void {
   const draw = nextFloat(farm.random);
   if (draw < GROOM_CHANCE) {
-    workInPlace(farm, ant, 'groom', drawDuration(farm, 40, 100));
+    workInPlace(farm, ant, 'groom', drawUnhurriedDuration(farm, 120, 260));
   } else if (draw < GROOM_CHANCE + MEET_CHANCE && farm.workers.length > 1) {
-    walkToRoom(farm, ant, 'meet', room, drawDuration(farm, 30, 80));
+    walkToRoom(farm, ant, 'meet', room, drawUnhurriedDuration(farm, 100, 220));
   } else {
-    const colonyRatio = farm.workers.length < YOUNG_COLONY_WORKER_COUNT ? YOUNG_COLONY_REST_RATIO : 1;
-    const restTicks =
-      drawDuration(farm, REST_TICKS.min, REST_TICKS.max) * colonyRatio * (ant.nature === 'calm' ? CALM_REST_RATIO : 1);
-    if (draw > 1 - REST_IN_PASSAGE_CHANCE && tryRestingInPassage(farm, ant, restTicks | 0)) return;
-    // Nobody rests where the work is crowded or dirty.
-    const isMoving =
-      draw > 1 - REST_ELSEWHERE_CHANCE || room.type === 'midden' || room.type === 'food' || room.type === 'queen';
-    walkToRoom(farm, ant, 'rest', isMoving ? pickSpaciousRoom(farm, farm.nest.usableRooms.all) : room, restTicks | 0);
+    startRest(farm, ant, room);
   }
 }

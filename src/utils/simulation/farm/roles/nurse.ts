@@ -3,7 +3,7 @@ import type { Farm } from '../../../../types/farm';
 import type { Room } from '../../../../types/farmNest';
 import { nextChance, nextFloat, pickItem } from '../../random/randomStream';
 import { findBroodItem, liftBroodItem, setDownBroodItem } from '../brood';
-import { drawDuration, getCurrentRoom, walkToRoom } from '../movement';
+import { drawDuration, drawUnhurriedDuration, getCurrentRoom, walkToRoom } from '../movement';
 import { getQueenRoom, pickSpaciousRoom } from '../roomChoice';
 import { startPatrol } from './idle';
 
@@ -40,7 +40,7 @@ function startBroodCare(farm: Farm, nurse: Ant, room: Room): void {
   } else {
     const { egg, larva, pupa } = room.broodCounts;
     const isStaying = egg + larva + pupa > 0 && nextChance(farm.random, STAY_WITH_BROOD_CHANCE);
-    walkToRoom(farm, nurse, 'tendBrood', isStaying ? room : broodRoom, drawDuration(farm, 40, 130));
+    walkToRoom(farm, nurse, 'tendBrood', isStaying ? room : broodRoom, drawUnhurriedDuration(farm, 80, 260));
   }
 }
 
@@ -48,10 +48,10 @@ export function startNursing(farm: Farm, nurse: Ant, room: Room): void {
   const { fungus } = farm.nest.usableRooms;
   const draw = nextFloat(farm.random);
   if (farm.queen && draw < MAX_ATTENDANCE_CHANCE && draw * farm.roleCounts.nurse < RETINUE_COUNT) {
-    walkToRoom(farm, nurse, 'attendQueen', getQueenRoom(farm), drawDuration(farm, 60, 160));
+    walkToRoom(farm, nurse, 'attendQueen', getQueenRoom(farm), drawUnhurriedDuration(farm, 120, 320));
   } else if (fungus.length > 0 && draw > 1 - GARDENING_CHANCE) {
     const garden = room.type === 'fungus' ? room : pickSpaciousRoom(farm, fungus);
-    walkToRoom(farm, nurse, 'tendFungus', garden, drawDuration(farm, 50, 140));
+    walkToRoom(farm, nurse, 'tendFungus', garden, drawUnhurriedDuration(farm, 80, 260));
   } else if (farm.brood.length > 0) {
     startBroodCare(farm, nurse, room);
   } else {

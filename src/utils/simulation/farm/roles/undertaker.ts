@@ -10,7 +10,7 @@ import type { Room } from '../../../../types/farmNest';
 import { startPatrol } from './idle';
 
 /** About this many undertakers answer each corpse. */
-const UNDERTAKERS_PER_CORPSE = 8;
+const UNDERTAKERS_PER_CORPSE = 3;
 /** A corpse that nobody collects crumbles after this long. */
 const CORPSE_DECAY_TICKS = 60 * TICKS_PER_DAY;
 const MIDDEN_DAILY_DECAY_RATIO = 0.02;

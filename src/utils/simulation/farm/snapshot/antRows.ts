@@ -1,12 +1,12 @@
 import type { Ant, AntRole, Footing, LoadKind } from '../../../../types/ant';
 import type { AdultRow, AntRow, BroodRow } from '../../../../types/colonySnapshot';
 import type { Farm } from '../../../../types/farm';
-import type { FarmNest, Route } from '../../../../types/farmNest';
+import type { FarmNest, Route, Tunnel } from '../../../../types/farmNest';
 import { listScheduledItems, MAX_DELAY_TICKS, scheduleItem } from '../../time/timingWheel';
 import { addAdult, ANT_NATURES, createAnt } from '../adults';
 import { measureMovement } from '../antPose';
 import { addBroodItem, BROOD_STAGES } from '../brood';
-import { createRoute } from '../nest/routes';
+import { createRoute } from '../nest/routePath';
 import { ANT_TASKS } from '../roles/decisions';
 import { isInFarm } from './nestSnapshot';
 import { assertValid, getValidItem, isCount } from './validation';
@@ -36,13 +36,14 @@ const LOAD_SHIFT = 10;
 const FOOTING_MASK = 3;
 const TASK_MASK = 63;
 
-const WORKER_ROLES: readonly AntRole[] = ['nurse', 'digger', 'forager', 'undertaker', 'scout'];
+const WORKER_ROLE_CODES = createCodes<AntRole>(['nurse', 'digger', 'forager', 'undertaker', 'scout']);
+const NATURE_CODES = createCodes(ANT_NATURES);
 const TASK_CODES = createCodes(ANT_TASKS);
 const FOOTING_CODES = createCodes(FOOTINGS);
 const NO_ROUTE = -1;
 
 /** The positions of the numbers in an AdultRow. A standing ant's row ends before WALK, an unladen one's before CARGO. */
-const FIRST_NUMBER = 5;
+const POSITION = 6;
 const WALK = 13;
 const CARGO = 18;
 const FULL_LENGTH = 22;
@@ -112,21 +113,23 @@ export function createAntRows(farm: Farm): { rows: AntRow[]; routes: number[][] 
 
 function restoreRoute(nest: FarmNest, ids: readonly number[]): Route {
   assertValid(ids.length > 1, 'a route is empty');
-  const tunnels = ids.slice(1).map((id) => getValidItem(nest.tunnels, id, 'tunnel'));
+  const tunnels: Tunnel[] = [];
+  // An unknown id gives undefined, on which createRoute throws.
+  for (let index = 1; index < ids.length; index++) tunnels[index - 1] = nest.tunnels[ids[index]];
   return createRoute(nest, getValidItem(nest.nodes, ids[0], 'node').id, tunnels);
 }
 
 function isAdultRowValid(row: AdultRow): boolean {
-  for (let index = FIRST_NUMBER + 1; index < row.length; index++) {
+  for (let index = POSITION, { length } = row; index < length; index++) {
     const value = row[index] as number;
     if (value !== (value | 0)) return false;
   }
-  const hasValidRole = row[1] === 'queen' ? row[2] === 'none' : WORKER_ROLES.includes(row[2]);
+  const hasValidRole = row[1] === 'queen' ? row[2] === 'none' : WORKER_ROLE_CODES[row[2]] >= 0;
   const hasValidLength = row.length === WALK || row.length === CARGO || row.length === FULL_LENGTH;
   const hasValidIdentity =
     row[0] === (row[0] | 0) && row[3] === (row[3] | 0) && typeof row[5] === 'number' && row[5] > 0;
   const isScheduled = row[12] >= 1 && row[12] <= MAX_DELAY_TICKS;
-  return hasValidRole && hasValidLength && hasValidIdentity && isScheduled && ANT_NATURES.includes(row[4]);
+  return hasValidRole && hasValidLength && hasValidIdentity && isScheduled && NATURE_CODES[row[4]] >= 0;
 }
 
 function restoreMovement(ant: Ant, row: AdultRow, tick: number, routes: readonly Route[]): void {
@@ -156,12 +159,14 @@ function restoreAdult(farm: Farm, row: AdultRow, routes: readonly Route[]): void
   );
   const stateCode = row[9];
   ant.deathTick = ant.birthTick + row[8];
-  ant.toFooting = getValidItem(FOOTINGS, stateCode & FOOTING_MASK, 'footing');
-  ant.fromFooting = getValidItem(FOOTINGS, (stateCode >> FROM_FOOTING_SHIFT) & FOOTING_MASK, 'footing');
-  ant.task = getValidItem(ANT_TASKS, (stateCode >> TASK_SHIFT) & TASK_MASK, 'task');
-  ant.load = getValidItem(LOADS, stateCode >> LOAD_SHIFT, 'load');
+  ant.toFooting = FOOTINGS[stateCode & FOOTING_MASK];
+  ant.fromFooting = FOOTINGS[(stateCode >> FROM_FOOTING_SHIFT) & FOOTING_MASK];
+  ant.task = ANT_TASKS[(stateCode >> TASK_SHIFT) & TASK_MASK];
+  ant.load = LOADS[stateCode >> LOAD_SHIFT];
   ant.targetId = row[10];
-  ant.nodeId = getValidItem(farm.nest.nodes, row[11], 'node').id;
+  ant.nodeId = row[11];
+  const hasKnownState = ant.toFooting && ant.fromFooting && ant.task && ant.load !== undefined;
+  if (!hasKnownState || !farm.nest.nodes[ant.nodeId]) assertValid(false, `ant ${row[0]} has a bad stateCode or nodeId`);
   ant.endTick = farm.tick + row[12];
   // A save does not hold the way she faces.
   ant.endHeading = (ant.id % 13) / 2 - 3;

@@ -1,0 +1,72 @@
+import type { FarmNest, NestNode, PathPoint, Route, Tunnel } from '../../../../types/farmNest';
+
+/** The nominal distance between two points of a tunnel or a route. */
+export const PATH_STEP_MM = 3;
+
+/** A route stops up to this far from the centre of its room, in planned widths, and the ant walks on freely. */
+const ROOM_CORE_RATIO = 0.26;
+const MAX_WALKWAY_RISE_MM = 2;
+
+/** Returns the point of tunnel that lies stepCount steps from its end at nodeId. */
+function getPointFrom(tunnel: Tunnel, nodeId: number, stepCount: number): PathPoint {
+  return tunnel.points[tunnel.fromNodeId === nodeId ? stepCount : tunnel.points.length - 1 - stepCount];
+}
+
+/** Returns how many steps of tunnel, from node, cross the core of the room there. At least one step remains. */
+function countCoreSteps(tunnel: Tunnel, { room }: NestNode): number {
+  const stepCount = tunnel.points.length - 1;
+  const riseMm = tunnel.points[stepCount].y - tunnel.points[0].y;
+  if (!room || riseMm > MAX_WALKWAY_RISE_MM || riseMm < -MAX_WALKWAY_RISE_MM) return 0;
+  const coreStepCount = ((room.plannedWidthMm * ROOM_CORE_RATIO) / PATH_STEP_MM) | 0;
+  return coreStepCount < stepCount ? coreStepCount : stepCount - 1;
+}
+
+/** Builds the route through tunnels, which must be consecutive and not empty, from startNodeId. */
+export function createRoute(nest: FarmNest, startNodeId: number, tunnels: Tunnel[]): Route {
+  let endNodeId = startNodeId;
+  let stepCount = 0;
+  for (let index = 0; index < tunnels.length; index++) {
+    const tunnel = tunnels[index];
+    stepCount += tunnel.points.length - 1;
+    endNodeId = tunnel.fromNodeId === endNodeId ? tunnel.toNodeId : tunnel.fromNodeId;
+  }
+  const lastTunnel = tunnels[tunnels.length - 1];
+  const skippedStepCount = countCoreSteps(tunnels[0], nest.nodes[startNodeId]);
+  const endStepCount = tunnels.length > 1 ? countCoreSteps(lastTunnel, nest.nodes[endNodeId]) : 0;
+  return {
+    startNodeId,
+    endNodeId,
+    tunnels,
+    skippedStepCount,
+    entry: getPointFrom(tunnels[0], startNodeId, skippedStepCount),
+    exit: getPointFrom(lastTunnel, endNodeId, endStepCount),
+    approach: getPointFrom(lastTunnel, endNodeId, endStepCount + 1),
+    lengthMm: (stepCount - skippedStepCount - endStepCount) * PATH_STEP_MM,
+    points: null,
+  };
+}
+
+function extrapolatePoint(end: PathPoint, neighbor: PathPoint): PathPoint {
+  return { x: 2 * end.x - neighbor.x, y: 2 * end.y - neighbor.y, radiusMm: end.radiusMm };
+}
+
+/** Returns the points from entry to exit, with one extrapolated point before the first and after the last. */
+export function getRoutePoints(route: Route): PathPoint[] {
+  if (route.points) return route.points;
+  const points = [route.entry, route.entry];
+  let pointCount = points.length;
+  let nodeId = route.startNodeId;
+  for (let index = 0; index < route.tunnels.length; index++) {
+    const tunnel = route.tunnels[index];
+    const lastStep = tunnel.points.length - 1;
+    const isForward = tunnel.fromNodeId === nodeId;
+    for (let step = index === 0 ? route.skippedStepCount + 1 : 1; step <= lastStep; step++) {
+      points[pointCount++] = tunnel.points[isForward ? step : lastStep - step];
+    }
+    nodeId = isForward ? tunnel.toNodeId : tunnel.fromNodeId;
+  }
+  points[0] = extrapolatePoint(points[1], points[2]);
+  points[route.lengthMm / PATH_STEP_MM + 2] = extrapolatePoint(route.exit, route.approach);
+  route.points = points;
+  return points;
+}
