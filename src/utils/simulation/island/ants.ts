@@ -11,6 +11,7 @@ import { getPointDistance, isNearBounds } from './geometry';
 import { getNestWorkerCount, PLAYER_FACTION_ID } from './nests';
 
 export const MAX_INDIVIDUAL_COUNT = 2000;
+export const MAX_ROUTINE_INDIVIDUAL_COUNT = 1960;
 /** The farm numbers its ants from 1; a separate range keeps the farm independent of events outdoors. */
 export const FIRST_OUTDOOR_ANT_ID = 100_000_000;
 
@@ -76,6 +77,15 @@ export function addAnt(
 /** Returns how many of nest's counted workers can become individuals now, up to requestedCount. */
 export function getAvailableWorkerCount(island: Island, nest: OutdoorNest, requestedCount: number): number {
   return Math.min(requestedCount, nest.countedWorkers, MAX_INDIVIDUAL_COUNT - island.ants.length);
+}
+
+/** As getAvailableWorkerCount, for everyday work, which leaves room for founders, fighters and arrivals from the farm. */
+export function getRoutineWorkerCount(island: Island, nest: OutdoorNest, requestedCount: number): number {
+  return getAvailableWorkerCount(
+    island,
+    nest,
+    Math.min(requestedCount, MAX_ROUTINE_INDIVIDUAL_COUNT - island.ants.length),
+  );
 }
 
 /** Turns one of nest's counted workers into an individual who comes out at emergeTick. */

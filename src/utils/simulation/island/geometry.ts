@@ -1,6 +1,6 @@
 import type { RandomStream } from '../../../types/simulation';
 import type { IslandBounds, IslandPoint } from '../../../types/terrain';
-import { getDistance, lerp, roundTo } from '../math';
+import { getDistance, lerp } from '../math';
 import { nextInRange } from '../random/randomStream';
 
 // Directions are unit vectors instead of angles, because engines round trigonometric functions differently.
@@ -41,19 +41,11 @@ export function lerpPoint(start: IslandPoint, end: IslandPoint, ratio: number): 
 
 export function roundToMillimeter(valueM: number): number {
   // Adding 0 turns -0 into 0, which JSON cannot tell apart.
-  return roundTo(valueM, MILLIMETERS_PER_METER) + 0;
+  return Math.round(valueM * MILLIMETERS_PER_METER) / MILLIMETERS_PER_METER + 0;
 }
 
 export function roundPoint(point: IslandPoint): IslandPoint {
   return { x: roundToMillimeter(point.x), y: roundToMillimeter(point.y) };
-}
-
-export function nextDirection(random: RandomStream): IslandPoint {
-  for (;;) {
-    const x = nextInRange(random, -1, 1);
-    const y = nextInRange(random, -1, 1);
-    if (x * x + y * y <= 1) return normalizeVector(x, y);
-  }
 }
 
 /** Returns a point in a random direction from center, between minDistanceM and maxDistanceM away. */
@@ -63,7 +55,15 @@ export function nextPointNear(
   minDistanceM: number,
   maxDistanceM: number,
 ): IslandPoint {
-  return roundPoint(offsetPoint(center, nextDirection(random), nextInRange(random, minDistanceM, maxDistanceM)));
+  for (;;) {
+    const x = nextInRange(random, -1, 1);
+    const y = nextInRange(random, -1, 1);
+    const squaredLength = x * x + y * y;
+    // Rejecting the corners of the square makes every direction equally likely.
+    if (squaredLength > 1 || squaredLength === 0) continue;
+    const scale = nextInRange(random, minDistanceM, maxDistanceM) / Math.sqrt(squaredLength);
+    return { x: roundToMillimeter(center.x + x * scale), y: roundToMillimeter(center.y + y * scale) };
+  }
 }
 
 /** Chaikin corner cutting, which preserves both end points. */

@@ -49,10 +49,9 @@ export function applyHazards(island: Island, tick: number): void {
   }
   if (!isAnyHazard) return;
 
-  // Selecting by id keeps an ant's interval regular while removals reorder the list.
-  for (let index = ants.length - 1; index >= 0; index--) {
+  // A removal moves the last ant to another index, so one of her checks can come late; LOOK_AHEAD_TICKS allows for it.
+  for (let index = firstIndex; index < ants.length; index += CHECK_INTERVAL_TICKS) {
     const ant = ants[index];
-    if (ant.id % CHECK_INTERVAL_TICKS !== firstIndex) continue;
     const isAtRisk = ant.trail
       ? ant.trail.isBlocked
       : isHazardAt(island, ant.toX, ant.toY) || isHazardAt(island, ant.fromX, ant.fromY);

@@ -41,7 +41,7 @@ function getBroodDemand(colony: Colony, island: Island): number {
 }
 
 /** Shares eggCount eggs among the nests joined to the tube, in proportion to their demand. */
-export function admitBrood(island: Island, { eggs: eggCount }: Pick<OutdoorNest, 'eggs'>): void {
+export function admitBrood(island: Island, eggCount: number): void {
   const nests = listSuppliedNests(island);
   if (nests.length === 0) {
     island.today.broodDeaths += eggCount;

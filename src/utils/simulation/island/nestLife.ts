@@ -5,7 +5,7 @@ import { nextIndex } from '../random/randomStream';
 import { getSpecies } from '../species/speciesCatalog';
 import { getDay, TICKS_PER_DAY } from '../time/calendar';
 import { scheduleAnt } from './antMovement';
-import { addEmergingAnt, getAvailableWorkerCount } from './ants';
+import { addEmergingAnt, getRoutineWorkerCount } from './ants';
 import { trySendSiteScout } from './behavior/expeditions';
 import { tryStartFight } from './behavior/fights';
 import { getIndividualQuota, startNestTask } from './behavior/nestWorker';
@@ -89,7 +89,7 @@ function feedNest(island: Island, nest: OutdoorNest, metabolicRate: number): voi
 function sendWorkersOut(colony: Colony, island: Island, nest: OutdoorNest): void {
   if (isHazardAt(island, nest.x, nest.y)) return;
   const vacancyCount = getIndividualQuota(island, nest, colony.tick) - nest.individualCount;
-  const count = getAvailableWorkerCount(island, nest, Math.min(vacancyCount, MAX_DAILY_EMERGENCE_COUNT));
+  const count = getRoutineWorkerCount(island, nest, Math.min(vacancyCount, MAX_DAILY_EMERGENCE_COUNT));
   for (let index = 0; index < count; index++) {
     const ant = addEmergingAnt(colony, island, nest, colony.tick + nextIndex(island.random, TICKS_PER_DAY));
     startNestTask(island, ant, nest, ant.emergeTick);

@@ -3,7 +3,7 @@ import type { IslandWeather, WeatherCondition } from '../../../types/island';
 import type { Season } from '../../../types/simulation';
 import { clamp, lerp } from '../math';
 import { hashString, hashToFloat } from '../random/hash';
-import { getCalendarDate, getDay, getSeason, getSeasonalWarmth, TICKS_PER_DAY } from '../time/calendar';
+import { DAYS_PER_YEAR, getCalendarDate, getDay, getSeason, getSeasonalWarmth, TICKS_PER_DAY } from '../time/calendar';
 
 // The weather is a pure function of the seed and the tick, so it needs no state and exists before the port opens.
 
@@ -21,7 +21,8 @@ const DROUGHT_YEAR_PROBABILITY = 0.25;
 const DROUGHT_DAYS = 48;
 /** A drought starts between mid-June and mid-July. */
 const DROUGHT_START_DAY_OF_YEAR = { min: 165, max: 195 };
-const WINTER_START_DAY_OF_YEAR = 334;
+/** 1 December, counted from the release on 1 April. */
+const FIRST_WINTER_START_DAY = 244;
 const WINTER_DAYS = 90;
 
 interface ConditionTraits {
@@ -87,10 +88,14 @@ export function getSpellCondition(seed: string, spellIndex: number): WeatherCond
   return 'clear';
 }
 
+/** Returns the days since the latest 1 December. */
+function getWinterDay(day: number): number {
+  return (day - FIRST_WINTER_START_DAY + DAYS_PER_YEAR) % DAYS_PER_YEAR;
+}
+
 /** Rises to 1 over rampDays from the start of winter and falls to 0 over rampDays from its end. */
 function getWinterCover(day: number, rampDays: number): number {
-  const { dayOfYear } = getCalendarDate(Math.floor(day));
-  const winterDay = ((dayOfYear - WINTER_START_DAY_OF_YEAR + 365) % 365) + (day - Math.floor(day));
+  const winterDay = getWinterDay(day);
   return clamp(Math.min(winterDay, WINTER_DAYS + rampDays - winterDay) / rampDays, 0, 1);
 }
 
@@ -127,5 +132,5 @@ export function getNestTemperatureC(tick: number): number {
 
 /** Every species stays underground in winter. */
 export function isDormantSeason(tick: number): boolean {
-  return getSeason(getDay(tick)) === 'winter';
+  return getWinterDay(getDay(tick)) < WINTER_DAYS;
 }

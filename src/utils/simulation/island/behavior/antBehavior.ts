@@ -61,11 +61,13 @@ function decideNextSegment(colony: Colony, island: Island, ant: IslandAnt): void
   }
 }
 
+function compareIds(first: IslandAnt, second: IslandAnt): number {
+  return first.id - second.id;
+}
+
 /** Runs the ants whose segments end at this tick. They run in order of id, so a save need not keep the wheel's order. */
 export function advanceAnts(colony: Colony, island: Island): void {
-  const dueAnts = takeDueItems(island.wheel, colony.tick)
-    .slice()
-    .sort((first, second) => first.id - second.id);
+  const dueAnts = takeDueItems(island.wheel, colony.tick).slice().sort(compareIds);
   for (let index = 0; index < dueAnts.length; index++) {
     const ant = dueAnts[index];
     if (ant.listIndex >= 0 && ant.endTick <= colony.tick) decideNextSegment(colony, island, ant);

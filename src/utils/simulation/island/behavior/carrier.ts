@@ -3,7 +3,7 @@ import type { FoodSourceKind, Island, OutdoorNest, Trail } from '../../../../typ
 import type { SpeciesId } from '../../../../types/species';
 import { nextChance, nextFloat, nextIndex } from '../../random/randomStream';
 import { scheduleAnt, walkTrailBack, walkTrailOut } from '../antMovement';
-import { addEmergingAnt, getAvailableWorkerCount, transferAnt } from '../ants';
+import { addEmergingAnt, getRoutineWorkerCount, transferAnt } from '../ants';
 import { OUTDOOR_HABITS } from '../outdoorHabits';
 import { getIndividualQuota } from './nestWorker';
 
@@ -43,7 +43,7 @@ export function trySendCarriers(
   const fileLength = Math.floor(getIndividualQuota(island, origin, colony.tick) * FILE_LENGTH_PER_QUOTA);
   if (fileLength < MIN_FILE_LENGTH) return;
   const isOutward = link.fromNestId === origin.id;
-  const carrierCount = getAvailableWorkerCount(island, origin, fileLength);
+  const carrierCount = getRoutineWorkerCount(island, origin, fileLength);
   for (let index = 0; index < carrierCount; index++) {
     const ant = addEmergingAnt(colony, island, origin, colony.tick + getFileDelayTicks(island, index));
     transferAnt(ant, destination);

@@ -49,10 +49,13 @@ const WIDE_SITE_SEARCH: SiteSearch = {
 };
 const SITE_SEARCH: SiteSearch = { distanceM: { min: 15, max: 23 }, minSpacingM: 14, candidateCount: 8 };
 
-/** A nest sends out a scout once it has baseWorkers + workersPerNest × the nests and expeditions of its colony. */
+/**
+ * A nest sends out a scout once it has baseWorkers + workersPerNest × the nests and expeditions of its colony.
+ * For the first unsurveyedNestCount nests the founders go with her at once; later she surveys the site alone first.
+ */
 const EXPANSION_RULES = {
-  outdoor: { baseWorkers: 50, workersPerNest: 24, maxNestCount: 32, dailyProbability: 0.12 },
-  rival: { baseWorkers: 500, workersPerNest: 110, maxNestCount: 5, dailyProbability: 0.006 },
+  outdoor: { baseWorkers: 50, workersPerNest: 24, maxNestCount: 32, dailyProbability: 0.12, unsurveyedNestCount: 8 },
+  rival: { baseWorkers: 500, workersPerNest: 110, maxNestCount: 5, dailyProbability: 0.006, unsurveyedNestCount: 0 },
 };
 /** A few more than the minimum, since some die on the way. */
 const FOLLOWER_COUNT = MIN_FOUNDER_COUNT + 4;
@@ -113,10 +116,13 @@ export function trySendSiteScout(colony: Colony, island: Island, nest: OutdoorNe
   const ownCount = factionTrails.filter((trail) => trail.fromNestId === nest.id).length;
   const requiredWorkerCount = (rules.baseWorkers + rules.workersPerNest * plannedCount) * (1 + ownCount);
   if (plannedCount >= rules.maxNestCount || getNestWorkerCount(nest) < requiredWorkerCount) return;
-  const trail = getAvailableWorkerCount(island, nest, 1) > 0 && tryStartExpedition(colony, island, nest, SITE_SEARCH);
+  const partySize = FOLLOWER_COUNT + 1;
+  if (getAvailableWorkerCount(island, nest, partySize) < partySize) return;
+  const trail = tryStartExpedition(colony, island, nest, SITE_SEARCH);
   if (!trail) return;
   const scout = addEmergingAnt(colony, island, nest, colony.tick + 1);
-  walkTrailOut(scout, 'surveyingSite', trail, scout.emergeTick);
+  if (plannedCount < rules.unsurveyedNestCount) recruitFounders(colony, island, scout, nest, trail);
+  else walkTrailOut(scout, 'surveyingSite', trail, scout.emergeTick);
   scheduleAnt(island, scout, colony.tick);
 }
 
@@ -147,7 +153,7 @@ export function recruitFounders(
     scout.emergeTick = colony.tick + TICKS_PER_DAY;
     return walkTrailBack(scout, 'reportingSite', trail, scout.emergeTick);
   }
-  joinExpedition(island, scout, expedition, colony.tick);
+  joinExpedition(island, scout, expedition, colony.tick + 1);
   for (let index = 1; index <= FOLLOWER_COUNT; index++) {
     const founder = addEmergingAnt(colony, island, nest, colony.tick + getFileDelayTicks(island, index));
     joinExpedition(island, founder, expedition, founder.emergeTick);

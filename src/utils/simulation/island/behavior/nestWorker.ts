@@ -6,7 +6,7 @@ import { getDistance } from '../../math';
 import { nextChance, nextFloat, nextIndex, nextInRange } from '../../random/randomStream';
 import { markReported } from '../../records/colonyRecords';
 import { walkTo, walkTrailBack, walkTrailSection } from '../antMovement';
-import { isPastLifespan, killAnt, MAX_INDIVIDUAL_COUNT, retireAnt } from '../ants';
+import { isPastLifespan, killAnt, MAX_ROUTINE_INDIVIDUAL_COUNT, retireAnt } from '../ants';
 import { FORAGING_RANGE_M } from '../foodSources';
 import { getPointDistance, nextPointNear } from '../geometry';
 import { isHazardAt } from '../hazards';
@@ -16,17 +16,17 @@ import { createShortRoute } from '../routing';
 import { addTrail, depositScent } from '../trails';
 import { isDormantSeason } from '../weather';
 
-/** Slots that the nests leave free for founders, fighters and arrivals from the farm. */
-const RESERVED_INDIVIDUAL_COUNT = 50;
+/** The usual number of ants in the tube and at its mouth. */
+const TUBE_INDIVIDUAL_COUNT = 40;
 const MAX_INDIVIDUALS_PER_NEST = 160;
 const MAX_OPEN_WORKER_RATIO = 0.6;
 
-const MOUND_PROBABILITY = 0.62;
+const MOUND_PROBABILITY = 0.58;
 const MOUND_RANGE_M = { min: 0.04, max: 0.24 };
-const MOUND_PAUSE_TICKS = { min: 8, max: 50 };
+const MOUND_PAUSE_TICKS = { min: 10, max: 75 };
 /** The scent strength at which a forager is as likely to follow a trail as to search. */
 const SEARCH_THRESHOLDS: Record<AntNature, number> = { bold: 0.24, calm: 0.24, curious: 0.4, steady: 0.12 };
-const SEARCH_STEP_M = { min: 0.3, max: 0.6 };
+const SEARCH_STEP_M = { min: 0.4, max: 0.8 };
 const SEARCH_GIVE_UP_PROBABILITY = 0.12;
 /** With the scouts at the tube's mouth, at most 400 ants search freely. */
 const MAX_SEARCHER_COUNT = 340;
@@ -42,7 +42,7 @@ const EMPTY_RETURN_RETENTION = 0.8;
 /** Returns the number of individuals that nest keeps in the open. */
 export function getIndividualQuota(island: Island, nest: OutdoorNest, tick: number): number {
   if (isDormantSeason(tick)) return 0;
-  const share = (MAX_INDIVIDUAL_COUNT - RESERVED_INDIVIDUAL_COUNT) / island.nests.length;
+  const share = (MAX_ROUTINE_INDIVIDUAL_COUNT - TUBE_INDIVIDUAL_COUNT) / island.nests.length;
   return Math.floor(Math.min(share, MAX_INDIVIDUALS_PER_NEST, getNestWorkerCount(nest) * MAX_OPEN_WORKER_RATIO));
 }
 

@@ -1,5 +1,5 @@
-import { forEachCellNear, getCellPositionM, getCellSizeM, sampleLayer } from './terrainGrid';
 import type { IslandPoint } from '../../../../types/terrain';
+import { forEachCellNear, getCellPositionM, getCellSizeM, sampleLayer } from './terrainGrid';
 
 /** A computation that yields between slices of its work, so that the caller can spread it over frames. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
