@@ -1,5 +1,7 @@
 import type { AntModel } from '../../src/types/antModel';
 import type { Graphics } from '../../src/types/graphics';
+import { getAntAnatomy } from '../../src/utils/rendering/ant/model/anatomy';
+import { buildAntModel } from '../../src/utils/rendering/ant/model/antModel';
 import { buildPortraitModel, fitModelInSquare } from '../../src/utils/rendering/ant/portrait';
 import type { Placement } from '../../src/utils/rendering/common/canvas';
 import { SPECIES_IDS } from '../../src/utils/simulation/species/speciesCatalog';
@@ -56,7 +58,7 @@ function writePortrait(graphics: Graphics, relativePath: string, model: AntModel
   writeTransparentImage(graphics, relativePath, image, COMPRESSION);
 }
 
-/** Writes each worker and queen as a small portrait and as a plate for the field guide. */
+/** Writes the small portraits, and the larger plates of the field guide. */
 export function writePortraits(graphics: Graphics): void {
   for (const speciesId of SPECIES_IDS) {
     for (const caste of ['worker', 'queen'] as const) {
@@ -64,6 +66,8 @@ export function writePortraits(graphics: Graphics): void {
       writePortrait(graphics, `ants/portraits/${speciesId}-${caste}.webp`, model, PORTRAIT_SIZE_PX);
       writePortrait(graphics, `ants/guide/${speciesId}-${caste}.webp`, model, PLATE_SIZE_PX);
     }
+    const minorModel = buildAntModel(getAntAnatomy(speciesId, 'minor'));
+    writePortrait(graphics, `ants/portraits/${speciesId}-minor.webp`, minorModel, PORTRAIT_SIZE_PX);
   }
 }
 

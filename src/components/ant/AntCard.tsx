@@ -5,7 +5,10 @@ import styled from 'styled-components/native';
 import { useAntProfile } from '../../hooks/useAntProfile';
 import { useColonyValue } from '../../hooks/useColonyValue';
 import { useColonyView } from '../../hooks/useColonyView';
+import type { AntProfile } from '../../types/ant';
+import type { SpeciesId } from '../../types/species';
 import { formatAntName, listAntFacts } from '../../utils/format/formatAnt';
+import { getMajorMinLengthMm } from '../../utils/rendering/ant/antForm';
 import { deselectAnt, followAnt, stopFollowing, updateColonyView } from '../../utils/runner/colonyViewStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -13,13 +16,18 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Column, Row } from '../ui/Stack';
-import { QUEEN_IMAGES, WORKER_IMAGES } from './antImages';
+import { MINOR_WORKER_IMAGES, QUEEN_IMAGES, WORKER_IMAGES } from './antImages';
 import { FactRow } from './FactRow';
 
 const PORTRAIT_SIZE = 58;
 const PORTRAIT_IMAGE_STYLE = { width: PORTRAIT_SIZE * 0.86, height: PORTRAIT_SIZE * 0.86 };
 const MISSING_ANT_MESSAGE = 'She is gone. Tap another ant to meet her sisters.';
 const ACTION_STYLE = { flexGrow: 1, flexBasis: 120 };
+
+function getPortrait(speciesId: SpeciesId, { caste, sizeMm }: AntProfile): number {
+  if (caste === 'queen') return QUEEN_IMAGES[speciesId];
+  return sizeMm >= getMajorMinLengthMm(speciesId) ? WORKER_IMAGES[speciesId] : MINOR_WORKER_IMAGES[speciesId];
+}
 
 /** Describes the selected ant. */
 export function AntCard(): ReactElement {
@@ -29,12 +37,11 @@ export function AntCard(): ReactElement {
   const closeButton = <IconButton icon="close" label="Close ant card" variant="plain" onPress={deselectAnt} />;
   if (profile === null) return <Notice message={MISSING_ANT_MESSAGE} icon="leaf" isFloating action={closeButton} />;
 
-  const portraits = profile.caste === 'queen' ? QUEEN_IMAGES : WORKER_IMAGES;
   return (
     <Card role="region" aria-label="Ant card">
       <Row>
         <Portrait aria-hidden>
-          <Image source={portraits[speciesId]} style={PORTRAIT_IMAGE_STYLE} />
+          <Image source={getPortrait(speciesId, profile)} style={PORTRAIT_IMAGE_STYLE} />
         </Portrait>
         <Column fill gap="none">
           <AppText role="heading" variant="title">

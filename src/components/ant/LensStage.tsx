@@ -25,12 +25,14 @@ interface LensStageProps {
   pointsPerMm: number;
   isInDish: boolean;
   onLift: () => void;
+  /** A line that passes over the magnifier and under the ant. */
+  leader: ReactNode;
   /** The ant, which fills the lens. */
   children: ReactNode;
 }
 
 /** The dish, the brush and the magnifier. The parent must cover the window. */
-export function LensStage({ rect, pointsPerMm, isInDish, onLift, children }: LensStageProps): ReactElement {
+export function LensStage({ rect, pointsPerMm, isInDish, onLift, leader, children }: LensStageProps): ReactElement {
   const scale = rect.width / LENS_STAGE_SIZE.width;
   const lensSize = LENS_GLASS_BOUNDS.width * scale;
   const { brushStyle, antStyle, soilStyle } = useBrushAnimation(isInDish, scale);
@@ -62,10 +64,11 @@ export function LensStage({ rect, pointsPerMm, isInDish, onLift, children }: Len
       <Animated.View aria-hidden style={[getPositionStyle(LENS_PICTURE_BOUNDS.brush), UNTOUCHABLE_STYLE, brushStyle]}>
         <Image source={brushImage} style={FILL_STYLE} />
       </Animated.View>
-      <Animated.View style={[getPositionStyle(LENS_GLASS_BOUNDS), antStyle]}>{children}</Animated.View>
       <View aria-hidden style={[getPositionStyle(LENS_PICTURE_BOUNDS.magnifier), UNTOUCHABLE_STYLE]}>
         <Image source={magnifierImage} style={FILL_STYLE} />
       </View>
+      {leader}
+      <Animated.View style={[getPositionStyle(LENS_GLASS_BOUNDS), antStyle]}>{children}</Animated.View>
       {!isInDish && (
         <>
           <Pressable accessible={false} tabIndex={-1} onPress={onLift} style={getPositionStyle(BRUSH_TARGET_BOUNDS)} />

@@ -28,7 +28,7 @@ import { SpecimenFigure } from './SpecimenFigure';
 const DESK_COLOR = '#1E140C';
 const LEADER_COLOR = '#D8922E';
 const LEADER_WIDTH = 1.5;
-const LEADER_DOT_SIZE = 6;
+const LEADER_DOT_SIZE = 8;
 
 interface LensViewProps {
   species: Species;
@@ -78,6 +78,7 @@ export function LensView({ species, profile, onClose }: LensViewProps): ReactEle
         pointsPerMm={specimen.placement.length / profile.sizeMm}
         isInDish={isInDish}
         onLift={() => setIsInDish(true)}
+        leader={partName !== null && isPanelBelowStage && renderLeader(partName)}
       >
         <SpecimenFigure
           specimen={specimen}
@@ -86,7 +87,6 @@ export function LensView({ species, profile, onClose }: LensViewProps): ReactEle
           onSelectPart={setPartName}
         />
       </LensStage>
-      {partName !== null && isPanelBelowStage && isInDish && renderLeader(partName)}
       <Region rect={headerRect}>
         <Row fill justify="space-between" style={{ paddingHorizontal: spacing.large }}>
           <IconButton icon="close" label="Close lens" onPress={onClose} />
@@ -120,7 +120,7 @@ export function LensView({ species, profile, onClose }: LensViewProps): ReactEle
                   {species.scientificName}
                 </AppText>
                 <AppText variant="micro" color="mutedText" aria-live="polite">
-                  {isInDish ? 'On 1 mm squares' : 'On the soil'}
+                  {isInDish ? 'In the dish · 1 mm squares' : 'On the soil'}
                 </AppText>
               </Row>
             </Column>
@@ -141,6 +141,7 @@ const Leader = styled.View`
   position: absolute;
   width: ${LEADER_WIDTH}px;
   align-items: center;
+  justify-content: flex-end;
   background-color: ${LEADER_COLOR};
   pointer-events: none;
 `;
@@ -148,7 +149,7 @@ const Leader = styled.View`
 const LeaderDot = styled.View`
   width: ${LEADER_DOT_SIZE}px;
   height: ${LEADER_DOT_SIZE}px;
-  margin-top: ${-LEADER_DOT_SIZE / 2}px;
+  margin-bottom: ${-LEADER_DOT_SIZE / 2}px;
   border-radius: ${LEADER_DOT_SIZE / 2}px;
   background-color: ${LEADER_COLOR};
 `;

@@ -33,15 +33,13 @@ const SIDE_LIMB_JOINTS = [
 
 function createLimb(jointText: string, side: number): Solid[] {
   const joints = parseJoints(jointText, side);
-  return joints
-    .slice(1)
-    .map((end, index) =>
-      createSegment(interpolatePoints(joints[index], end, -0.12), end, 1.9 * (1 - index * 0.13), {
-        ...CUTICLE,
-        outline: CAPSULE_OUTLINE,
-        bristleCount: 6,
-      }),
-    );
+  return joints.slice(1).map((end, index) =>
+    createSegment(interpolatePoints(joints[index], end, -0.12), end, 1.9 * (1 - index * 0.13), {
+      ...CUTICLE,
+      outline: CAPSULE_OUTLINE,
+      bristleCount: 6,
+    }),
+  );
 }
 
 export function drawSpringtail(context: ArtContext): void {

@@ -34,7 +34,7 @@ export const LOAD_GRIPS: Partial<Record<ItemKind, Record<AntView, Grip>>> = {
   seed: createGrips(0.44, [0.08, 0, 78], [0.11, -0.05, -48]),
   husk: createGrips(0.38, [0.07, 0, 70], [0.1, -0.05, -48]),
   oatFlake: createGrips(0.46, [0.14, 0, 80], [0.1, -0.14, -70]),
-  needle: createGrips(1.3, [0.02, 0.08, 62], [-0.02, -0.12, -148]),
+  needle: createGrips(1.3, [0.02, 0.08, 62], [0.14, -0.34, -68]),
   leafFragment: createGrips(0.72, [0.24, 0, 0], [-0.03, -0.3, -100]),
   preyPiece: createGrips(0.36, [0.1, 0, 75], [0.11, -0.04, -45]),
   springtail: createGrips(0.36, [0.04, 0, 80], [0.05, -0.02, -60]),

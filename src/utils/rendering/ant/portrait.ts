@@ -37,5 +37,5 @@ export function fitModelInCircle(
   const radius = Math.max(
     ...parts.flatMap(({ start, end }) => [start, end]).map(([x, y]) => Math.hypot(x - centerX, y)),
   );
-  return { x: size / 2, y: size / 2, heading, length: (bodyLength * size * (0.5 - 2 * MARGIN_RATIO)) / radius };
+  return { x: size / 2, y: size / 2, heading, length: (bodyLength * size * (0.5 - MARGIN_RATIO)) / radius };
 }

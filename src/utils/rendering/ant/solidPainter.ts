@@ -47,7 +47,8 @@ export function getShadowOffset({ angle, flip }: ScreenOrientation): Vector2 {
   return [Math.cos(angle) * x + Math.sin(angle) * y, (Math.cos(angle) * y - Math.sin(angle) * x) * flip];
 }
 
-function getLayerBounds(solids: readonly Solid[]): SkRect {
+/** The native saveLayer keeps a pointer to its bounds, which is only valid for a rectangle that Skia created. */
+function getLayerBounds({ graphics }: DrawingScope, solids: readonly Solid[]): SkRect {
   let radius = 0;
   for (const { x, y, angle, length, halfWidth } of solids) {
     const reach = Math.max(
@@ -58,7 +59,7 @@ function getLayerBounds(solids: readonly Solid[]): SkRect {
     );
     radius = Math.max(radius, reach + halfWidth + LAYER_MARGIN);
   }
-  return { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
+  return graphics.Skia.XYWHRect(-radius, -radius, 2 * radius, 2 * radius);
 }
 
 function getOcclusionHeight(solid: Solid): number {
@@ -106,7 +107,7 @@ export function createSolidPainter(scope: DrawingScope, style: SolidStyle): Soli
 
   function drawSolids(canvas: SkCanvas, solids: readonly Solid[], orientation: ScreenOrientation): void {
     const [shadowX, shadowY] = getShadowOffset(orientation);
-    if (hasOcclusion) canvas.saveLayer(undefined, getLayerBounds(solids));
+    if (hasOcclusion) canvas.saveLayer(undefined, getLayerBounds(scope, solids));
     solids.forEach((solid, index) => {
       const prepared = (preparedSolids[index] ??= prepareSolid(solid, index));
       const { x, y, angle, flip = 1 } = solid;

@@ -28,7 +28,8 @@ export interface DrawingScope {
 
 export function createDrawingScope(graphics: Graphics): DrawingScope {
   const { Skia, BlendMode, BlurStyle, PaintStyle, StrokeCap, StrokeJoin, TileMode } = graphics;
-  const resources: { dispose(): void }[] = [];
+  // The native SkMaskFilter has no dispose method, although its type declares one.
+  const resources: { dispose?(): void }[] = [];
   const toSkPoint = ([x, y]: Point): { x: number; y: number } => ({ x, y });
   const parseColors = (colors: string[]): Float32Array[] => colors.map((color) => Skia.Color(color));
 
@@ -82,7 +83,7 @@ export function createDrawingScope(graphics: Graphics): DrawingScope {
       ),
     createSweepGradient: ([x, y], colors, stops) =>
       track(Skia.Shader.MakeSweepGradient(x, y, parseColors(colors), stops ?? null, TileMode.Clamp)),
-    dispose: () => resources.splice(0).forEach((resource) => resource.dispose()),
+    dispose: () => resources.splice(0).forEach((resource) => resource.dispose?.()),
   };
 }
 

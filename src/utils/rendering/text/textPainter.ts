@@ -14,7 +14,7 @@ const MAX_CACHED_WIDTH_COUNT = 500;
 
 export function createTextPainter({ Skia }: Graphics, typeface: SkTypeface, size: number): TextPainter {
   const font = Skia.Font(typeface, size);
-  font.setSubpixel(true);
+  // setSubpixel is not called: its native binding reads a number and throws on the boolean that its type requires.
   font.setLinearMetrics(true);
   const widths = new Map<string, number>();
 
