@@ -6,11 +6,14 @@ const FIRST_BUNDLE_TIMEOUT_MS = 240_000;
 
 export { expect };
 
-/** Fails a test in which the page throws an uncaught error. */
+/** Ends and fails a test as soon as the page throws an uncaught error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => {
+      errors.push(error.stack ?? error.message);
+      void page.close();
+    });
     await runTest(page);
     expect(errors).toEqual([]);
   },
