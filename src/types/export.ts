@@ -8,7 +8,6 @@ export interface CsvDocument {
 }
 
 export interface ExportedFile {
-  fileName: string;
   uri: string;
   mimeType: string;
 }

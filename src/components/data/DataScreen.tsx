@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { useColonyRunner } from '../../hooks/useColonyRunner';
@@ -15,8 +15,10 @@ import { flyTo } from '../../utils/runner/colonyViewStore';
 import { NOTE_CATEGORIES } from '../../utils/storage/fieldNoteTable';
 import { FieldGuide } from '../fieldGuide/FieldGuide';
 import { Screen } from '../layout/Screen';
+import { COMPACT_MAX_FONT_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChoiceChip } from '../ui/ChoiceChip';
+import { IconButton } from '../ui/IconButton';
 import { type Segment, SegmentedControl } from '../ui/SegmentedControl';
 import { Column, Row } from '../ui/Stack';
 import { StateMessage } from '../ui/StateMessage';
@@ -45,10 +47,18 @@ const CATEGORY_OPTIONS: FilterOption<NoteCategory | undefined>[] = [
   ...NOTE_CATEGORIES.map((category) => ({ value: category, ...NOTE_CATEGORY_STYLES[category] })),
 ];
 
+/** With enlarged text the label would leave no room for the screen's title. */
+function ExperimentsButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const props = { label: 'Experiments', icon: 'flask-outline', onPress } as const;
+  if (fontScale > COMPACT_MAX_FONT_SCALE) return <IconButton {...props} />;
+  return <Button {...props} variant="secondary" isCompact />;
+}
+
 export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactElement {
   const { colony } = useColonyRunner();
   const isPortOpen = useColonyValue(({ portState }) => portState === 'open');
-  const { columnCount } = useLayout();
+  const isOneRow = useLayout().columnCount === 2;
   const [tab, setTab] = useState(route.params?.tab ?? 'notes');
   const [scope, setScope] = useState<RecordScope>(isPortOpen ? 'all' : 'farm');
   const [preset, setPreset] = useState<RangePreset>('all');
@@ -108,22 +118,19 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
       title="Data"
       onBack={navigation.goBack}
       isScrollable={false}
-      headerActions={
-        tab === 'charts' && (
-          <Button label="Experiments" icon="flask-outline" variant="secondary" isCompact onPress={openExperiments} />
-        )
-      }
+      headerActions={tab === 'charts' && <ExperimentsButton onPress={openExperiments} />}
       footer={
         tab === 'export' && isScopeAvailable && <ExportFooter scope={scope} preset={preset} tableIds={tableIds} />
       }
     >
-      <Controls gap="tiny" $isOneRow={columnCount === 2}>
-        <Column fill={columnCount === 2}>
+      <Controls gap={isOneRow ? 'medium' : 'tiny'} $isOneRow={isOneRow}>
+        <Column fill={isOneRow}>
           <SegmentedControl label="Data" segments={TABS} value={tab} onChange={setTab} isTabList />
         </Column>
+        {tab === 'guide' && <Column fill={isOneRow} />}
         {tab !== 'guide' && (
-          <Row gap="none" justify="space-between" wrap fill={columnCount === 2}>
-            <Row gap="tiny" role="radiogroup" aria-label="Scope">
+          <Row gap="none" justify="space-between" wrap fill={isOneRow}>
+            <Row gap="tiny" wrap role="radiogroup" aria-label="Scope">
               {SCOPE_OPTIONS.map(({ value, label }) => (
                 <ChoiceChip key={value} label={label} isSelected={value === scope} onPress={() => setScope(value)} />
               ))}
@@ -144,6 +151,5 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
 
 const Controls = styled(Column)<{ $isOneRow: boolean }>`
   flex-direction: ${({ $isOneRow }) => ($isOneRow ? 'row' : 'column')};
-  column-gap: ${({ theme }) => theme.spacing.medium}px;
   padding: ${({ theme }) => `${theme.spacing.tiny}px ${theme.spacing.large}px`};
 `;

@@ -10,7 +10,7 @@ interface LabeledDay {
 }
 
 const ROUND_STEP_FACTORS = [1, 2, 2.5, 5, 10];
-const MAX_DAY_TICK_COUNT = 4;
+const MAX_DAY_TICK_COUNT = 5;
 const MAX_DAY_LABELED_SPAN_DAYS = 75;
 /** A label nearer to the end of the axis would overflow the card. */
 const MAX_TICK_RATIO = 0.97;

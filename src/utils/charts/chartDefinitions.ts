@@ -1,11 +1,11 @@
 import type { ChartAxis, ChartSeries } from '../../types/chart';
-import type { StatSample } from '../../types/records';
+import type { RecordScope, StatSample } from '../../types/records';
 import type { SampleField } from '../../types/recordStore';
 import { formatCount, formatQuantity } from '../format/formatCount';
 import { formatChartValue } from './formatChartValue';
 
-export interface SeriesDefinition extends Omit<ChartSeries, 'values' | 'band'> {
-  /** The series is the sum of these fields. It is omitted from a scope to which they do not apply. */
+interface SeriesDefinition extends Omit<ChartSeries, 'values' | 'band'> {
+  /** The series is the sum of these fields. */
   fields: SampleField[];
   isHiddenWhileZero?: boolean;
 }
@@ -15,7 +15,7 @@ export interface ChartDefinition {
   axis: ChartAxis;
   secondaryAxis?: ChartAxis;
   series: SeriesDefinition[];
-  /** Downsampling keeps the peaks of every series, and both the peaks and the troughs of these fields. */
+  /** Downsampling keeps the troughs of these fields as well as all peaks. A sample without them is not charted. */
   mainFields: SampleField[];
   getHeadline(sample: StatSample): string;
 }
@@ -40,12 +40,6 @@ function describeLargestJob(sample: StatSample): string {
   const largestCount = Math.max(...counts);
   const label = JOB_SERIES[counts.indexOf(largestCount)].label.toLowerCase();
   return `${Math.round((100 * largestCount) / sample.workers)}% ${label}`;
-}
-
-function describeClimate({ tempC, moisturePct }: StatSample): string {
-  const temperature = tempC === null ? [] : [`${tempC.toFixed(1)} °C`];
-  const moisture = moisturePct === null ? [] : [`${Math.round(moisturePct)}% moisture`];
-  return [...temperature, ...moisture].join(', ');
 }
 
 export const POPULATION_CHART: ChartDefinition = {
@@ -97,11 +91,11 @@ const CLIMATE_CHART: ChartDefinition = {
   axis: { title: 'Temperature (°C)', unitSuffix: ' °C', minimumExtent: 40 },
   secondaryAxis: { title: 'Moisture (%)', unitSuffix: '%', minimumExtent: 100 },
   series: [
-    { label: 'Temperature', color: 'accent', shape: 'line', fields: ['tempC'] },
-    { label: 'Moisture', color: 'info', shape: 'dashedLine', fields: ['moisturePct'], isOnSecondaryAxis: true },
+    { label: 'Temperature', color: 'accent', shape: 'dashedLine', fields: ['tempC'] },
+    { label: 'Moisture', color: 'info', shape: 'line', fields: ['moisturePct'], isOnSecondaryAxis: true },
   ],
   mainFields: ['tempC', 'moisturePct'],
-  getHeadline: describeClimate,
+  getHeadline: ({ tempC, moisturePct }) => `${tempC?.toFixed(1)} °C, ${moisturePct?.toFixed(0)}% moisture`,
 };
 
 const ECOLOGY_CHART: ChartDefinition = {
@@ -139,15 +133,16 @@ const ISLAND_TERRITORY_CHART: ChartDefinition = {
   getHeadline: (sample) => `${formatCount(sample.territoryM2 ?? 0)} m², ${formatQuantity(sample.nestCount, 'nest')}`,
 };
 
-/** Territory is the dug area of the farm unless the scope includes the island. */
-export function listChartDefinitions(isIslandIncluded: boolean): ChartDefinition[] {
-  return [
-    POPULATION_CHART,
-    JOBS_CHART,
-    BIRTHS_AND_DEATHS_CHART,
-    FOOD_CHART,
-    CLIMATE_CHART,
-    ECOLOGY_CHART,
-    isIslandIncluded ? ISLAND_TERRITORY_CHART : FARM_TERRITORY_CHART,
-  ];
-}
+const COUNT_CHARTS = [POPULATION_CHART, JOBS_CHART, BIRTHS_AND_DEATHS_CHART, FOOD_CHART];
+
+/** Climate and ecology cannot be summed, so the samples of the scope All repeat those of the farm. */
+export const CHART_DEFINITIONS: Record<RecordScope, ChartDefinition[]> = {
+  farm: [...COUNT_CHARTS, CLIMATE_CHART, ECOLOGY_CHART, FARM_TERRITORY_CHART],
+  outdoor: [...COUNT_CHARTS, CLIMATE_CHART, ECOLOGY_CHART, ISLAND_TERRITORY_CHART],
+  all: [
+    ...COUNT_CHARTS,
+    { ...CLIMATE_CHART, title: 'Farm climate' },
+    { ...ECOLOGY_CHART, title: 'Farm ecology' },
+    ISLAND_TERRITORY_CHART,
+  ],
+};

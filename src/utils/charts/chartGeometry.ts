@@ -3,8 +3,9 @@ import { getRoundStep, listDayTicks } from './axisTicks';
 import { listSeasonBands } from './calendarPeriods';
 import { formatChartValue } from './formatChartValue';
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 const MIN_SPAN_DAYS = 7;
+const MIN_AREA_HEIGHT_RATIO = 0.01;
 /** Gives a chart of zeros or of small counts an axis of whole numbers. */
 const DEFAULT_MINIMUM_EXTENT = 4;
 
@@ -70,6 +71,12 @@ export function computeChartGeometry(chart: ChartData): ChartGeometry {
 /** Returns the keys under which ChartGeometry.rows holds a series. */
 export function getSeriesKeys(seriesIndex: number): { value: string; lower: string; upper: string } {
   return { value: `value${seriesIndex}`, lower: `lower${seriesIndex}`, upper: `upper${seriesIndex}` };
+}
+
+/** Returns false where the area of a series is too thin to see, and its edge would only hide the one below. */
+export function isSeriesVisible(series: ChartSeries, seriesIndex: number, row: ChartGeometry['rows'][number]): boolean {
+  const { lower, upper } = getSeriesKeys(seriesIndex);
+  return series.shape !== 'area' || row[upper] - row[lower] >= MIN_AREA_HEIGHT_RATIO;
 }
 
 export function findNearestDayIndex(days: number[], day: number): number {

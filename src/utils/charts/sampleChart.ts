@@ -36,21 +36,21 @@ export async function loadChartSamples(
   return reader.listSampleExtremes({ ...query, bucketCount, maximumFields, minimumFields });
 }
 
-/** Returns null when no series of the definition applies to samples. */
+/** Charts the samples to which the definition applies. Returns null if there are none. */
 export function createSampleChart(
   definition: ChartDefinition,
-  samples: StatSample[],
+  allSamples: StatSample[],
   markers: ChartMarker[] = [],
 ): ChartData | null {
+  const samples = allSamples.filter((sample) => definition.mainFields.every((field) => sample[field] !== null));
+  if (samples.length === 0) return null;
+
   const series = definition.series
-    .filter(({ fields }) => samples.some((sample) => sample[fields[0]] !== null))
     .map((seriesDefinition) => ({
       ...seriesDefinition,
       values: samples.map((sample) => sumSampleFields(sample, seriesDefinition.fields)),
     }))
     .filter(({ isHiddenWhileZero, values }) => !isHiddenWhileZero || values.some((value) => value > 0));
-  if (series.length === 0) return null;
-
   return {
     title: definition.title,
     timeAxis: 'calendar',
@@ -58,7 +58,7 @@ export function createSampleChart(
     series,
     axis: definition.axis,
     secondaryAxis: definition.secondaryAxis,
-    markers,
+    markers: markers.filter(({ day }) => day >= samples[0].day),
     getHeadline: (index) => definition.getHeadline(samples[index]),
   };
 }

@@ -21,7 +21,7 @@ function yieldToEventLoop(): Promise<void> {
 function writeExportFile(fileWriter: FileWriter, { fileName, mimeType, content }: EncodedExport): ExportedFile | null {
   try {
     fileWriter.deleteFiles();
-    return { fileName, mimeType, uri: fileWriter.writeFile(fileName, content) };
+    return { mimeType, uri: fileWriter.writeFile(fileName, content) };
   } catch {
     deletePartialFile(fileWriter);
     return null;

@@ -67,7 +67,9 @@ const INITIAL_SCHEMA = [
      size_mm REAL AS (data ->> 5),
      x_mm REAL AS (iif(size_mm IS NULL, NULL, (data ->> 6) / iif(scene = 'farm', 10.0, 1.0))),
      y_mm REAL AS (iif(size_mm IS NULL, NULL, (data ->> 7) / iif(scene = 'farm', 10.0, 1.0))),
-     nest_id INTEGER AS (iif(scene = 'farm', 0, data ->> 8))`,
+     nest_id INTEGER AS (iif(scene = 'farm', 0, data ->> 8)),
+     -- JSON writes NaN as null, and an adult with such a value could not be loaded.
+     CHECK (caste IN ('egg', 'larva', 'pupa') OR instr(data, 'null') = 0)`,
   ),
   defineStateTable(
     'nest',

@@ -177,7 +177,7 @@ describe('Export', () => {
       fireEvent.press(button);
     });
 
-    await findText('queenright-Clover-Hill-records.zip is ready.');
+    await findText('Your file is ready.');
     expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
   });
 

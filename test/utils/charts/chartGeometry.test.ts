@@ -19,7 +19,7 @@ describe('computeChartGeometry', () => {
   it('chooses round ticks above the stacked total', () => {
     const { valueTicks } = computeChartGeometry(createChart([{ values: [786] }, { values: [450] }]));
 
-    expect(valueTicks.map(({ label }) => label)).toEqual(['0', '500', '1,000', '1,500']);
+    expect(valueTicks.map(({ label }) => label)).toEqual(['0', '250', '500', '750', '1,000', '1,250']);
   });
 
   it('stacks an area on the area before it', () => {
@@ -55,7 +55,7 @@ describe('listDayTicks', () => {
     [29, ['1 Apr', '11 Apr', '21 Apr']],
     [364, ['1 Apr', '1 Jul', '1 Oct', 'Year 2']],
     [1200, ['Year 2', 'Year 3', 'Year 4']],
-    [18_250, ['Year 20', 'Year 40']],
+    [18_250, ['Year 10', 'Year 20', 'Year 30', 'Year 40']],
   ])('labels days 0 to %d', (lastDay, expectedLabels) => {
     expect(listDayTicks('calendar', { firstDay: 0, lastDay }).map(({ label }) => label)).toEqual(expectedLabels);
   });

@@ -3,7 +3,7 @@ import styled, { useTheme } from 'styled-components/native';
 
 import type { ChartData, ChartGeometry } from '../../../types/chart';
 import { getDayRatio } from '../../../utils/charts/axisTicks';
-import { getSeriesKeys } from '../../../utils/charts/chartGeometry';
+import { getSeriesKeys, isSeriesVisible } from '../../../utils/charts/chartGeometry';
 import { formatPercentage } from './ChartLabels';
 
 interface ChartCursorProps {
@@ -14,16 +14,16 @@ interface ChartCursorProps {
 
 const DOT_SIZE_PT = 10;
 
-/** A vertical line at days[index], with a dot on each series that has a value there. */
+/** A vertical line at days[index], with a dot on each series that is visible there. */
 export function ChartCursor({ chart, geometry, index }: ChartCursorProps): ReactElement {
   const { colors } = useTheme();
   const row = geometry.rows[index];
   return (
     <CursorLine style={{ left: formatPercentage(getDayRatio(row.day, geometry.dayRange)) }}>
-      {chart.series.map(({ label, color, values }, seriesIndex) => {
-        if (values[index] === 0) return null;
+      {chart.series.map((series, seriesIndex) => {
+        if (!isSeriesVisible(series, seriesIndex, row)) return null;
         const bottom = formatPercentage(row[getSeriesKeys(seriesIndex).value]);
-        return <Dot key={label} style={{ bottom, backgroundColor: colors[color] }} />;
+        return <Dot key={series.label} style={{ bottom, backgroundColor: colors[series.color] }} />;
       })}
     </CursorLine>
   );

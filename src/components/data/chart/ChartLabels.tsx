@@ -11,7 +11,7 @@ import { PLOT_INSET_PT } from './ChartPlot';
 const LABEL_HEIGHT_PT = 20;
 const LABEL_WIDTH_PT = 80;
 /** A narrower band has no room for its season's name. */
-const MIN_NAMED_BAND_RATIO = 0.2;
+const MIN_NAMED_BAND_RATIO = 0.17;
 
 export function formatPercentage(ratio: number): DimensionValue {
   return `${ratio * 100}%`;

@@ -4,7 +4,6 @@ import styled, { useTheme } from 'styled-components/native';
 import type { ChartData, ChartSeries } from '../../../types/chart';
 import { formatSeriesValue } from '../../../utils/charts/chartText';
 import { AppText } from '../../ui/AppText';
-import { Row } from '../../ui/Stack';
 import { WINTER_TINT } from './ChartPlot';
 
 interface ChartLegendProps {
@@ -45,7 +44,7 @@ function LegendEntry({ symbol, label, value }: { symbol: ReactNode; label: strin
 /** Lists stacked areas from the bottom of the stack upwards. */
 export function ChartLegend({ chart, index, hasWinter }: ChartLegendProps): ReactElement {
   return (
-    <Entries wrap>
+    <Entries>
       {chart.series.map((series) => (
         <LegendEntry
           key={series.label}
@@ -60,7 +59,10 @@ export function ChartLegend({ chart, index, hasWinter }: ChartLegendProps): Reac
   );
 }
 
-const Entries = styled(Row)`
+const Entries = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: ${({ theme }) => theme.spacing.medium}px;
   row-gap: 2px;
 `;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RangePreset } from '../../../types/chart';
 import type { RecordScope } from '../../../types/records';
-import { listChartDefinitions } from '../../../utils/charts/chartDefinitions';
+import { CHART_DEFINITIONS } from '../../../utils/charts/chartDefinitions';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -20,7 +20,7 @@ export function ChartList({ scope, preset, isPortOpen, onOpenExperiments }: Char
   return (
     <CardList
       label="Charts"
-      items={listChartDefinitions(isPortOpen && scope !== 'farm')}
+      items={CHART_DEFINITIONS[isPortOpen ? scope : 'farm']}
       getKey={(definition) => definition.title}
       renderItem={(definition) => <SampleChartCard definition={definition} scope={scope} preset={preset} />}
       footer={

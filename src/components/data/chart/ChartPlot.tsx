@@ -6,7 +6,7 @@ import { AreaRange, CartesianChart, type CartesianChartRenderArg, Line, Scatter 
 import type { ChartData, ChartGeometry } from '../../../types/chart';
 import type { Season } from '../../../types/simulation';
 import type { TextColor } from '../../../types/theme';
-import { getSeriesKeys } from '../../../utils/charts/chartGeometry';
+import { getSeriesKeys, isSeriesVisible } from '../../../utils/charts/chartGeometry';
 
 interface ChartPlotProps {
   chart: ChartData;
@@ -24,6 +24,8 @@ const SEASON_TINTS: Partial<Record<Season, { color: TextColor; opacity: number }
   winter: WINTER_TINT,
   summer: { color: 'text', opacity: 0.04 },
 };
+/** Over a longer range the seasons have no names, and only winter, which the legend explains, is tinted. */
+const MAX_FULLY_TINTED_BAND_COUNT = 6;
 const DASH_INTERVALS_PT = [5, 4];
 const FILL_OPACITY = 0.28;
 const LINE_WIDTH_PT = 1.75;
@@ -41,7 +43,7 @@ export const ChartPlot = memo(function ChartPlot({ chart, geometry }: ChartPlotP
       <>
         {seasonBands.map(({ season, firstDay, lastDay }) => {
           const tint = SEASON_TINTS[season];
-          if (!tint) return null;
+          if (!tint || (season !== 'winter' && seasonBands.length > MAX_FULLY_TINTED_BAND_COUNT)) return null;
           const bounds = { x: xScale(firstDay), width: xScale(lastDay + 1) - xScale(firstDay) };
           const color = colors[tint.color];
           return (
@@ -65,7 +67,9 @@ export const ChartPlot = memo(function ChartPlot({ chart, geometry }: ChartPlotP
 
   function renderLines({ points, xScale, chartBounds }: PlotArguments): ReactElement {
     // An empty area shares its edge with the area below it, which is therefore drawn later.
-    const areas = seriesList.filter(({ shape }) => shape === 'area').reverse();
+    const areas = seriesList
+      .filter((series, index) => series.shape === 'area' && rows.some((row) => isSeriesVisible(series, index, row)))
+      .reverse();
     const lines = seriesList.filter(({ shape }) => shape !== 'area');
     return (
       <>

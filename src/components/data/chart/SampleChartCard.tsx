@@ -34,11 +34,7 @@ export function SampleChartCard({ definition, scope, preset, variant = 'panel' }
       {isLoading && <LoadingState message="Drawing the chart…" />}
       {hasFailed && <ReadFailureNotice subject="records" onRetry={retry} />}
       {value && !hasFailed && (
-        <AppText color="mutedText">
-          {value.samples.length === 0
-            ? 'The first record is written at the end of the day.'
-            : 'This is measured only inside the farm. Choose Farm to see it.'}
-        </AppText>
+        <AppText color="mutedText">There are no outdoor records of this. Choose Farm to see the farm’s.</AppText>
       )}
     </MessageCard>
   );

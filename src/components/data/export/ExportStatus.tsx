@@ -41,7 +41,7 @@ export function ExportStatus({ fileExport }: ExportStatusProps): ReactElement | 
       return (
         <Notice
           tone={isShared ? 'success' : 'warning'}
-          message={isShared ? `${file.fileName} is ready.` : `Sharing isn’t available. Your file is at ${file.uri}`}
+          message={isShared ? 'Your file is ready.' : `Sharing isn’t available. Your file is at ${file.uri}`}
           action={<Button label="Share again" variant="plain" isCompact onPress={() => shareAgain(file)} />}
         />
       );

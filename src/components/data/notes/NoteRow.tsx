@@ -17,6 +17,9 @@ interface NoteRowProps {
   onShowLocation: (location: SceneLocation) => void;
 }
 
+// A no-break space keeps a figure and its unit on one line.
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:[mc]?m|m?g|°C)\b)/g;
+
 export const NoteRow = memo(function NoteRow({ note, onShowLocation }: NoteRowProps): ReactElement {
   const { label, icon, color } = NOTE_CATEGORY_STYLES[note.category];
   const { location } = note;
@@ -27,7 +30,7 @@ export const NoteRow = memo(function NoteRow({ note, onShowLocation }: NoteRowPr
         <Icon name={icon} size={18} color={color} />
       </IconDisc>
       <Column gap="none" fill>
-        <AppText>{note.text}</AppText>
+        <AppText>{note.text.replace(SPACE_BEFORE_UNIT, '$1\u00A0')}</AppText>
         <AppText variant="caption" color="mutedText">
           {details.join(' · ')}
         </AppText>
