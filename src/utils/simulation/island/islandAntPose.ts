@@ -26,6 +26,7 @@ export function computeIslandAntPose(ant: IslandAnt, time: number, pose: IslandA
   const progress = getSegmentProgress(ant, time);
   const { trail, nest } = ant;
   let swayM = SWAY_M;
+  let entranceDistanceM = SWAY_TAPER_M;
   let directionX = ant.toX - ant.fromX;
   let directionY = ant.toY - ant.fromY;
   if (trail) {
@@ -40,6 +41,8 @@ export function computeIslandAntPose(ant: IslandAnt, time: number, pose: IslandA
     directionX = (aheadPoint.x - pose.x) * headingSign;
     directionY = (aheadPoint.y - pose.y) * headingSign;
     pose.walkedM = (spanM < 0 ? -spanM : spanM) * progress;
+    // A link ends at a nest, or at the site where one is about to be dug.
+    if (trail.kind === 'link') entranceDistanceM = Math.min(entranceDistanceM, lengthM - distanceM);
     if (trail.kind === 'tube') swayM = Math.max(TUBE_SWAY_M, SWAY_M * (1 - (lengthM - distanceM) / SWAY_TAPER_M));
   } else {
     pose.x = ant.fromX + directionX * progress;
@@ -48,8 +51,9 @@ export function computeIslandAntPose(ant: IslandAnt, time: number, pose: IslandA
   }
   if (nest) {
     const squaredDistance = (pose.x - nest.x) * (pose.x - nest.x) + (pose.y - nest.y) * (pose.y - nest.y);
-    if (squaredDistance < SWAY_TAPER_M * SWAY_TAPER_M) swayM *= Math.sqrt(squaredDistance) / SWAY_TAPER_M;
+    if (squaredDistance < entranceDistanceM * entranceDistanceM) entranceDistanceM = Math.sqrt(squaredDistance);
   }
+  swayM *= entranceDistanceM / SWAY_TAPER_M;
 
   const phaseX = (pose.x * SWAY_SHEAR + pose.y) * SWAY_RADIANS_PER_METER + ant.id * PHASE_PER_ID.x;
   const phaseY = (pose.x - pose.y * SWAY_SHEAR) * SWAY_RADIANS_PER_METER + ant.id * PHASE_PER_ID.y;
