@@ -73,7 +73,12 @@ export interface SoundPlayer {
 
 /** The place that the camera is looking at, in the terms that decide what is heard. */
 export type SoundPlace =
-  | { kind: 'lodge' }
+  | {
+      kind: 'lodge';
+      viewWidthMm: number;
+      /** The number of ants in the view; 0 when the view is too wide for them to be heard. */
+      nearbyAntCount: number;
+    }
   | {
       kind: 'island' | 'nest';
       /** The share of each biome in the land around the listener; the shares sum to 1 or less. */
@@ -92,10 +97,6 @@ export interface SoundScene {
   daylight: number;
   rain: number;
   storm: number;
-  /** The width of the view, in millimeters in every place. */
-  viewWidthMm: number;
-  /** The number of ants in the view; 0 when the view is too wide for them to be heard. */
-  nearbyAntCount: number;
 }
 
 /** Every volume is a linear gain from 0 to 1. */

@@ -32,7 +32,7 @@ const SCORES: Record<TrackId, Score> = {
   winterCluster: WINTER_CLUSTER,
 };
 
-const TRACK_LUFS = -20;
+const TRACK_LUFS = -21;
 const LOOP_LUFS = -27;
 const ONE_SHOT_LUFS = -22;
 /** Above the absolute gate of the loudness meter, whatever level a synthesizer returns. */

@@ -16,25 +16,25 @@ export function RadioTuner(): ReactElement {
   const skipTrack = (offset: 1 | -1): void =>
     updateSettings({ isRadioOn: true, trackIndex: offsetTrackIndex(trackIndex, offset) });
   return (
-    <Card variant="inset" gap="medium">
+    <Card variant="inset" gap="small">
       <TuningDial stationCount={TRACKS.length} stationIndex={trackIndex} isLit={isRadioOn} />
-      <Row gap="small" wrap justify="space-between">
-        <Column gap="none" aria-live="polite">
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {instruments}
-          </AppText>
-        </Column>
-        <Row gap="none">
-          <IconButton icon="skip-previous" label="Previous track" variant="plain" onPress={() => skipTrack(-1)} />
-          <IconButton
-            icon="power"
-            label="Radio power"
-            isOn={isRadioOn}
-            onPress={() => updateSettings({ isRadioOn: !isRadioOn })}
-          />
-          <IconButton icon="skip-next" label="Next track" variant="plain" onPress={() => skipTrack(1)} />
-        </Row>
+      <Column gap="none" aria-live="polite">
+        <AppText variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="mutedText" align="center">
+          {instruments}
+        </AppText>
+      </Column>
+      <Row gap="extraLarge" justify="center">
+        <IconButton icon="skip-previous" label="Previous track" variant="plain" onPress={() => skipTrack(-1)} />
+        <IconButton
+          icon="power"
+          label="Radio power"
+          isOn={isRadioOn}
+          onPress={() => updateSettings({ isRadioOn: !isRadioOn })}
+        />
+        <IconButton icon="skip-next" label="Next track" variant="plain" onPress={() => skipTrack(1)} />
       </Row>
     </Card>
   );

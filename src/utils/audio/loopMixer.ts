@@ -4,8 +4,9 @@ import { clamp } from '../rendering/common/math';
 export interface LoopMixer {
   /** Fades the loudest loops towards targetVolumes, and every other loop out. */
   update(targetVolumes: SoundMix['loopVolumes'], elapsedS: number): void;
-  /** Silences every loop at once. The next update fades them in again. */
-  stop(): void;
+  /** Keeps each loop on its channel, because the system resumes the same channels when the app returns. */
+  pause(): void;
+  resume(): void;
   release(): void;
 }
 
@@ -32,8 +33,9 @@ export function createLoopMixer(player: SoundPlayer): LoopMixer {
     return slot;
   });
 
+  const listOccupiedSlots = (): LoopSlot[] => slots.filter((slot) => slot.loopId !== null);
+
   function stopSlot(slot: LoopSlot): void {
-    if (slot.loopId === null) return;
     slot.loopId = null;
     slot.channel.pause();
   }
@@ -69,7 +71,8 @@ export function createLoopMixer(player: SoundPlayer): LoopMixer {
         if (!slots.some((slot) => slot.loopId === loopId)) startLoop(loopId);
       }
     },
-    stop: () => slots.forEach(stopSlot),
+    pause: () => listOccupiedSlots().forEach((slot) => slot.channel.pause()),
+    resume: () => listOccupiedSlots().forEach((slot) => slot.channel.resume()),
     release: () => slots.forEach((slot) => slot.channel.release()),
   };
 }

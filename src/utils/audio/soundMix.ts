@@ -5,7 +5,8 @@ import { lerp, smoothstep } from '../rendering/common/math';
 export type SoundSettings = Pick<Settings, 'ambientVolume' | 'radioVolume' | 'isRadioOn' | 'isLoudspeakerOn'>;
 
 type LoopGains = SoundMix['loopVolumes'];
-type OutdoorPlace = Exclude<SoundPlace, { kind: 'lodge' }>;
+type LodgePlace = Extract<SoundPlace, { kind: 'lodge' }>;
+type OutdoorPlace = Exclude<SoundPlace, LodgePlace>;
 
 const LOUDSPEAKER_FULL_GAIN_DISTANCE_M = 10;
 const LOUDSPEAKER_RANGE_M = 200;
@@ -36,7 +37,7 @@ function getWildlifeActivity({ season, rain, storm }: SoundScene): number {
   return { spring: 1, summer: 1, autumn: 0.6, winter: 0 }[season] * (1 - Math.max(rain, storm));
 }
 
-function getAntGain({ viewWidthMm, nearbyAntCount }: SoundScene): number {
+function getAntGain({ viewWidthMm, nearbyAntCount }: LodgePlace): number {
   const closeness = smoothstep(MAX_ANT_VIEW_WIDTH_MM, MAX_ANT_VIEW_WIDTH_MM / 3, viewWidthMm);
   return (closeness * nearbyAntCount) / (nearbyAntCount + HALF_GAIN_ANT_COUNT);
 }
@@ -56,12 +57,13 @@ function getIslandWideGains(scene: SoundScene): LoopGains {
   };
 }
 
-function getLodgeGains(scene: SoundScene): LoopGains {
+function getLodgeGains(scene: SoundScene, place: LodgePlace): LoopGains {
   const outdoorGains = { ...getIslandWideGains(scene), woodland: getWildlifeActivity(scene) * scene.daylight };
   return {
     ...scaleGains(outdoorGains, LODGE_TRANSMISSION),
     lodgeDay: 0.6 * scene.daylight,
     lodgeNight: 0.6 * (1 - scene.daylight),
+    ants: getAntGain(place),
   };
 }
 
@@ -97,10 +99,7 @@ function getOneShotRates(scene: SoundScene): SoundMix['oneShotRates'] {
 /** Returns what should be heard in scene. */
 export function computeSoundMix(scene: SoundScene, settings: SoundSettings): SoundMix {
   const { place } = scene;
-  const gains = {
-    ...(place.kind === 'lodge' ? getLodgeGains(scene) : getOutdoorGains(scene, place)),
-    ants: getAntGain(scene),
-  };
+  const gains = place.kind === 'lodge' ? getLodgeGains(scene, place) : getOutdoorGains(scene, place);
   const loopVolumes: LoopGains = {};
   for (const [loopId, gain] of Object.entries(gains) as [LoopId, number][]) {
     if (gain >= MIN_AUDIBLE_GAIN && settings.ambientVolume > 0) loopVolumes[loopId] = gain * settings.ambientVolume;

@@ -63,9 +63,10 @@ export function startSoundscape(
   function applyAppState(): void {
     clearInterval(timer);
     if (appState.isActive()) {
+      loops.resume();
       timer = setInterval(updateSounds, UPDATE_INTERVAL_MS);
     } else {
-      loops.stop();
+      loops.pause();
       oneShots.stop();
       radio.pause();
     }

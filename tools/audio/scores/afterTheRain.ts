@@ -10,8 +10,8 @@ const LEFT_HAND: Instrument = {
   strumSeconds: 0.01,
   lowestVoicePitch: 53,
 };
-const BASS: Instrument = { program: PROGRAMS.doubleBass, velocity: 70, volume: 92, pan: -0.2 };
-const BRUSHES: Instrument = { program: PROGRAMS.brushKit, velocity: 40, volume: 88, pan: 0.2, isDrumKit: true };
+const BASS: Instrument = { program: PROGRAMS.doubleBass, velocity: 70, volume: 78, pan: -0.2 };
+const BRUSHES: Instrument = { program: PROGRAMS.brushKit, velocity: 54, volume: 112, pan: 0.2, isDrumKit: true };
 
 const TWO_FEEL = [
   { instrument: LEFT_HAND, pattern: '1+2+3:1.5 r:1 1+2+3:1 r:.5 | r:.5 1+2+3:1.5 1+2+3:1.5 r:.5' },

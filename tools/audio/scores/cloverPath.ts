@@ -11,12 +11,12 @@ const LEAD_GUITAR: Instrument = {
 const PICKED_GUITAR: Instrument = {
   program: PROGRAMS.nylonGuitar,
   velocity: 56,
-  volume: 100,
+  volume: 80,
   pan: -0.3,
   isSustained: true,
   strumSeconds: 0.022,
 };
-const FLUTE: Instrument = { program: PROGRAMS.flute, velocity: 56, volume: 78, pan: 0.05 };
+const FLUTE: Instrument = { program: PROGRAMS.flute, velocity: 56, volume: 84, pan: 0.05 };
 
 const PICKING = 'root+3:1 1:.5 2 root 3 1 2';
 const THEME_CHORDS = 'G | D/F# | Em7 | C | G/B | Am7 | C | Dsus4 D';

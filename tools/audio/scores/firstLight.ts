@@ -5,12 +5,12 @@ const RIGHT_HAND: Instrument = { program: PROGRAMS.piano, velocity: 60, volume: 
 const LEFT_HAND: Instrument = {
   program: PROGRAMS.piano,
   velocity: 41,
-  volume: 116,
+  volume: 104,
   pan: -0.1,
   isSustained: true,
   strumSeconds: 0.03,
 };
-const CELLO: Instrument = { program: PROGRAMS.cello, velocity: 46, volume: 72, pan: -0.35 };
+const CELLO: Instrument = { program: PROGRAMS.cello, velocity: 46, volume: 76, pan: -0.35 };
 
 const QUARTERS = 'root:1 1 root+2 3';
 const EIGHTHS = 'root:.5 fifth 1 2 root+3 2 1 2';

@@ -1,14 +1,14 @@
 import { PROGRAMS } from '../music/programs';
 import type { Instrument, Score } from '../music/score';
 
-const CLARINET: Instrument = { program: PROGRAMS.clarinet, velocity: 64, volume: 90, pan: 0.2 };
-const PIANO_TUNE: Instrument = { program: PROGRAMS.piano, velocity: 66, volume: 118, pan: 0 };
-const PIANO_CHORDS: Instrument = { program: PROGRAMS.piano, velocity: 42, volume: 112, pan: -0.2, strumSeconds: 0.008 };
-const BASS: Instrument = { program: PROGRAMS.pizzicato, velocity: 58, volume: 92, pan: -0.1 };
+const CLARINET: Instrument = { program: PROGRAMS.clarinet, velocity: 64, volume: 62, pan: 0.2 };
+const PIANO_TUNE: Instrument = { program: PROGRAMS.piano, velocity: 68, volume: 125, pan: 0 };
+const PIANO_CHORDS: Instrument = { program: PROGRAMS.piano, velocity: 42, volume: 106, pan: -0.2, strumSeconds: 0.008 };
+const BASS: Instrument = { program: PROGRAMS.pizzicato, velocity: 58, volume: 73, pan: -0.1 };
 const STRINGS: Instrument = {
   program: PROGRAMS.slowStrings,
   velocity: 44,
-  volume: 70,
+  volume: 56,
   pan: -0.35,
   lowestVoicePitch: 57,
 };

@@ -1,17 +1,17 @@
 import { PROGRAMS } from '../music/programs';
 import type { Instrument, Score } from '../music/score';
 
-const MUSIC_BOX: Instrument = { program: PROGRAMS.musicBox, velocity: 76, volume: 112, pan: 0.15, strumSeconds: 0.025 };
+const MUSIC_BOX: Instrument = { program: PROGRAMS.musicBox, velocity: 76, volume: 94, pan: 0.15, strumSeconds: 0.025 };
 const CELESTA: Instrument = {
   program: PROGRAMS.celesta,
   velocity: 48,
-  volume: 92,
+  volume: 102,
   pan: -0.3,
   isSustained: true,
   strumSeconds: 0.04,
   lowestVoicePitch: 59,
 };
-const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 42, volume: 68, pan: 0 };
+const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 42, volume: 57, pan: 0 };
 
 const ROCKING = { instrument: CELESTA, pattern: 'octave:1 2 3' };
 const TURNING = { instrument: CELESTA, pattern: 'octave:.5 1 2 3 2 1' };

@@ -1,17 +1,17 @@
 import { PROGRAMS } from '../music/programs';
 import type { Instrument, Score } from '../music/score';
 
-const LEAD_MARIMBA: Instrument = { program: PROGRAMS.marimba, velocity: 78, volume: 116, pan: 0.2 };
+const LEAD_MARIMBA: Instrument = { program: PROGRAMS.marimba, velocity: 78, volume: 98, pan: 0.2 };
 const LOW_MARIMBA: Instrument = {
   program: PROGRAMS.marimba,
   velocity: 56,
-  volume: 104,
+  volume: 98,
   pan: -0.35,
   lowestVoicePitch: 55,
 };
-const VIBRAPHONE: Instrument = { program: PROGRAMS.vibraphone, velocity: 64, volume: 100, pan: 0.35 };
-const BASS: Instrument = { program: PROGRAMS.doubleBass, velocity: 66, volume: 92, pan: 0 };
-const SHAKER: Instrument = { program: PROGRAMS.standardKit, velocity: 34, volume: 80, pan: 0.3, isDrumKit: true };
+const VIBRAPHONE: Instrument = { program: PROGRAMS.vibraphone, velocity: 88, volume: 127, pan: 0.35 };
+const BASS: Instrument = { program: PROGRAMS.doubleBass, velocity: 66, volume: 86, pan: 0 };
+const SHAKER: Instrument = { program: PROGRAMS.standardKit, velocity: 46, volume: 110, pan: 0.3, isDrumKit: true };
 
 const OSTINATO = { instrument: LOW_MARIMBA, pattern: 'octave:.5 2 3 1 r 2 3 2' };
 const BASS_LINE = { instrument: BASS, pattern: 'root:1.5 fifth:1.5 root:1' };

@@ -1,17 +1,17 @@
 import { PROGRAMS } from '../music/programs';
 import type { Instrument, Score } from '../music/score';
 
-const HIGH_HARP: Instrument = { program: PROGRAMS.harp, velocity: 82, volume: 116, pan: 0.2, strumSeconds: 0.04 };
+const HIGH_HARP: Instrument = { program: PROGRAMS.harp, velocity: 82, volume: 122, pan: 0.2, strumSeconds: 0.04 };
 const LOW_HARP: Instrument = {
   program: PROGRAMS.harp,
   velocity: 54,
-  volume: 104,
+  volume: 80,
   pan: -0.25,
   isSustained: true,
   strumSeconds: 0.06,
 };
 const FLUTE: Instrument = { program: PROGRAMS.flute, velocity: 54, volume: 78, pan: 0.3 };
-const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 42, volume: 66, pan: -0.1 };
+const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 42, volume: 59, pan: -0.1 };
 
 const RISING = { instrument: LOW_HARP, pattern: 'root:1 fifth 1 2 3 2' };
 const RIPPLING = { instrument: LOW_HARP, pattern: 'root:.5 fifth 1 2 3 4 5 4 3 2 1 fifth' };

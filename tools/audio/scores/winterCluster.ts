@@ -1,13 +1,13 @@
 import { PROGRAMS } from '../music/programs';
 import type { Instrument, Score } from '../music/score';
 
-const PAD: Instrument = { program: PROGRAMS.warmPad, velocity: 56, volume: 84, pan: -0.15, lowestVoicePitch: 55 };
-const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 44, volume: 74, pan: 0.3 };
+const PAD: Instrument = { program: PROGRAMS.warmPad, velocity: 56, volume: 71, pan: -0.15, lowestVoicePitch: 55 };
+const STRINGS: Instrument = { program: PROGRAMS.slowStrings, velocity: 44, volume: 76, pan: 0.3 };
 const KEYS: Instrument = { program: PROGRAMS.electricPiano, velocity: 62, volume: 112, pan: 0.1, strumSeconds: 0.03 };
 const BELLS: Instrument = {
   program: PROGRAMS.vibraphone,
-  velocity: 42,
-  volume: 84,
+  velocity: 60,
+  volume: 120,
   pan: -0.4,
   isSustained: true,
   lowestVoicePitch: 70,

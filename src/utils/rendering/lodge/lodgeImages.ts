@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkPaint, SkShader, TileMode } from '@shopify/react-native-skia';
+import type { MipmapMode, SkCanvas, SkImage, SkPaint, SkShader, TileMode } from '@shopify/react-native-skia';
 
 import computerScreen from '../../../../assets/lodge/computerScreen.webp';
 import desk from '../../../../assets/lodge/desk.webp';
@@ -125,14 +125,19 @@ export function createImageShader(
   scope: DrawingScope,
   { image, pixelRect }: LodgeImage,
   rect: Rectangle,
-  tileModeX: keyof typeof TileMode,
-  tileModeY = tileModeX,
+  sampling: { x: keyof typeof TileMode; y: keyof typeof TileMode; mipmap: keyof typeof MipmapMode },
 ): SkShader {
   const { Skia, TileMode, FilterMode, MipmapMode } = scope.graphics;
   const matrix = scope.track(
     Skia.Matrix([rect.width / pixelRect.width, 0, rect.x, 0, rect.height / pixelRect.height, rect.y, 0, 0, 1]),
   );
   return scope.track(
-    image.makeShaderOptions(TileMode[tileModeX], TileMode[tileModeY], FilterMode.Linear, MipmapMode.None, matrix),
+    image.makeShaderOptions(
+      TileMode[sampling.x],
+      TileMode[sampling.y],
+      FilterMode.Linear,
+      MipmapMode[sampling.mipmap],
+      matrix,
+    ),
   );
 }

@@ -56,7 +56,7 @@ const TALL_LAYOUT: LodgeLayout = {
 
 const WIDE_LAYOUT: LodgeLayout = {
   id: 'wide',
-  fitRect: { x: -258, y: -22, width: 816, height: 482 },
+  fitRect: { x: -258, y: -22, width: 816, height: 490 },
   windowRect: { x: -226, y: 0, width: 184, height: 244 },
   deskY: 382,
   furnitureRects: {

@@ -34,9 +34,13 @@ export function createRoomPaints(
   const roomShader = compileShader(scope.graphics, ROOM_SHADER).makeShaderWithChildren(
     [layout.deskY, x, y, width, height, ...light.ambient, ...light.window, ...light.sunbeam, ...light.lamp],
     [
-      createImageShader(scope, images.shared.wall, WALL_TILE, 'Mirror', 'Repeat'),
-      createImageShader(scope, images.shared.desk, DESK_TILE, 'Mirror'),
-      createImageShader(scope, images[layout.id].desk, layout.furnitureRects.desk, 'Decal'),
+      createImageShader(scope, images.shared.wall, WALL_TILE, { x: 'Mirror', y: 'Repeat', mipmap: 'Linear' }),
+      createImageShader(scope, images.shared.desk, DESK_TILE, { x: 'Mirror', y: 'Mirror', mipmap: 'Linear' }),
+      createImageShader(scope, images[layout.id].desk, layout.furnitureRects.desk, {
+        x: 'Decal',
+        y: 'Decal',
+        mipmap: 'Linear',
+      }),
     ],
   );
   const room = scope.createPaint(scope.track(roomShader));

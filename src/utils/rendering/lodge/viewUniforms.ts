@@ -72,11 +72,11 @@ export function getWeatherUniforms(
 export function getLandColorMatrix({ sky, weather, overcast }: OutdoorConditions): number[] {
   const [red, green, blue] = getSkyColor(LAND_TINTS, sky, overcast);
   const [hazeRed, hazeGreen, hazeBlue] = getSkyColor(LAND_HAZE_COLORS, sky, overcast);
-  const redFromGreen = lerp(0, 0.7, weather.drought);
+  const redFromGreen = 0.7 * weather.drought;
   return [
-    [red * (1 - redFromGreen * 0.7), red * redFromGreen, 0, 0, hazeRed],
+    [red * (1 - redFromGreen * 0.9), red * redFromGreen, 0, 0, hazeRed],
     [0, green, 0, 0, hazeGreen],
-    [0, 0, blue, 0, hazeBlue],
+    [0, 0, blue * lerp(1, 0.8, weather.drought), 0, hazeBlue],
     [0, 0, 0, 1, 0],
   ].flat();
 }

@@ -26,7 +26,11 @@ const ANIMATION_PERIOD_S = 1111;
 /** Draws the island as seen through the window. The view's Skia objects belong to scope. */
 export function createWindowView(scope: DrawingScope, images: LodgeImages): WindowView {
   const { graphics } = scope;
-  const noiseShader = createImageShader(scope, images.shared.noise, UNIT_RECT, 'Repeat');
+  const noiseShader = createImageShader(scope, images.shared.noise, UNIT_RECT, {
+    x: 'Repeat',
+    y: 'Repeat',
+    mipmap: 'None',
+  });
   const skyAndSeaEffect = compileShader(graphics, SKY_AND_SEA_SHADER);
   const weatherEffect = compileShader(graphics, WEATHER_SHADER);
   const shaderPaint = scope.createPaint('#ffffff');
