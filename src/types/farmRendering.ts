@@ -4,7 +4,6 @@ import type { SoilId } from './colony';
 import type { Farm } from './farm';
 import type { Rectangle, SceneFrame, SceneRenderer } from './scene';
 import type { Season } from './simulation';
-import type { SkyState } from './sky';
 import type { SpeciesId } from './species';
 
 export interface FarmRendererOptions {
@@ -19,7 +18,6 @@ export interface FarmRenderer extends SceneRenderer {
 
 export interface NestInteriorFrame extends SceneFrame {
   season: Season;
-  sky: SkyState;
 }
 
 export interface NestInteriorRenderer {
@@ -50,6 +48,12 @@ export interface FarmView {
   pixelsPerMm: number;
   /** 0 while several rooms are in view, 1 when a single ant fills it. */
   magnification: number;
+  /** Rises from 0 to 1 when the Ant cam starts to follow an ant, and falls when it stops. */
+  followingRatio: number;
+  /** The strength of the Ant cam's depth of field, from 0 to 1. */
+  defocus: number;
+  /** The level that is in focus, in millimeters. */
+  focusY: number;
   /** Real seconds since the previous frame; infinite in the first frame, so that it shows every fade completed. */
   elapsedS: number;
 }

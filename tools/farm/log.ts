@@ -18,8 +18,8 @@ const KNOTS = [
   { x: 132, y: 226, radius: 5 },
 ];
 
-const HEARTWOOD = parseHexColor('#6a3d1f');
-const SAPWOOD = parseHexColor('#8d6238');
+const HEARTWOOD = parseHexColor('#623a20');
+const SAPWOOD = parseHexColor('#7d5430');
 const ROT = parseHexColor('#3d2618');
 const INNER_BARK = parseHexColor('#4f2413');
 const OUTER_BARK = parseHexColor('#4b3c2f');
@@ -58,8 +58,7 @@ function getWoodColor(x: number, y: number, endInset: number): number[] {
   const latewood = smoothstep(0.45, 0.9, ringPhase) * smoothstep(1, 0.9, ringPhase);
   const fibers = sampleNoise(x / 34, fiberY / 0.7) * 0.07 + sampleNoise(x / 90, fiberY / 5) * 0.07;
   const crackWidth = smoothstep(0.25, 0.9, sampleNoise(x / 120, fiberY / 26 + 8) + smoothstep(50, 0, endInset) * 0.7);
-  const crack =
-    crackWidth > 0 ? smoothstep(crackWidth * 0.075, 0, Math.abs(sampleNoise(x / 420, fiberY / 21 + 60))) : 0;
+  const crack = crackWidth > 0 ? smoothstep(crackWidth * 0.09, 0, Math.abs(sampleNoise(x / 900, fiberY / 13 + 60))) : 0;
   const decay =
     sampleNoise(x / 95, fiberY / 30 + 20) * 0.6 +
     sampleNoise(x / 20, fiberY / 4) * 0.2 +

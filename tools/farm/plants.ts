@@ -132,12 +132,12 @@ export function drawRoots(art: ArtContext, angles: number[], length: number): vo
 }
 
 export function drawMould(art: ArtContext, threadCount: number): void {
-  const haze = art.scope.createRadialGradient([0, 0], 9, ['#c4dcc458', '#a8c8a820', '#a8c8a800']);
+  const haze = art.scope.createRadialGradient([0, 0], 9, ['#e8f4e070', '#d8e8d028', '#d8e8d000']);
   art.drawOval([0, 0], 9, 9, haze, { alpha: Math.min(1, threadCount / 700) });
   for (let index = 0; index < threadCount; index++) {
     const [x, y] = [art.nextNormal() * 2.5, art.nextNormal() * 2.5];
     const [angle, length] = [art.nextInRange(0, TAU), art.nextInRange(0.6, 2.2)];
-    const color = Math.hypot(x, y) < 2 ? '#9cc0a860' : '#f4f8ec48';
+    const color = Math.hypot(x, y) < 2 ? '#d0e4cc60' : '#f4f8ec48';
     art.drawLine([x, y], [x + Math.cos(angle) * length, y + Math.sin(angle) * length], 0.07, color);
     if (index % 12 === 0) art.drawOval([x, y], 0.17, 0.17, '#ffffffb0');
   }

@@ -18,12 +18,12 @@ import { createCrowd, type CrowdMember, updateCrowd } from './crowd';
 import { isNearRectangle } from './farmView';
 
 export interface AntLayer {
-  /** Poses the workers other than the selected and the followed ant. Returns true while one is fading in or out. */
+  /** Poses the workers other than the featured ants. Returns true if the next frame would differ even when paused. */
   poseCrowd(farm: Farm, view: FarmView): boolean;
   /** Most workers pass behind the piles of brood and food, which they would otherwise hide. */
   drawRearCrowd(canvas: SkCanvas): void;
   drawFrontCrowd(canvas: SkCanvas): void;
-  /** Draws the queen, the selected ant and the followed ant, in full detail if they are large. */
+  /** Draws the queen and the selected, followed or close-up ant, in full detail if they are large. */
   drawFeaturedAnts(canvas: SkCanvas, farm: Farm, view: FarmView): void;
   findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null;
 }
@@ -34,6 +34,8 @@ const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
 const FRONT_ANT_INTERVAL = 4;
 const CULLING_MARGIN_MM = 12;
 const LIVE_ANT_MIN_LENGTH_PX = 170;
+const CLOSE_UP_MAGNIFICATION = 0.5;
+const CLOSE_UP_REACH_MM = 20;
 /** From this speed on, a faint streak joins each ant to her previous position. */
 const MIN_STREAK_SPEED = 10;
 const MAX_STREAK_LENGTH_MM = 13;
@@ -52,6 +54,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   const pose = createAntPose();
   const sprite = createAntSprite();
   let streakPoints: SkPoint[] = [];
+  let closeUpAntId: number | null = null;
   let featuredPositions: { id: number; x: number; y: number }[] = [];
 
   function poseSprite(farm: Farm, ant: Ant, lengthMm: number, { frame }: FarmView): void {
@@ -74,7 +77,14 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     }
   }
 
+  /** Once sprites would blur, the ant nearest the center is drawn in full detail, unless the player has chosen one. */
+  function findCloseUpAnt({ frame: { camera, selectedAntId, followedAntId }, magnification }: FarmView): number | null {
+    if (magnification < CLOSE_UP_MAGNIFICATION || selectedAntId !== null || followedAntId !== null) return null;
+    return findDrawnAnt(camera.centerX, camera.centerY, CLOSE_UP_REACH_MM);
+  }
+
   function poseCrowd(farm: Farm, view: FarmView): boolean {
+    closeUpAntId = findCloseUpAnt(view);
     const isFading = updateCrowd(crowd, farm, view.frame, view.elapsedS);
     const { selectedAntId, followedAntId, time, speed, isReducedMotion } = view.frame;
     const { visibleRect } = view;
@@ -92,7 +102,8 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
       const { ant, opacity } = member;
       const isStandingOutOfView =
         time >= ant.arriveTick && (ant.toX < left || ant.toX > right || ant.toY < top || ant.toY > bottom);
-      if (opacity === 0 || isStandingOutOfView || ant.id === selectedAntId || ant.id === followedAntId) {
+      const isFeatured = ant.id === selectedAntId || ant.id === followedAntId || ant.id === closeUpAntId;
+      if (opacity === 0 || isStandingOutOfView || isFeatured) {
         member.x = NaN;
         continue;
       }
@@ -107,7 +118,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
       member.x = x;
       member.y = sprite.view === 'side' ? y - member.lengthMm * BODY_HEIGHT_RATIO : y;
     }
-    return isFading;
+    return isFading || findCloseUpAnt(view) !== closeUpAntId;
   }
 
   function drawRearCrowd(canvas: SkCanvas): void {
@@ -142,7 +153,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   function drawFeaturedAnts(canvas: SkCanvas, farm: Farm, view: FarmView): void {
     const { selectedAntId, followedAntId } = view.frame;
     featuredPositions = [];
-    for (const antId of new Set([farm.queen?.id ?? null, selectedAntId, followedAntId])) {
+    for (const antId of new Set([farm.queen?.id ?? null, closeUpAntId, selectedAntId, followedAntId])) {
       const ant = antId === null ? undefined : farm.adultsById.get(antId);
       if (ant) drawFeaturedAnt(canvas, farm, ant, view);
     }

@@ -6,10 +6,13 @@ import type { Graphics } from '../../../types/graphics';
 import type { SceneFrame } from '../../../types/scene';
 import { FEEDER_X, MISTER_X, PORT_X, PORT_Y } from '../../simulation/farm/farmGeometry';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
+import { withTransform } from '../common/canvas';
+import { toDegrees } from '../common/math';
 import { createEcologyLayer } from './ecologyLayer';
 import { GLASS_RECT } from './farmView';
 import { createGlassLayer } from './glassLayer';
 import { createLampPainter } from './lampPainter';
+import { getSurfaceSlope } from './looseItemLayer';
 import { createMistPainter } from './mistPainter';
 import { createNestScene } from './nestScene';
 import type { SceneryPainter } from './sceneryPainter';
@@ -19,7 +22,12 @@ const LUSH_COVER_PCT = 75;
 
 function drawFittings(canvas: SkCanvas, drawScenery: SceneryPainter, { farm, portState }: Colony): void {
   drawScenery(canvas, farm.nutrition.isAutoFeederOn ? 'fullHopper' : 'emptyHopper', { x: FEEDER_X, y: 0 });
-  drawScenery(canvas, 'dish', { x: FEEDER_X, y: getSurfaceY(farm.nest, FEEDER_X) });
+  const dishPlacement = {
+    x: FEEDER_X,
+    y: getSurfaceY(farm.nest, FEEDER_X),
+    degrees: toDegrees(getSurfaceSlope(farm.nest, FEEDER_X)),
+  };
+  withTransform(canvas, dishPlacement, () => drawScenery(canvas, 'dish', { x: 0, y: 0 }));
   drawScenery(canvas, 'nozzle', { x: MISTER_X, y: 0 });
   drawScenery(canvas, portState === 'open' ? 'openPort' : 'closedPort', { x: PORT_X, y: PORT_Y });
 }

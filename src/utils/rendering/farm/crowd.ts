@@ -43,6 +43,8 @@ const FADE_DURATION_S = 0.5;
 const CANDIDATES_PER_SECOND = 1800;
 /** A prime stride through Farm.workers, so that a partial scan still samples all ages. */
 const SCAN_STRIDE = 7919;
+/** One traveling candidate in this many is admitted; all of them would fill the main shaft solid. */
+const TRAVELER_INTERVAL = 3;
 /** The number of ants by which priority members may exceed the limit before others make way for them. */
 const PRIORITY_MARGIN = 24;
 
@@ -65,7 +67,7 @@ function hasPriority(farm: Farm, ant: Ant): boolean {
   return ant.foodItemId >= 0 && farm.foodItems.some(({ id, type }) => id === ant.foodItemId && type !== 'auto');
 }
 
-/** Prefers workers whose destination is free, which spreads the crowd evenly over the nest. */
+/** Takes workers who are traveling or whose spot is free, which spreads the crowd evenly over the nest. */
 function admitWorkers(crowd: Crowd, farm: Farm, limit: number, candidateCount: number): void {
   const { workers } = farm;
   const isThinned = workers.length > MAX_UNTHINNED_WORKER_COUNT;
@@ -74,8 +76,10 @@ function admitWorkers(crowd: Crowd, farm: Farm, limit: number, candidateCount: n
     const ant = workers[crowd.scanIndex];
     const isRequired = !isThinned || hasPriority(farm, ant);
     if ((!isRequired && crowd.members.length >= limit) || crowd.memberIds.has(ant.id)) continue;
+    const isInTunnel = ant.route !== null && ant.arriveTick > farm.tick;
+    if (!isRequired && isInTunnel && ant.id % TRAVELER_INTERVAL !== 0) continue;
     const cellIndex = claimCell(crowd.grid, ant.toX, ant.toY);
-    if (!isRequired && cellIndex === NO_CELL) continue;
+    if (!isRequired && !isInTunnel && cellIndex === NO_CELL) continue;
     const lengthMm = getDrawnLengthMm(ant.sizeMm, false);
     crowd.members.push({
       ant,

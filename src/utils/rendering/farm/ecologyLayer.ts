@@ -13,6 +13,7 @@ import { createPictureCache } from './pictureCache';
 import type { SceneryPainter } from './sceneryPainter';
 
 const MAX_MOULD_PATCH_COUNT = 70;
+const MOULD_TINT = '#f4f4dc';
 const MAX_SPRINGTAIL_COUNT = 28;
 const SPRINGTAIL_LENGTH_MM = 2.8;
 const SPRINGTAIL_RADIANS_PER_TICK = 0.012;
@@ -34,7 +35,8 @@ function drawMould(canvas: SkCanvas, drawScenery: SceneryPainter, farm: Farm, pa
       ...getDampSite(farm, index, 11),
       scale,
       isMirrored: index % 2 === 1,
-      opacity: maturity,
+      opacity: maturity * 0.75,
+      tint: MOULD_TINT,
     });
   }
 }

@@ -19,8 +19,6 @@ export interface GroundFrame {
   farm: Farm;
   view: FarmView;
   mask: SkShader;
-  /** The strength of the depth of field, from 0 to 1. */
-  defocus: number;
 }
 
 export interface GroundPainter {
@@ -82,14 +80,14 @@ export function createGroundPainter(scope: DrawingScope, images: FarmImages, pal
   function drawEffect(
     canvas: SkCanvas,
     effect: typeof soilEffect,
-    { farm, view, mask, defocus }: GroundFrame,
+    { farm, view, mask }: GroundFrame,
     uniforms: number[],
     children: SkShader[],
   ): void {
     const { camera, viewport } = view.frame;
     const { log } = farm.nest;
     const wood = images.log && log ? createTexture(graphics, images.log, getLogImageRect(log), 'Clamp') : null;
-    const focusBand = [camera.centerY, viewport.heightPt / 2 / camera.scale, defocus];
+    const focusBand = [view.focusY, viewport.heightPt / 2 / camera.scale, view.defocus];
     const shader = effect.makeShaderWithChildren(
       [0.7 / view.pixelsPerMm, view.magnification, ...focusBand, ...uniforms],
       [mask, noise, selectGrain(view.pixelsPerMm), softGrain, beds, wood ?? transparent, ...children],

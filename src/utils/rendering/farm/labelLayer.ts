@@ -93,10 +93,8 @@ export async function createLabelPainter(scope: DrawingScope): Promise<LabelPain
   }
 
   return (canvas, farm, view) => {
-    const { camera, viewport, areLabelsVisible, followedAntId } = view.frame;
-    const zoomOpacity =
-      smoothstep(FADE_START_SCALE, FADE_END_SCALE, camera.scale) *
-      (followedAntId === null ? 1 : 1 - view.magnification);
+    const { camera, viewport, areLabelsVisible } = view.frame;
+    const zoomOpacity = smoothstep(FADE_START_SCALE, FADE_END_SCALE, camera.scale) * (1 - view.defocus);
     const rooms = areLabelsVisible && zoomOpacity > 0 ? farm.nest.rooms : [];
     const labels = rooms
       .filter(
@@ -113,7 +111,7 @@ export async function createLabelPainter(scope: DrawingScope): Promise<LabelPain
     for (const label of labels) {
       const pill = pills.get(label.roomId);
       if (!pill || opacities.size === MAX_LABEL_COUNT) continue;
-      const opacity = advanceFade(previousOpacities.get(label.roomId) ?? 0, 1, FADE_DURATION_S, view);
+      const opacity = advanceFade(previousOpacities.get(label.roomId) ?? 0, 1, FADE_DURATION_S, view.elapsedS);
       opacities.set(label.roomId, opacity);
       drawLabel(canvas, label, pill, opacity * zoomOpacity);
     }

@@ -19,7 +19,7 @@ export interface LampPainter {
 /** The artwork is painted as if under a lamp of this color. */
 const PAINTED_LAMP_COLOR = parseHexColor(DEFAULT_LIGHT_COLOR);
 /** The share of a colored lamp's tint that is applied; the remainder keeps the ants legible. */
-const TINT_STRENGTH = 0.72;
+const TINT_STRENGTH = 0.85;
 const VIEWING_LIGHT_GAINS = [0.62, 0.2, 0.15];
 const EXPOSURE_EXPONENT = 0.42;
 const MAX_GAIN = 1.5;
@@ -46,7 +46,7 @@ export function getLightGains(settings: LightSettings): number[] {
 }
 
 export function createLampPainter(scope: DrawingScope, drawScenery: SceneryPainter): LampPainter {
-  const airColors = ['#6c5c28', '#4c5028', '#364828', '#6c7c40'];
+  const airColors = ['#6c5c28', '#4c5028', '#3a4c2c', '#8c9854'];
   const airPaint = scope.createPaint(
     scope.createLinearGradient([0, 0], [0, AIR_RECT.height], airColors, [0, 0.2, 0.56, 1]),
   );

@@ -1,5 +1,6 @@
 import type { AntSprites, ItemKind, SpriteBatch } from '../../../types/antSprite';
 import type { Farm, FoodItem } from '../../../types/farm';
+import type { FarmNest } from '../../../types/farmNest';
 import type { FarmLayer } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
 import { hasWings } from '../../simulation/farm/adults';
@@ -14,6 +15,7 @@ const DROP_DURATION_TICKS = 6;
 const DROP_HEIGHT_MM = 95;
 const BOUNCE_HEIGHT_MM = 3;
 const DISH_RIM_HEIGHT_MM = 2.6;
+const SLOPE_SPAN_MM = 6;
 const MAX_CORPSE_COUNT = 30;
 /** The queen's shed wings lie on the surface until this day. */
 const WING_LIFETIME_DAYS = 45;
@@ -29,6 +31,8 @@ interface Heap {
   kinds: ItemKind[];
   x: number;
   y: number;
+  /** In radians. */
+  slope: number;
   pieceCount: number;
 }
 
@@ -46,11 +50,23 @@ export function getDropHeightMm(ageTicks: number): number {
   return BOUNCE_HEIGHT_MM * Math.sin(Math.PI * clamp((progress - 1) * 2.5, 0, 1));
 }
 
-function addHeap(batch: SpriteBatch, { kinds, x, y, pieceCount }: Heap): void {
+/** Returns the angle, in radians, at which something that is lying at x rests on the surface. */
+export function getSurfaceSlope(nest: FarmNest, x: number): number {
+  return Math.atan2(getSurfaceY(nest, x + SLOPE_SPAN_MM) - getSurfaceY(nest, x - SLOPE_SPAN_MM), 2 * SLOPE_SPAN_MM);
+}
+
+function addHeap(batch: SpriteBatch, { kinds, x, y, slope, pieceCount }: Heap): void {
   for (let index = pieceCount - 1; index >= 0; index--) {
     const [offsetX, offsetY] = HEAP_OFFSETS[index];
     const angle = (hashToFloat(index, 5) - 0.5) * 1.1;
-    batch.addItem(kinds[index % kinds.length], index, x + offsetX, y + offsetY, angle, PIECE_LENGTH_MM);
+    batch.addItem(
+      kinds[index % kinds.length],
+      index,
+      x + offsetX * Math.cos(slope),
+      y + offsetY + offsetX * Math.sin(slope),
+      angle + slope,
+      PIECE_LENGTH_MM,
+    );
   }
 }
 
@@ -59,18 +75,18 @@ function addFoodItem(batch: SpriteBatch, { nest, species }: Farm, item: FoodItem
   const pieceCount = Math.ceil(HEAP_OFFSETS.length * remainingRatio);
   const { x, type } = item;
   const surfaceY = getSurfaceY(nest, x);
+  const slope = getSurfaceSlope(nest, x);
   if (type === 'auto') {
     const kinds = [species.diet.sugarLoad, species.diet.proteinLoad];
-    addHeap(batch, { kinds, x, y: surfaceY - DISH_RIM_HEIGHT_MM + 0.8, pieceCount });
+    addHeap(batch, { kinds, x, y: surfaceY - DISH_RIM_HEIGHT_MM + 0.8, slope, pieceCount });
     return;
   }
   const y = surfaceY - getDropHeightMm(time - item.placedTick);
   if (type === 'seeds') {
-    addHeap(batch, { kinds: [species.diet.seedLoad], x, y, pieceCount });
+    addHeap(batch, { kinds: [species.diet.seedLoad], x, y, slope, pieceCount });
     return;
   }
   const { kind, lengthMm } = WHOLE_FOODS[type];
-  const slope = Math.atan2(getSurfaceY(nest, x + 4) - getSurfaceY(nest, x - 4), 8);
   batch.addItem(kind, item.id, x, y + 0.3, slope, lengthMm * lerp(MIN_WHOLE_FOOD_SCALE, 1, Math.sqrt(remainingRatio)));
 }
 

@@ -26,7 +26,7 @@ float3 sampleNoise(float2 p) {
 }
 
 float getDefocus(float2 p) {
-  return focusBand.z * smoothstep(0.4, 0.95, abs(p.y - focusBand.x) / focusBand.y);
+  return focusBand.z * smoothstep(0.3, 0.8, abs(p.y - focusBand.x) / focusBand.y);
 }
 
 float3 sampleGrain(float2 p, float defocus) {

@@ -11,7 +11,7 @@ import { createDrawingScope, type DrawingScope } from '../common/drawingScope';
 import { type AntLayer, createAntLayer } from './antLayer';
 import { createDefocusPainter } from './defocusPainter';
 import { disposeFarmImages, loadFarmImages } from './farmImages';
-import { advanceFade, createFarmView, GLASS_RECT } from './farmView';
+import { createFarmView, GLASS_RECT } from './farmView';
 import { createGroundPainter } from './groundPainter';
 import { createLabelPainter } from './labelLayer';
 import { createLooseItemLayer } from './looseItemLayer';
@@ -49,9 +49,8 @@ export interface NestScene extends Pick<AntLayer, 'findDrawnAnt'> {
   draw(canvas: SkCanvas, farm: Farm, frame: SceneFrame, surroundings: Surroundings): boolean;
 }
 
-const DEFOCUS_FADE_DURATION_S = 0.4;
 /** The opacity that the other workers lose in the Ant cam, so that the followed ant stands out from them. */
-const CROWD_FADING = 0.5;
+const CROWD_FADING = 0.4;
 const BACKDROP_RECT = { ...GLASS_RECT, height: BACKDROP_HEIGHT_MM };
 /** Plants are recorded again each time their cover grows by one of this many steps. */
 const COVER_STEP_COUNT = 200;
@@ -112,11 +111,10 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
   const looseItems = scope.track(createLooseItemLayer(graphics, sprites));
   const scent = scope.track(createScentLayer(graphics));
   let previousView: FarmView | null = null;
-  let followingRatio = 0;
 
   function drawGround(canvas: SkCanvas, farm: Farm, view: FarmView, vegetation: Vegetation): void {
     const { nest } = farm;
-    const ground = { farm, view, mask: mask.update(nest, view.elapsedS), defocus: followingRatio * view.magnification };
+    const ground = { farm, view, mask: mask.update(nest, view.elapsedS) };
     const covers = [vegetation.mossCover, vegetation.grassCover].map((cover) => Math.round(cover * COVER_STEP_COUNT));
     const plantKey = `${nest.shapeSeed} ${nest.mound.heightMm} ${covers} ${vegetation.tint}`;
     drawRepeated(canvas, view, () => drawBackdrop(canvas, vegetation.grassCover));
@@ -130,14 +128,12 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
   }
 
   function draw(canvas: SkCanvas, farm: Farm, frame: SceneFrame, surroundings: Surroundings): boolean {
-    const view = createFarmView(frame, surroundings.bounds, previousView);
+    const view = createFarmView(farm, frame, surroundings.bounds, previousView);
     previousView = view;
-    const followingTarget = frame.followedAntId === null ? 0 : 1;
-    followingRatio = advanceFade(followingRatio, followingTarget, DEFOCUS_FADE_DURATION_S, view);
     if (view.visibleRect.width <= 0 || view.visibleRect.height <= 0) return false;
 
-    const defocus = followingRatio * view.magnification;
-    const pendingStates = [followingRatio !== followingTarget, ants.poseCrowd(farm, view)];
+    const { defocus, followingRatio } = view;
+    const pendingStates = [followingRatio !== (frame.followedAntId === null ? 0 : 1), ants.poseCrowd(farm, view)];
     drawInMillimeters(graphics, canvas, view, () => {
       surroundings.drawAir(view);
       drawGround(canvas, farm, view, surroundings.vegetation);
@@ -150,7 +146,7 @@ export async function createNestScene(graphics: Graphics, options: FarmRendererO
       ants.drawFeaturedAnts(canvas, farm, view);
       surroundings.drawLight(view);
     });
-    drawVignette(canvas, view, defocus);
+    drawVignette(canvas, view);
     pendingStates.push(drawLabels(canvas, farm, view), scent.isFading(), !mask.isCurrent(farm.nest));
     return pendingStates.includes(true);
   }

@@ -83,7 +83,7 @@ function createFoodPile(room: Room, { diet }: Species): Pile {
   if (room.proteinUg > 0) kinds.push(diet.proteinLoad);
   const isLeaf = diet.sugarLoad === 'leafFragment';
   const shape = room.type === 'food' ? MAIN_PILE : { ...SIDE_PILE, offsetRatio: -0.72 };
-  const style = { kinds: isLeaf ? ['fungus' as const] : kinds, itemLengthMm: 4.2, areaRatio: 0.2, ...shape };
+  const style = { kinds: isLeaf ? ['fungus' as const] : kinds, itemLengthMm: 4.6, areaRatio: 0.21, ...shape };
   return createPile(room, style, Math.sqrt(storedUg / FIRST_FOOD_ITEM_UG));
 }
 
@@ -118,8 +118,8 @@ export function listPiles(room: Room, species: Species): Pile[] {
   return [
     createFoodPile(room, species),
     createPile(room, refuseStyle, room.refuseCount),
-    createBroodPile('pupa', 0.68, 0.15, -0.55),
-    createBroodPile('larva', 0.58, 0.17, -0.25),
+    createBroodPile('pupa', 0.7, 0.2, -0.55),
+    createBroodPile('larva', 0.62, 0.2, -0.25),
     createBroodPile('egg', 0.23, 0.3, 0.5),
   ].filter((pile) => pile.itemCount > 0);
 }

@@ -5,11 +5,14 @@ import type { Farm } from '../../../types/farm';
 import type { Room } from '../../../types/farmNest';
 import type { FarmView } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
-import { getRoomFloorY } from '../../simulation/farm/nest/roomShape';
+import { GROUND_Y } from '../../simulation/farm/farmGeometry';
+import { getRoomCeilingY, getRoomFloorY } from '../../simulation/farm/nest/roomShape';
+import { hashToFloat } from '../../simulation/random/hash';
 import { createSpriteBatch } from '../ant/spriteBatch';
 import { recordPicture } from '../common/canvas';
+import { lerp } from '../common/math';
 import { isNearRectangle } from './farmView';
-import { listPileItems, listPiles, type Pile } from './pileLayout';
+import { listPileItems, listPiles, type Pile, type PileItem } from './pileLayout';
 import type { SceneryPainter } from './sceneryPainter';
 
 export interface RoomContentsLayer {
@@ -26,8 +29,12 @@ interface RoomPicture {
 
 /** Rooms whose pictures are recorded again per second of real time, to spread the cost over frames. */
 const RECORDINGS_PER_SECOND = 50;
-const LEAF_LENGTH_MM = 4.5;
+const LEAF_LENGTH_MM = 3.6;
 const LUMPS_PER_LEAF = 9;
+const LUMPS_PER_TUFT = 7;
+const HYPHAE_TINT = '#fff4dc';
+const ROOTLET_COUNT = 3;
+const MAX_ROOTLET_Y = 240;
 
 /** Changes whenever anything that the room's picture shows may have changed. */
 function hashContents(
@@ -46,6 +53,16 @@ function hashContents(
   );
 }
 
+/** Fine roots hang from the ceilings of the upper rooms. */
+function drawRootlets(canvas: SkCanvas, drawScenery: SceneryPainter, { nest }: Farm, room: Room): void {
+  if (nest.log !== null || room.floorY < GROUND_Y + 20 || room.floorY > MAX_ROOTLET_Y) return;
+  for (let index = 0; index < ROOTLET_COUNT; index++) {
+    const x = room.x + (hashToFloat(room.id, index) - 0.5) * room.widthMm * 0.6;
+    const scale = lerp(0.12, 0.22, hashToFloat(room.id, index + ROOTLET_COUNT));
+    drawScenery(canvas, 'shortRoot', { x, y: getRoomCeilingY(room, x) - 2, scale, isMirrored: index === 1 });
+  }
+}
+
 export function createRoomContentsLayer(
   graphics: Graphics,
   sprites: AntSprites,
@@ -55,26 +72,32 @@ export function createRoomContentsLayer(
   const pictures = new Map<number, RoomPicture>();
   let firstRoomIndex = 0;
 
-  function drawPiles(canvas: SkCanvas, room: Room, piles: Pile[], pixelsPerMm: number): void {
+  /** Fresh leaves are planted on the outermost lumps, and a down of hyphae covers the garden. */
+  function drawGardenSurface(canvas: SkCanvas, lumps: PileItem[], pixelsPerMm: number): void {
     batch.begin(pixelsPerMm);
-    for (const pile of piles) {
-      const y = getRoomFloorY(room, pile.centerX) - pile.heightMm * 0.32;
-      drawScenery(canvas, 'shadow', {
-        x: pile.centerX,
-        y,
-        scale: pile.halfWidthMm * 1.1,
-        scaleY: pile.heightMm * 0.62,
-        opacity: 0.7,
-      });
-      const items = listPileItems(room, pile);
-      for (const item of items) batch.addItem(item.kind, item.variant, item.x, item.y, item.angle, item.lengthMm);
-      if (room.type !== 'fungus' || pile.kinds[0] !== 'fungus') continue;
-      // The outermost lumps come first, and fresh leaves are planted on them.
-      for (const item of items.slice(0, Math.floor(items.length / LUMPS_PER_LEAF))) {
-        batch.addItem('leafFragment', item.variant, item.x, item.y - 1.5, item.angle * 4, LEAF_LENGTH_MM);
-      }
-    }
+    lumps.forEach(({ x, y, variant, angle }, index) => {
+      if (index % LUMPS_PER_TUFT === 0) drawScenery(canvas, 'denseMould', { x, y, scale: 1.1, tint: HYPHAE_TINT });
+      if (index < lumps.length / LUMPS_PER_LEAF)
+        batch.addItem('leafFragment', variant, x, y - 1.5, angle * 4, LEAF_LENGTH_MM);
+    });
     batch.draw(canvas);
+  }
+
+  function drawPile(canvas: SkCanvas, room: Room, pile: Pile, pixelsPerMm: number): void {
+    const { centerX, halfWidthMm, heightMm } = pile;
+    const shadowY = getRoomFloorY(room, centerX) - heightMm * 0.32;
+    drawScenery(canvas, 'shadow', {
+      x: centerX,
+      y: shadowY,
+      scale: halfWidthMm * 1.1,
+      scaleY: heightMm * 0.62,
+      opacity: 0.7,
+    });
+    const items = listPileItems(room, pile);
+    batch.begin(pixelsPerMm);
+    for (const { kind, variant, x, y, angle, lengthMm } of items) batch.addItem(kind, variant, x, y, angle, lengthMm);
+    batch.draw(canvas);
+    if (room.type === 'fungus' && pile.kinds[0] === 'fungus') drawGardenSurface(canvas, items, pixelsPerMm);
   }
 
   /** Returns true if it recorded a picture. */
@@ -88,7 +111,10 @@ export function createRoomContentsLayer(
       return false;
     }
     cached?.picture.dispose();
-    const picture = recordPicture(graphics, (canvas) => drawPiles(canvas, room, piles, 2 ** detailLevel));
+    const picture = recordPicture(graphics, (canvas) => {
+      drawRootlets(canvas, drawScenery, farm, room);
+      for (const pile of piles) drawPile(canvas, room, pile, 2 ** detailLevel);
+    });
     pictures.set(room.id, { picture, contentsHash, pileKey });
     return true;
   }

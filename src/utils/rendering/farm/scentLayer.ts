@@ -22,12 +22,14 @@ const SURFACE_STEP_MM = 3;
 const REFRESH_INTERVAL_S = 0.25;
 const FADE_DURATION_S = 0.3;
 /** Dusk falls over the farm, so that the trails glow. */
-const DIMMING_COLOR = '#04121c';
-const DIMMING_ALPHA = 0.52;
+const DIMMING_COLOR = '#061426';
+const DIMMING_ALPHA = 0.6;
 const GLOW_STROKES = [
-  { color: '#20d8c0', widthMm: 9, alpha: 0.16 },
-  { color: '#40f0d0', widthMm: 5, alpha: 0.34 },
-  { color: '#c8fff0', widthMm: 1.8, alpha: 0.95 },
+  { color: '#ff7a14', widthMm: 12, alpha: 0.07 },
+  { color: '#ff7a14', widthMm: 9, alpha: 0.12 },
+  { color: '#ffa82e', widthMm: 6.2, alpha: 0.22 },
+  { color: '#ffb848', widthMm: 3.8, alpha: 0.42 },
+  { color: '#fff0c0', widthMm: 1.7, alpha: 0.85 },
 ];
 
 function getLevel(scent: number): number {
@@ -80,7 +82,7 @@ export function createScentLayer(graphics: Graphics): FarmLayer & { isFading(): 
     draw(canvas, farm, view) {
       const { isScentVisible, speed, animationTimeS } = view.frame;
       targetOpacity = isScentVisible ? 1 : 0;
-      opacity = advanceFade(opacity, targetOpacity, FADE_DURATION_S, view);
+      opacity = advanceFade(opacity, targetOpacity, FADE_DURATION_S, view.elapsedS);
       if (opacity === 0) return;
       const version = speed === 0 ? `tick ${farm.tick}` : Math.floor(animationTimeS / REFRESH_INTERVAL_S);
       cache.draw(canvas, `${version} ${opacity}`, (pictureCanvas) =>

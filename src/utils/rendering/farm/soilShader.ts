@@ -16,6 +16,9 @@ half4 main(float2 p) {
   float defocus = getDefocus(p);
   float3 fine = sampleGrain(p, defocus);
   float depth = toDistance(mask.eval(p).b) + (fine.g - 0.42) * 1.3;
+  // The brightest needles of a thatch mound stick out of its outline.
+  float4 needles = p.y < groundY + 8.0 ? thatch.eval(p) : float4(0.0);
+  depth += (needles.r - 0.3) * 5.0 * needles.a * smoothstep(groundY - 3.0, groundY - 8.0, p.y) * step(-3.0, depth);
   if (depth < -pixelSize) return half4(0.0);
 
   float3 patches = sampleNoise(p * float2(0.7, 1.0));
@@ -24,7 +27,7 @@ half4 main(float2 p) {
   float spoil = smoothstep(groundY + 1.0, groundY - 6.0, p.y + patches.g * 10.0 + (coarse.g - 0.5) * 7.0);
   color = mix(color, spoilColor * mix(1.25, 0.95, smoothstep(0.0, 3.5, depth)), spoil);
 
-  color *= mix(0.84 + patches.g * 0.36 + patches.b * 0.16, 0.95, max(spoil, 1.0 - grainContrast));
+  color *= mix(0.84 + patches.g * 0.36 + patches.b * 0.16, 0.9, max(spoil, 1.0 - grainContrast));
   float coarseness = mix(0.3, 0.75, max(spoil, smoothstep(-0.15, 0.2, patches.b))) * (1.0 - 0.8 * magnification);
   float contrast = grainContrast * mix(0.8, 1.15, magnification);
   color *= mix(float3(1.0), fine * 2.0, contrast) * mix(float3(1.0), coarse * 1.95, coarseness * grainContrast);
@@ -35,10 +38,7 @@ half4 main(float2 p) {
   algae *= smoothstep(0.0, 0.3, algaeCover * 1.1 - 0.45 + patches.b + p.x * 0.0006) * min(1.0, algaeCover * 8.0);
   color = mix(color, float3(0.24, 0.36, 0.11) * fine * 2.0, algae * 0.7);
 
-  if (spoil > 0.0) {
-    float4 needles = thatch.eval(p);
-    color = mix(color, needles.rgb * mix(1.25, 0.9, smoothstep(0.0, 3.5, depth)), needles.a * spoil);
-  }
+  color = mix(color, needles.rgb * mix(1.7, 1.15, smoothstep(groundY - 60.0, groundY, p.y)), needles.a * spoil);
 
   float4 timber = wood.eval(p + (coarse.rg - 0.5) * 0.5);
   if (timber.a > 0.0) {

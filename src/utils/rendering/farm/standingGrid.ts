@@ -13,7 +13,7 @@ export const NO_CELL = -1;
 
 const CELLS_PER_ANT_LENGTH = 4;
 /** The neighboring cells that must be free. Most ants stand level, so they need more width than height. */
-const COLUMN_REACH = 2;
+const COLUMN_REACH = 3;
 const ROW_REACH = 1;
 
 export function createStandingGrid(antLengthMm: number): StandingGrid {

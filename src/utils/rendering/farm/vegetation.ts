@@ -107,6 +107,6 @@ export function drawPlants(
     const minCover = hashToFloat(index, 2) * 0.35 + (1 - x / FARM_WIDTH_MM) * 0.25 - 0.06;
     const scale = lerp(0.7, 1.35, hashToFloat(index, 3)) * getGrowth(x, mossCover, Math.max(0, minCover));
     const name = hashToFloat(index, 4) < 0.5 ? 'roundMoss' : 'flatMoss';
-    drawScenery(canvas, name, { x, y: getSurfaceY(nest, x), scale, isMirrored: index % 3 === 0, tint });
+    drawScenery(canvas, name, { x, y: getSurfaceY(nest, x) + scale, scale, isMirrored: index % 3 === 0, tint });
   }
 }

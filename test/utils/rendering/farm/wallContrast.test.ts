@@ -44,9 +44,8 @@ async function measureWall(graphics: Graphics, soilId: SoilId): Promise<number> 
   const frame = createStillFrame({ centerX: room.x, centerY: area.y + 5, scale: 1 }, viewport, 0);
   const ground = {
     farm,
-    view: createFarmView(frame, area, null),
+    view: createFarmView(farm, frame, area, null),
     mask: createNestMask(graphics).update(farm.nest, 0),
-    defocus: 0,
   };
   const images = await loadFarmImages(graphics, { speciesId: 'harvester', soilId });
   return measureLuminance(graphics, area.width * PIXELS_PER_MM, area.height * PIXELS_PER_MM, (canvas) => {
