@@ -51,7 +51,7 @@ export interface Painter {
   withClip(shape: string | Rectangle, draw: () => void): void;
 }
 
-export function addAlpha(color: string, alpha: number): string {
+function addAlpha(color: string, alpha: number): string {
   return (
     color +
     Math.round(alpha * 255)
