@@ -14,3 +14,8 @@ function getDockedCard({ panelId, selectedAntId, sceneId }: ColonyViewState): Do
 export function useDockedCard(): DockedCardId | null {
   return useColonyView(getDockedCard);
 }
+
+/** Every panel that is not a docked card is a sheet. */
+export function useIsSheetOpen(): boolean {
+  return useColonyView((view) => view.panelId !== null && getDockedCard(view) === null);
+}

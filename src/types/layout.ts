@@ -40,4 +40,6 @@ export interface Layout {
   asideRect: WindowRect | null;
   /** The number of list columns that fit in contentRect. */
   columnCount: 1 | 2;
+  /** True when contentRect is wide and low, as on a phone held sideways. */
+  isShort: boolean;
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 
 import { App } from '../../src/components/App';
 import type { Colony } from '../../src/types/colony';
@@ -8,6 +9,8 @@ import { openColony } from '../../src/utils/runner/openColony';
 import { createColony } from '../../src/utils/simulation/colony/createColony';
 import { createFakeServices } from '../fakes/services';
 import { renderWithProviders } from '../renderWithProviders';
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 export function createTestColony(overrides: Partial<Parameters<typeof createColony>[0]> = {}): Colony {
   return createColony({
@@ -27,8 +30,9 @@ export async function createServicesWithColonies(...colonies: Colony[]) {
   return services;
 }
 
-/** Renders the whole app and waits until the colony list has loaded. */
+/** Renders the whole app in a phone's window and waits until the colony list has loaded. */
 export async function renderApp(services: Services): Promise<void> {
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   render(<App services={services} />);
   await screen.findByText('Colonies');
   await act(() => services.saveStore.listColonies().catch(() => undefined));

@@ -4,9 +4,11 @@ import { useColonyRunner } from '../../hooks/useColonyRunner';
 import { useRunnerStatus } from '../../hooks/useColonyValue';
 import { useColonyView } from '../../hooks/useColonyView';
 import { stopFollowing } from '../../utils/runner/colonyViewStore';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import type { IconName } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Stack';
 
 /** Names what the clock or the camera is doing by itself, and offers to stop it. */
 export function ActivityNotice(): ReactElement | null {
@@ -23,7 +25,7 @@ export function ActivityNotice(): ReactElement | null {
   if (isFollowingFood)
     return <StoppableNotice icon="video-outline" message="Following the food home" onStop={stopFollowing} />;
   if (isFollowingWithoutCard)
-    return <StoppableNotice icon="video-outline" message="Ant cam is following her" onStop={stopFollowing} />;
+    return <StoppableNotice icon="video-outline" message="Following her" onStop={stopFollowing} />;
   return null;
 }
 
@@ -35,11 +37,14 @@ interface StoppableNoticeProps {
 
 function StoppableNotice({ icon, message, onStop }: StoppableNoticeProps): ReactElement {
   return (
-    <Notice
-      isFloating
-      icon={icon}
-      message={message}
-      action={<Button label="Stop" variant="secondary" isCompact onPress={onStop} />}
-    />
+    <Card padding="none" style={{ alignSelf: 'center', maxWidth: '100%', paddingLeft: 14 }}>
+      <Row gap="none">
+        <Icon name={icon} size={18} color="mutedText" />
+        <AppText variant="caption" aria-live="polite" style={{ marginLeft: 8 }}>
+          {message}
+        </AppText>
+        <Button label="Stop" variant="plain" isCompact onPress={onStop} />
+      </Row>
+    </Card>
   );
 }

@@ -68,7 +68,7 @@ export function BarButton({
 const Container = styled(Touchable)`
   flex-grow: 1;
   flex-shrink: 1;
-  min-width: ${({ theme }) => theme.sizes.control}px;
+  min-width: 46px;
   min-height: ${({ theme }) => theme.sizes.control}px;
   align-items: center;
   justify-content: center;

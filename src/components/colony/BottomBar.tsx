@@ -9,6 +9,7 @@ import { BAR_THICKNESS } from '../../utils/layout/colonyRegions';
 import { closePanel, openPanel, showScene } from '../../utils/runner/colonyViewStore';
 import { Card } from '../ui/Card';
 import { BarButton, type BarButtonProps } from './BarButton';
+import { formatLaggingSpeed } from './laggingSpeed';
 
 interface BottomBarProps {
   isVertical: boolean;
@@ -60,15 +61,15 @@ export function BottomBar({ isVertical }: BottomBarProps): ReactElement {
 
 function SpeedButton(panelProps: Pick<BarButtonProps, 'isExpanded' | 'onPress'>): ReactElement {
   const { speed, isPaused } = useColonyValue((colony) => ({ speed: colony.speed, isPaused: colony.isPaused }));
-  const laggingSpeed = useRunnerStatus((status) => (status.isLagging ? status.deliveredSpeed : null));
+  const laggingSpeed = useRunnerStatus(formatLaggingSpeed);
   if (isPaused)
     return <BarButton label="Paused" icon="pause" accessibilityLabel="Speed, paused" isAccented {...panelProps} />;
   if (laggingSpeed !== null) {
-    const accessibilityLabel = `Speed, ${speed}×, running slower at ${laggingSpeed}×`;
+    const accessibilityLabel = `Speed, ${speed}×, running slower at ${laggingSpeed}`;
     return (
       <BarButton
         label="Slower"
-        figure={`${laggingSpeed}×`}
+        figure={laggingSpeed}
         accessibilityLabel={accessibilityLabel}
         isAccented
         {...panelProps}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { useDockedCard } from '../../hooks/useDockedCard';
+import { useDockedCard, useIsSheetOpen } from '../../hooks/useDockedCard';
 import { useLayout } from '../../hooks/useLayout';
 import { CONTROLS_MARGIN, isFolded } from '../../utils/layout/colonyRegions';
 import { Dashboard } from '../dashboard/Dashboard';
@@ -19,17 +19,22 @@ interface ColonyControlsProps {
 export function ColonyControls({ onBack }: ColonyControlsProps): ReactElement {
   const layout = useLayout();
   const hasDockedCard = useDockedCard() !== null;
+  const isSheetOpen = useIsSheetOpen();
   const isLandscape = layout.kind === 'phoneLandscape';
+  const isReplacedBySheet = isSheetOpen && (isLandscape || isFolded(layout));
   return (
     <>
-      <Controls rect={layout.controlsRect} style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
+      <Controls
+        rect={layout.controlsRect}
+        style={{ flexDirection: isLandscape ? 'row' : 'column', display: isReplacedBySheet ? 'none' : 'flex' }}
+      >
         <HeaderColumn pointerEvents="box-none">
           <ColonyHeader onBack={onBack} />
-          {isFolded(layout) && (hasDockedCard ? <CardDock /> : <Dashboard isWide={layout.columnCount === 2} />)}
+          {isFolded(layout) && (hasDockedCard ? <CardDock /> : <Dashboard />)}
         </HeaderColumn>
         <BottomBar isVertical={isLandscape} />
       </Controls>
-      {layout.dashboardRect && <DashboardPane rect={layout.dashboardRect} />}
+      {layout.dashboardRect && <DashboardPane rect={layout.dashboardRect} isCovered={isSheetOpen} />}
     </>
   );
 }

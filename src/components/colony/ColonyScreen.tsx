@@ -10,7 +10,7 @@ import { useLeaveColony } from '../../hooks/useLeaveColony';
 import { useSoundscape } from '../../hooks/useSoundscape';
 import type { ScreenProps } from '../../types/navigation';
 import { getCinematicRect, getSceneInsets } from '../../utils/layout/colonyRegions';
-import { closeTopmostView } from '../../utils/runner/colonyViewStore';
+import { closeTopmostView, colonyViewStore, showScene } from '../../utils/runner/colonyViewStore';
 import { LensOverlay } from '../ant/LensOverlay';
 import { Backdrop } from '../layout/Backdrop';
 import { Region } from '../layout/Region';
@@ -36,11 +36,16 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
   const [isPortDecisionRequested, setIsPortDecisionRequested] = useState(false);
   const { hasSaveFailed, saveAndLeave, leaveWithoutSaving, cancelLeaving } = useLeaveColony(navigation.popToTop);
 
-  function goBack(): void {
-    if (!closeTopmostView()) saveAndLeave();
+  /** Unlike Android's Back button, the header's ignores open panels and the followed ant. */
+  function navigateUp(): void {
+    const { sceneId } = colonyViewStore.getState();
+    if (sceneId === 'farm') saveAndLeave();
+    else showScene(sceneId === 'nest' ? 'island' : 'farm');
   }
 
-  useBackHandler(goBack);
+  useBackHandler(() => {
+    if (!closeTopmostView()) saveAndLeave();
+  });
   useSoundscape();
   if (fatalError) throw fatalError;
 
@@ -60,7 +65,7 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
         {!isCinematic && (
           <>
             <SceneOverlay isResumedColony={!route.params?.isNew} />
-            <ColonyControls onBack={goBack} />
+            <ColonyControls onBack={navigateUp} />
             <ColonySheets onShowPortDecision={() => setIsPortDecisionRequested(true)} />
           </>
         )}

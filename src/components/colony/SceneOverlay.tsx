@@ -13,6 +13,7 @@ import { ActivityNotice } from './ActivityNotice';
 import { Caption } from './Caption';
 import { CardDock } from './CardDock';
 import { ColonyWarning } from './ColonyWarning';
+import { isLodgeVisible } from './lodgeVisibility';
 import { hasRoomInHeader, ScentToggle } from './ScentToggle';
 
 interface SceneOverlayProps {
@@ -24,6 +25,8 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
   const layout = useLayout();
   const sceneId = useColonyView((view) => view.sceneId);
   const hasDockedCard = useDockedCard() !== null && !isFolded(layout);
+  // Over the lodge the toggle would cover a prop; the speed panel offers it there.
+  const hasScentToggle = !useColonyView(isLodgeVisible) && !hasRoomInHeader(layout) && !hasDockedCard;
   const [dockHeight, setDockHeight] = useState(0);
   const isSceneBottomCovered = hasDockedCard && layout.kind !== 'phoneLandscape';
   useSceneCover(isSceneBottomCovered ? getSceneInsets(layout).bottom + CONTROLS_MARGIN + dockHeight : 0);
@@ -37,15 +40,13 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
           <Caption />
           <FirstRunHint isResumedColony={isResumedColony} />
         </Messages>
-        {!hasRoomInHeader(layout) && !hasDockedCard && (
-          <EdgeAnchor>
+        {hasScentToggle && (
+          <BottomRight>
             <ScentToggle />
-          </EdgeAnchor>
+          </BottomRight>
         )}
       </FreeArea>
-      <Messages pointerEvents="box-none">
-        <ActivityNotice />
-      </Messages>
+      <ActivityNotice />
       {hasDockedCard && <CardDock onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} />}
     </Container>
   );
@@ -68,9 +69,8 @@ const Messages = styled.View`
   gap: ${({ theme }) => theme.spacing.small}px;
 `;
 
-/** This height on the trailing edge is clear of the lodge's props. */
-const EdgeAnchor = styled.View`
+const BottomRight = styled.View`
   position: absolute;
   right: 0;
-  top: 68%;
+  bottom: 0;
 `;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useColonyRunner } from '../../hooks/useColonyRunner';
 import { useColonyValue, useRunnerStatus } from '../../hooks/useColonyValue';
+import { useLayout } from '../../hooks/useLayout';
 import type { Speed } from '../../types/colony';
 import { closePanel } from '../../utils/runner/colonyViewStore';
 import { Card } from '../ui/Card';
@@ -9,6 +10,8 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { type Segment, SegmentedControl } from '../ui/SegmentedControl';
+import { formatLaggingSpeed } from './laggingSpeed';
+import { hasRoomInHeader, ScentToggleRow } from './ScentToggle';
 
 type SpeedChoice = Speed | 'pause';
 
@@ -20,8 +23,9 @@ const SEGMENTS: Segment<SpeedChoice>[] = [
 
 export function SpeedPanel(): ReactElement {
   const runner = useColonyRunner();
+  const layout = useLayout();
   const choice = useColonyValue((colony): SpeedChoice => (colony.isPaused ? 'pause' : colony.speed));
-  const laggingSpeed = useRunnerStatus((status) => (status.isLagging ? status.deliveredSpeed : null));
+  const laggingSpeed = useRunnerStatus(formatLaggingSpeed);
 
   function applyChoice(newChoice: SpeedChoice): void {
     if (newChoice === 'pause') runner.pause();
@@ -39,9 +43,10 @@ export function SpeedPanel(): ReactElement {
       {laggingSpeed !== null && (
         <Notice
           icon="speedometer-slow"
-          message={`Running slower, at about ${laggingSpeed}×. That is as fast as this device can go, and nothing is skipped.`}
+          message={`Running slower, at ${laggingSpeed}. That is as fast as this device can go, and nothing is skipped.`}
         />
       )}
+      {!hasRoomInHeader(layout) && <ScentToggleRow />}
       <ListRow
         icon="skip-next"
         color="accent"

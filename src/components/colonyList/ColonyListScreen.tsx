@@ -37,7 +37,7 @@ export function ColonyListScreen({ navigation }: ScreenProps<'ColonyList'>): Rea
           <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
         </Row>
       }
-      footer={
+      primaryAction={
         listState.status === 'loaded' && (
           <Button label="New colony" icon="plus" onPress={() => navigation.navigate('NewColony')} />
         )

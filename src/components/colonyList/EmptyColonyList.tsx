@@ -8,7 +8,7 @@ const MAX_EMBLEM_SIZE = 300;
 const MIN_EMBLEM_SIZE = 80;
 const EMBLEM_WIDTH_RATIO = 0.62;
 /** The height of the header, the message and the footer together. */
-const RESERVED_HEIGHT = 340;
+const RESERVED_HEIGHT = 320;
 
 export function EmptyColonyList(): ReactElement {
   const { contentRect, asideRect } = useLayout();

@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { LatestNotes } from '../data/LatestNotes';
 import { PopulationChart } from '../data/PopulationChart';
 import { HabitatReadings } from '../habitat/HabitatReadings';
-import { Column } from '../ui/Stack';
+import { Columns } from '../layout/Columns';
 
-interface DashboardProps {
-  /** Sets the notes beside the readings instead of below them. */
-  isWide: boolean;
-}
-
-export function Dashboard({ isWide }: DashboardProps): ReactElement {
+export function Dashboard(): ReactElement {
+  // Below a horizontal hinge the chart needs a whole column's height.
+  const isTabletop = useLayout().kind === 'tabletop';
   return (
-    <ScrollView aria-label="Dashboard" style={{ flex: 1 }}>
-      <Column style={{ flexDirection: isWide ? 'row' : 'column' }}>
-        <Column gap="small" fill={isWide}>
-          <HabitatReadings />
-          <PopulationChart />
-        </Column>
-        <Column fill={isWide}>
-          <LatestNotes />
-        </Column>
-      </Column>
+    <ScrollView style={{ flex: 1 }}>
+      <Columns
+        container="panel"
+        first={
+          <>
+            {!isTabletop && <HabitatReadings />}
+            <PopulationChart />
+          </>
+        }
+        second={
+          <>
+            {isTabletop && <HabitatReadings />}
+            <LatestNotes />
+          </>
+        }
+      />
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTheme } from 'styled-components/native';
 
 import type { WindowRect } from '../../types/layout';
+import { CONTROLS_MARGIN } from '../../utils/layout/colonyRegions';
 import { Region } from '../layout/Region';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -9,17 +9,17 @@ import { Dashboard } from './Dashboard';
 
 interface DashboardPaneProps {
   rect: WindowRect;
+  isCovered: boolean;
 }
 
-export function DashboardPane({ rect }: DashboardPaneProps): ReactElement {
-  const { spacing } = useTheme();
+export function DashboardPane({ rect, isCovered }: DashboardPaneProps): ReactElement {
   return (
-    <Region rect={rect} style={{ padding: spacing.medium }}>
+    <Region rect={rect} aria-hidden={isCovered} style={{ padding: CONTROLS_MARGIN }}>
       <Card style={{ flex: 1 }}>
         <AppText role="heading" variant="title">
           Dashboard
         </AppText>
-        <Dashboard isWide={false} />
+        <Dashboard />
       </Card>
     </Region>
   );

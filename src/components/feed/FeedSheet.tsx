@@ -6,6 +6,7 @@ import type { ManualFoodType } from '../../types/command';
 import type { Farm } from '../../types/farm';
 import { followFood } from '../../utils/runner/colonyViewStore';
 import { MAX_UNEATEN_FOOD_COUNT } from '../../utils/simulation/farm/foodItems';
+import { Columns } from '../layout/Columns';
 import { Sheet } from '../layout/Sheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -43,41 +44,50 @@ export function FeedSheet({ onClose }: FeedSheetProps): ReactElement {
 
   return (
     <Sheet title="Feed" accessory={<Chip {...stores} />} onClose={onClose}>
-      <Row gap="small" align="flex-start" style={{ paddingTop: 4 }}>
-        {FOOD_TYPES.map((foodType) => (
-          <FoodTile
-            key={foodType}
-            option={getFoodOption(species, foodType)}
-            isHighlighted={foodType === latestFood?.type}
-            onPress={() => addFood(foodType)}
-          />
-        ))}
-      </Row>
-      {refusalMessage !== null && <Notice tone="warning" message={refusalMessage} />}
-      <Card variant="inset" padding="small" style={{ paddingLeft: 14 }}>
-        <Row justify="space-between" style={{ minHeight: 44 }}>
-          {latestFood === null ? (
-            <AppText variant="caption" color="mutedText">
-              Tap a food to drop it in. Up to {MAX_UNEATEN_FOOD_COUNT} can lie uneaten at once.
-            </AppText>
-          ) : (
-            <>
-              <AppText aria-live="polite">{getFoodOption(species, latestFood.type).placedMessage}</AppText>
-              <Button label="Follow" icon="video-outline" isCompact onPress={() => followFood(latestFood.id)} />
-            </>
-          )}
-        </Row>
-      </Card>
-      <ListRow
-        icon="timer-sand"
-        title="Auto-feeder"
-        subtitle={species.diet.feederDescription}
-        trailing={
-          <Toggle
-            label="Auto-feeder"
-            isOn={isAutoFeederOn}
-            onChange={(enabled) => runner.dispatch({ type: 'setAutoFeeder', enabled })}
-          />
+      <Columns
+        container="panel"
+        first={
+          <Row gap="small" align="flex-start" style={{ paddingTop: 4 }}>
+            {FOOD_TYPES.map((foodType) => (
+              <FoodTile
+                key={foodType}
+                option={getFoodOption(species, foodType)}
+                isHighlighted={foodType === latestFood?.type}
+                onPress={() => addFood(foodType)}
+              />
+            ))}
+          </Row>
+        }
+        second={
+          <>
+            {refusalMessage !== null && <Notice tone="warning" message={refusalMessage} />}
+            <Card variant="inset" padding="small" style={{ paddingLeft: 14 }}>
+              <Row justify="space-between" style={{ minHeight: 44 }}>
+                {latestFood === null ? (
+                  <AppText variant="caption" color="mutedText">
+                    Tap a food to drop it in. Up to {MAX_UNEATEN_FOOD_COUNT} can lie uneaten at once.
+                  </AppText>
+                ) : (
+                  <>
+                    <AppText aria-live="polite">{getFoodOption(species, latestFood.type).placedMessage}</AppText>
+                    <Button label="Follow" icon="video-outline" isCompact onPress={() => followFood(latestFood.id)} />
+                  </>
+                )}
+              </Row>
+            </Card>
+            <ListRow
+              icon="timer-sand"
+              title="Auto-feeder"
+              subtitle={species.diet.feederDescription}
+              trailing={
+                <Toggle
+                  label="Auto-feeder"
+                  isOn={isAutoFeederOn}
+                  onChange={(enabled) => runner.dispatch({ type: 'setAutoFeeder', enabled })}
+                />
+              }
+            />
+          </>
         }
       />
     </Sheet>

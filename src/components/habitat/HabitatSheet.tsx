@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useColonyValue } from '../../hooks/useColonyValue';
+import { Columns } from '../layout/Columns';
 import { Sheet } from '../layout/Sheet';
 import { Chip } from '../ui/Chip';
 import { ClimateControls } from './ClimateControls';
@@ -24,10 +25,24 @@ export function HabitatSheet({ onClose, onShowPortDecision }: HabitatSheetProps)
       accessory={warning !== null && <Chip label={warning} icon="alert-outline" color="danger" />}
       onClose={onClose}
     >
-      <HabitatReadings />
-      <ClimateControls />
-      <LightControls isPickerOpen={isColorPickerOpen} onTogglePicker={() => setIsColorPickerOpen(!isColorPickerOpen)} />
-      <PortRow onShowPortDecision={onShowPortDecision} />
+      <Columns
+        container="panel"
+        first={
+          <>
+            <HabitatReadings />
+            <ClimateControls />
+          </>
+        }
+        second={
+          <>
+            <LightControls
+              isPickerOpen={isColorPickerOpen}
+              onTogglePicker={() => setIsColorPickerOpen(!isColorPickerOpen)}
+            />
+            <PortRow onShowPortDecision={onShowPortDecision} />
+          </>
+        }
+      />
       <EcologySummary />
     </Sheet>
   );

@@ -7,7 +7,7 @@ import { useColonyRunner } from '../../hooks/useColonyRunner';
 import { useServices } from '../../hooks/useServices';
 import { colonyViewStore } from '../../utils/runner/colonyViewStore';
 import { settingsStore, updateSettings } from '../../utils/settings/settingsStore';
-import { FARM_WIDTH_MM } from '../../utils/simulation/farm/farmGeometry';
+import { isLodgeVisible } from '../colony/lodgeVisibility';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { type Hint, selectHint } from './hints';
@@ -39,7 +39,7 @@ export function FirstRunHint({ isResumedColony }: FirstRunHintProps): ReactEleme
       broodCount: colony.farm.brood.length,
       workerCount: colony.farm.workers.length,
       isAtNormalSpeed: colony.speed === 1,
-      isLodgeVisible: view.camera !== null && view.sceneWidthPt / view.camera.scale > FARM_WIDTH_MM,
+      isLodgeVisible: isLodgeVisible(view),
       hasReturned: hasReturned.current,
     };
     const nextHint = selectHint(context, shownHintIds);

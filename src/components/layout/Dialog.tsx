@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, type ModalProps, Pressable, ScrollView, St
 import { useReducedMotion } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 
-import { useLayout } from '../../hooks/useLayout';
+import { useFormLayout } from '../../hooks/useFormLayout';
 import { AppText } from '../ui/AppText';
 import { GradientFill } from '../ui/GradientFill';
 import { IconButton } from '../ui/IconButton';
@@ -25,7 +25,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait
 
 /** A modal that is visible while it is mounted. */
 export function Dialog({ title, onClose, banner, actions, children }: DialogProps): ReactElement {
-  const { contentRect } = useLayout();
+  const { contentRect, isShort } = useFormLayout();
   const { colors, radii } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -45,12 +45,12 @@ export function Dialog({ title, onClose, banner, actions, children }: DialogProp
       />
       <Region rect={contentRect}>
         <Centered behavior="padding" keyboardVerticalOffset={contentRect.y} pointerEvents="box-none">
-          <Surface onAccessibilityEscape={onClose}>
+          <Surface style={{ maxWidth: isShort ? 540 : 420 }} onAccessibilityEscape={onClose}>
             <GradientFill gradient="sheet" radius={radii.panel} hasBorder />
             <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
               {banner}
               <Body>
-                <Row justify="space-between">
+                <Row justify="space-between" style={{ marginRight: -10, marginBottom: -6 }}>
                   <AppText role="heading" variant="title">
                     {title}
                   </AppText>
@@ -76,7 +76,6 @@ const Centered = styled(KeyboardAvoidingView)`
 
 const Surface = styled.View`
   width: 100%;
-  max-width: 420px;
   flex-shrink: 1;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radii.panel}px;

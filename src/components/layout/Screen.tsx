@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
-import { useLayout } from '../../hooks/useLayout';
+import { useFormLayout } from '../../hooks/useFormLayout';
 import { AppText, COMPACT_MAX_FONT_SCALE } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
@@ -17,6 +17,8 @@ interface ScreenProps {
   headerActions?: ReactNode;
   /** Stays below the body and above the keyboard. */
   footer?: ReactNode;
+  /** The screen's main button. It follows the footer, or moves into the header where height is scarce. */
+  primaryAction?: ReactNode;
   /** Fills the other side of the hinge in a folded posture. The default is the app's emblem. */
   aside?: ReactNode;
   /** Pass false when the children scroll by themselves; they then supply their own margins. */
@@ -33,12 +35,14 @@ export function Screen({
   onBack,
   headerActions,
   footer,
+  primaryAction,
   aside,
   isScrollable = true,
   children,
 }: ScreenProps): ReactElement {
-  const { contentRect, asideRect } = useLayout();
+  const { contentRect, asideRect, isShort } = useFormLayout();
   const { spacing } = useTheme();
+  const footerAction = !isShort && primaryAction;
   const scrollContentStyle = { flexGrow: 1, gap: spacing.large, padding: spacing.large, paddingTop: spacing.tiny };
   return (
     <Backdrop>
@@ -62,6 +66,7 @@ export function Screen({
               </AppText>
             </Column>
             {headerActions}
+            {isShort && primaryAction}
           </Header>
           {isScrollable ? (
             <ScrollView contentContainerStyle={scrollContentStyle} keyboardShouldPersistTaps="handled">
@@ -72,7 +77,12 @@ export function Screen({
               {children}
             </Column>
           )}
-          {footer && <Footer gap="small">{footer}</Footer>}
+          {(footer || footerAction) && (
+            <Footer gap="small">
+              {footer}
+              {footerAction}
+            </Footer>
+          )}
         </Content>
       </Region>
     </Backdrop>

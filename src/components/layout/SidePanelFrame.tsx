@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import { useLayout } from '../../hooks/useLayout';
+import { CONTROLS_MARGIN } from '../../utils/layout/colonyRegions';
 import { GradientFill } from '../ui/GradientFill';
 import type { SheetFrameProps } from './BottomSheetFrame';
 import { Region } from './Region';
@@ -14,7 +15,7 @@ export function SidePanelFrame({ onClose, children }: SheetFrameProps): ReactEle
   const { sheetRect } = useLayout();
   const { radii, shadows, spacing } = useTheme();
   return (
-    <Region rect={sheetRect} style={{ padding: spacing.medium }}>
+    <Region rect={sheetRect} style={{ padding: CONTROLS_MARGIN }}>
       <Animated.View
         entering={FadeIn.duration(FADE_IN_MS)}
         onAccessibilityEscape={onClose}

@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import type { SoilId } from '../../types/colony';
 import type { ScreenProps } from '../../types/navigation';
@@ -18,6 +19,7 @@ import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { ColonyPreview } from './ColonyPreview';
 import { NameField } from './NameField';
 import { SeedField } from './SeedField';
 import { SoilPicker } from './SoilPicker';
@@ -26,6 +28,7 @@ import { SpeciesSummary } from './SpeciesSummary';
 
 export function NewColonyScreen({ navigation }: ScreenProps<'NewColony'>): ReactElement {
   const services = useServices();
+  const isTablet = useLayout().kind === 'tablet';
   const { isRunning, runExclusively } = useExclusiveAction();
   const nameInput = useRef<TextInput>(null);
   const seedInput = useRef<TextInput>(null);
@@ -65,17 +68,16 @@ export function NewColonyScreen({ navigation }: ScreenProps<'NewColony'>): React
     });
   }
 
+  const preview = <ColonyPreview speciesId={speciesId} seed={seed.value ?? null} />;
   return (
     <Screen
       title="New colony"
       onBack={navigation.goBack}
-      footer={
-        <>
-          {saveErrorMessage !== null && <Notice tone="danger" message={saveErrorMessage} />}
-          <Button label="Release the queen" isBusy={isRunning} onPress={releaseQueen} />
-        </>
-      }
+      aside={preview}
+      footer={saveErrorMessage !== null && <Notice tone="danger" message={saveErrorMessage} />}
+      primaryAction={<Button label="Release the queen" isBusy={isRunning} onPress={releaseQueen} />}
     >
+      {isTablet && preview}
       <Columns
         first={
           <>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useLayout } from '../../hooks/useLayout';
 import type { SpeciesId } from '../../types/species';
 import { getSpecies, SPECIES_IDS } from '../../utils/simulation/species/speciesCatalog';
 import { WORKER_IMAGES } from '../ant/antImages';
@@ -17,6 +18,7 @@ interface SpeciesPickerProps {
 }
 
 export function SpeciesPicker({ speciesId, onChange }: SpeciesPickerProps): ReactElement {
+  const { isShort } = useLayout();
   const { radii, colors } = useTheme();
   return (
     <Row role="radiogroup" aria-label="Species" gap="small" align="stretch" wrap>
@@ -29,7 +31,7 @@ export function SpeciesPicker({ speciesId, onChange }: SpeciesPickerProps): Reac
           onPress={() => onChange(id)}
         >
           <GradientFill gradient="paper" radius={radii.control} hasBorder />
-          <Image source={WORKER_IMAGES[id]} resizeMode="contain" style={{ width: '100%', height: 82 }} />
+          <Image source={WORKER_IMAGES[id]} resizeMode="contain" style={{ width: '100%', height: isShort ? 58 : 82 }} />
           <AppText
             variant="captionStrong"
             align="center"

@@ -23,7 +23,7 @@ export function Card({
 }: CardProps): ReactElement {
   const { colors, radii, shadows, spacing } = useTheme();
   const spacingStyle = {
-    padding: padding === 'none' ? 0 : spacing[padding],
+    padding: padding === 'none' ? undefined : spacing[padding],
     gap: gap === 'none' ? 0 : spacing[gap],
   };
   const variantStyles = {

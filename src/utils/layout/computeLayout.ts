@@ -3,12 +3,13 @@ import { insetRect, intersectRects } from './rect';
 
 const TABLET_MIN_SIDE = 600;
 const TWO_COLUMN_MIN_WIDTH = 640;
+const SHORT_MAX_HEIGHT = 480;
 const HINGE_MARGIN = 8;
 const DASHBOARD_WIDTH = { min: 330, max: 400, windowRatio: 0.33 };
 const LANDSCAPE_SHEET_WIDTH = { max: 400, windowRatio: 0.62 };
-const BOTTOM_SHEET_HEIGHT_RATIO = 0.68;
+const BOTTOM_SHEET_HEIGHT_RATIO = 0.64;
 
-type Regions = Omit<Layout, 'window' | 'columnCount' | 'safeSceneRect'>;
+type Regions = Omit<Layout, 'window' | 'columnCount' | 'isShort' | 'safeSceneRect'>;
 
 function getPhonePortraitRegions(windowRect: WindowRect, safeRect: WindowRect): Regions {
   return {
@@ -97,10 +98,12 @@ export function computeLayout(window: WindowSize, safeAreaInsets: Insets, postur
   const windowRect = { x: 0, y: 0, width: window.width, height: window.height };
   const safeRect = insetRect(windowRect, safeAreaInsets);
   const regions = getRegions(windowRect, safeRect, posture);
+  const { width, height } = regions.contentRect;
   return {
     ...regions,
     window,
     safeSceneRect: intersectRects(regions.sceneRect, safeRect),
-    columnCount: regions.contentRect.width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1,
+    columnCount: width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1,
+    isShort: height <= SHORT_MAX_HEIGHT && width > SHORT_MAX_HEIGHT,
   };
 }

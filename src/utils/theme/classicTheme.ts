@@ -6,7 +6,7 @@ export const CLASSIC_THEME: Theme = {
   isDark: false,
   colors: {
     background: '#F4EBDA',
-    inset: '#EFE4CE',
+    inset: 'rgba(165,125,50,0.13)',
     border: '#D9C9AC',
     highlight: '#D9C9AC',
     track: '#D2C1A2',
@@ -19,7 +19,7 @@ export const CLASSIC_THEME: Theme = {
     accent: '#8A5214',
     onAccent: '#FFF8EA',
     success: '#48682B',
-    info: '#276A88',
+    info: '#235F7B',
     danger: '#A63A28',
     accentSecondary: '#6E4E96',
   },

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createCenteredPosture } from '../../../dev/fakes/postureSource';
 import { ColonyScene } from '../../../src/components/scene/ColonyScene';
@@ -18,6 +19,13 @@ async function renderColonyScreen() {
   await pressControl('Open Clover Hill');
   await screen.findByRole('button', { name: 'Habitat' });
   return { services, runner: openColonyStore.getState().runner! };
+}
+
+async function renderWithUnsavableChange() {
+  const { services, runner } = await renderColonyScreen();
+  jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
+  act(() => void runner.dispatch({ type: 'mistFarm' }));
+  return runner;
 }
 
 afterEach(() => jest.mocked(ColonyScene).mockReset());
@@ -51,6 +59,7 @@ describe('ColonyScreen', () => {
 
   it('turns the scent view on', async () => {
     await renderColonyScreen();
+    await pressControl('Speed, 1×');
     await pressControl('Scent trails', 'switch');
     expect(colonyViewStore.getState().isScentVisible).toBe(true);
   });
@@ -64,14 +73,16 @@ describe('ColonyScreen', () => {
   it('keeps a sheet open across a posture change', async () => {
     const { services } = await renderColonyScreen();
     await pressControl('Feed');
-    await act(async () => services.postureSource.setPosture(createCenteredPosture('book', 750, 1334)));
+    await act(async () => services.postureSource.setPosture(createCenteredPosture('tabletop', 390, 844)));
     expect(screen.getByRole('switch', { name: 'Auto-feeder' })).toBeOnTheScreen();
   });
 
-  it('closes an open sheet before leaving', async () => {
+  it("closes only the open sheet on Android's Back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderColonyScreen();
     await pressControl('Feed');
-    await pressControl('Back');
+    const [, latestListener] = addListener.mock.lastCall!;
+    act(() => void latestListener({ type: 'hardwareBackPress', timeStamp: 0 }));
     expect(screen.queryByRole('switch', { name: 'Auto-feeder' })).toBeNull();
     expect(openColonyStore.getState().runner).not.toBeNull();
   });
@@ -87,15 +98,13 @@ describe('ColonyScreen', () => {
   });
 
   it('warns when an autosave fails', async () => {
-    const { services, runner } = await renderColonyScreen();
-    jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
+    const runner = await renderWithUnsavableChange();
     await act(() => runner.save());
     expect(screen.getByText(/its last save is safe. This device is out of space/)).toBeOnTheScreen();
   });
 
   it('asks before leaving a colony that could not be saved', async () => {
-    const { services } = await renderColonyScreen();
-    jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
+    await renderWithUnsavableChange();
     await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Leave without saving' })).toBeOnTheScreen();
   });
@@ -104,6 +113,7 @@ describe('ColonyScreen', () => {
 describe('an unexpected error', () => {
   async function renderFailedScene() {
     const result = await renderColonyScreen();
+    act(() => void result.runner.dispatch({ type: 'mistFarm' }));
     const saveColony = jest.spyOn(result.services.saveStore, 'saveColony');
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.mocked(ColonyScene).mockImplementation(() => {

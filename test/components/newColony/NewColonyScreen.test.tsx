@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
+import { createCenteredPosture } from '../../../dev/fakes/postureSource';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
 import { createServicesWithColonies, pressControl, renderApp } from '../appHarness';
 
@@ -53,6 +55,16 @@ describe('NewColonyScreen', () => {
     jest.spyOn(saveStore, 'saveColony').mockRejectedValue(new SaveStoreError('diskFull', 'disk is full'));
     await pressControl('Release the queen');
     expect(screen.getByText(/couldn't be saved. This device is out of space/)).toBeOnTheScreen();
+  });
+
+  it('moves the form above a tabletop hinge, in place of the preview, when the keyboard opens', async () => {
+    const { postureSource } = await renderForm('Test');
+    await act(async () => postureSource.setPosture(createCenteredPosture('tabletop', 390, 844)));
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
+    );
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test');
+    expect(screen.queryByText('Your queen', { includeHiddenElements: true })).toBeNull();
   });
 
   it('asks before discarding a typed name', async () => {
