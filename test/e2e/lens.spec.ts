@@ -11,9 +11,13 @@ async function tapPart(figure: Locator, partName: AntPartName) {
   await figure.tap({ position: { x, y } });
 }
 
-test('the lamp opens the Lens, which names a tapped part', async ({ page }) => {
+test('the Ant card opens the Lens, which names a tapped part', async ({ page }) => {
   await openScenario(page, 'founding');
-  await page.getByRole('button', { name: /lamp/i }).tap();
+  await page.evaluate(() => {
+    const { getRunner, updateView } = window.devControls;
+    updateView({ selectedAntId: getRunner()!.colony.farm.queen!.id });
+  });
+  await page.getByRole('region', { name: 'Ant card' }).getByRole('button', { name: 'Lens' }).tap();
   await page.getByRole('img', { name: /queen, magnified/ }).tap({ position: { x: 135, y: 205 } });
   await expect(page.getByRole('heading', { name: 'Gaster' })).toBeVisible();
   await page.getByRole('button', { name: 'Close lens' }).tap();

@@ -67,10 +67,10 @@ export const SPECIES_ACCOUNTS: Record<SpeciesId, SpeciesAccount> = {
     queenLength: '15–18 mm',
     home: 'Woodland',
     introduction:
-      'A large, unhurried ant that hollows out damp wood but never eats it. A colony takes three to five years to reach 2,000 workers.',
+      'A large ant that hollows out damp wood but never eats it. A colony takes three to five years to reach 2,000 workers.',
     fieldMarks:
       'Black, sometimes reddish at the legs and waist, with yellowish hairs that are thickest on her gaster. From the side, her thorax is one smooth arch.',
-    nest: 'Galleries cut along the grain of dead, damp wood, with the sawdust tipped outside. Older colonies add satellite nests that hold workers and brood, but no queen.',
+    nest: 'Galleries cut along the grain of dead, damp wood, with the sawdust tipped outside. Colonies also keep satellite nests that hold workers and brood, but no queen.',
     diet: 'Sugar and insects. Prey is drained where it lies, and most of the shell is left behind.',
     habits:
       'She works mainly at night, up to 90 m from home. Larvae spend the winter in the nest, and young queens fly from April to June.',

@@ -54,7 +54,7 @@ describe('FieldGuide', () => {
   it('stores the density that matches a bank card', async () => {
     await renderGuide('wood');
     await pressControl('Calibrate');
-    fireEvent(screen.getByLabelText('Outline size'), 'change', { nativeEvent: { value: 324 } });
+    fireEvent(screen.getByLabelText('Outline size'), 'change', 324);
     await pressControl('It matches');
     expect(settingsStore.getState().pointsPerMm).toBeCloseTo(6, 2);
   });

@@ -1,7 +1,7 @@
 import type { Solid, Vector2 } from '../../../types/antModel';
 import type { PaintOptions } from '../common/drawingScope';
 import { createArtRandom } from '../common/random';
-import { measureSpan } from './model/outline';
+import { interpolateProfile } from './model/outline';
 
 const MIN_PUBESCENCE_PIXELS_PER_UNIT = 2.5;
 const MAX_PUBESCENCE_COUNT = 700;
@@ -18,6 +18,11 @@ export interface HairStyle {
   hairColor?: string;
 }
 
+/** Writes whole thousandths, which keeps the path data of a thousand hairs short and quick to build. */
+function formatPoint(x: number, y: number): string {
+  return `${Math.round(x * 1000)}e-3 ${Math.round(y * 1000)}e-3`;
+}
+
 /** Returns SVG path data for a tapered hair from root to root + tipOffset. */
 export function formatHair([x, y]: Vector2, [offsetX, offsetY]: Vector2, width: number, bend = 0): string {
   const length = Math.hypot(offsetX, offsetY) || 1;
@@ -26,14 +31,15 @@ export function formatHair([x, y]: Vector2, [offsetX, offsetY]: Vector2, width: 
   const controlX = x + offsetX * 0.5 - offsetY * bend;
   const controlY = y + offsetY * 0.5 + offsetX * bend;
   return (
-    `M${x + normalX} ${y + normalY}Q${controlX + normalX} ${controlY + normalY} ${x + offsetX} ${y + offsetY}` +
-    `Q${controlX - normalX} ${controlY - normalY} ${x - normalX} ${y - normalY}Z`
+    `M${formatPoint(x + normalX, y + normalY)}` +
+    `Q${formatPoint(controlX + normalX, controlY + normalY)} ${formatPoint(x + offsetX, y + offsetY)}` +
+    `Q${formatPoint(controlX - normalX, controlY - normalY)} ${formatPoint(x - normalX, y - normalY)}Z`
   );
 }
 
 /** along runs from 0 to 1, and across from -1 to 1 between the edges. */
 function getSurfacePoint({ outline, length, halfWidth }: Solid, along: number, across: number): Vector2 {
-  const { center, halfSpan } = measureSpan(outline.points, along);
+  const { center, halfSpan } = interpolateProfile(outline, along);
   return [along * length, (center + halfSpan * across) * halfWidth];
 }
 
@@ -87,10 +93,10 @@ function formatBristles(solid: Solid, random: () => number, width: number): stri
 }
 
 function formatClypeus({ length, halfWidth }: Solid): string {
-  const formatPoint = (x: number, y: number): string => `${x * length} ${y * halfWidth}`;
+  const formatUnitPoint = (x: number, y: number): string => formatPoint(x * length, y * halfWidth);
   return (
-    `M${formatPoint(0.9, -0.56)}C${formatPoint(0.8, -0.45)} ${formatPoint(0.77, -0.25)} ${formatPoint(0.765, 0)}` +
-    `C${formatPoint(0.77, 0.25)} ${formatPoint(0.8, 0.45)} ${formatPoint(0.9, 0.56)}`
+    `M${formatUnitPoint(0.9, -0.56)}C${formatUnitPoint(0.8, -0.45)} ${formatUnitPoint(0.77, -0.25)} ${formatUnitPoint(0.765, 0)}` +
+    `C${formatUnitPoint(0.77, 0.25)} ${formatUnitPoint(0.8, 0.45)} ${formatUnitPoint(0.9, 0.56)}`
   );
 }
 

@@ -14,8 +14,8 @@ import { createSpriteBatch } from './spriteBatch';
 const POSES_PER_CYCLE = 24;
 /** Enough for a followed ant and the queen, each in both views. */
 const MAX_CACHED_FIGURE_COUNT = 4;
-/** Device pixels per model unit at which the hairs and the cuticle's grain are prepared. */
-const DETAIL_PIXELS_PER_UNIT = 3.2;
+/** The level of detail: enough for the erect hairs, but not for the fine down, which is slow to prepare. */
+const DETAIL_PIXELS_PER_UNIT = 2.5;
 
 /** One form in one view: its poses, built on first use, and the painter that they share. */
 interface Figure {

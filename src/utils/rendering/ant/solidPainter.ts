@@ -25,8 +25,6 @@ export interface ScreenOrientation {
   flip: number;
 }
 
-export const UPRIGHT: ScreenOrientation = { angle: 0, flip: 1 };
-
 export interface SolidPainter {
   /** Paints back to front. Every call must pass the same solids in the same order, in any pose. */
   drawSolids(canvas: SkCanvas, solids: readonly Solid[], orientation: ScreenOrientation): void;

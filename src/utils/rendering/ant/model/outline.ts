@@ -1,9 +1,15 @@
 import type { Outline, Solid, Vector2 } from '../../../../types/antModel';
-import { clamp } from '../../common/math';
+import { clamp, lerp } from '../../common/math';
 
 const PROFILE_SAMPLE_COUNT = 24;
+const VALUES_PER_PROFILE_SAMPLE = 4;
 const SAMPLES_PER_SPAN = 8;
 const DEFAULT_ASPECT_RATIO = 2.4;
+
+interface Span {
+  center: number;
+  halfSpan: number;
+}
 
 /** Parses "x y, x y, ..." as points. */
 export function parsePoints(text: string): Vector2[] {
@@ -48,7 +54,7 @@ function sampleClosedSpline(controlPoints: Vector2[], aspectRatio: number): Vect
 }
 
 /** Returns the middle and the half extent of the polygon along the vertical line at x. */
-export function measureSpan(polygon: readonly Vector2[], x: number): { center: number; halfSpan: number } {
+function measureSpan(polygon: readonly Vector2[], x: number): Span {
   let minY = Infinity;
   let maxY = -Infinity;
   let previous = polygon[polygon.length - 1];
@@ -75,6 +81,17 @@ function computeProfile(hull: readonly Vector2[]): number[] {
       (after.center - before.center) / (2 * step),
     ];
   }).flat();
+}
+
+/** Returns the span of outline at unit x, as the shader interpolates it. */
+export function interpolateProfile({ profile }: Outline, x: number): Span {
+  const position = (Math.acos(1 - 2 * clamp(x, 0.002, 0.998)) / Math.PI) * (PROFILE_SAMPLE_COUNT - 1);
+  const offset = Math.floor(position) * VALUES_PER_PROFILE_SAMPLE;
+  const nextOffset = offset + VALUES_PER_PROFILE_SAMPLE;
+  return {
+    center: lerp(profile[offset + 2], profile[nextOffset + 2], position % 1),
+    halfSpan: Math.sqrt(lerp(profile[offset], profile[nextOffset], position % 1)),
+  };
 }
 
 /** Returns a function that calls compute on its first call only. */
