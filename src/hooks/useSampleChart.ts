@@ -26,7 +26,9 @@ export function useSampleChart(
       const query = { ...getPresetRange(preset, getDay(colony.tick)), scope };
       const [samples, actions] = await Promise.all([
         loadChartSamples(reader, { ...query, definition }, previous?.samples),
-        reader.listFieldNotes({ ...query, isPlayerAction: true, limit: MAX_MARKER_COUNT }),
+        definition.areMarkersHidden
+          ? []
+          : reader.listFieldNotes({ ...query, isPlayerAction: true, limit: MAX_MARKER_COUNT }),
       ]);
       const markers = actions.map(({ tick, text }) => ({ day: getDay(tick), text }));
       return { samples, chart: createSampleChart(definition, samples, markers) };

@@ -26,8 +26,8 @@ export interface ColonySummary {
   portState: PortState;
   createdAt: string;
   lastSavedAt: string;
-  /** The encoded image last passed to saveThumbnail. */
-  thumbnail: Uint8Array | null;
+  /** The image last passed to saveThumbnail, as a data URI. */
+  thumbnail: string | null;
   /** True when there is no thumbnail or it shows another tick. */
   isThumbnailStale: boolean;
 }
@@ -62,7 +62,7 @@ export interface SaveStore extends RecordStore {
   duplicateColony(colonyId: string, copy: ColonyIdentity): Promise<void>;
   deleteColony(colonyId: string): Promise<void>;
   /** Writes nothing when the colony has no save. */
-  saveThumbnail(colonyId: string, imageBytes: Uint8Array, tick: number): Promise<void>;
+  saveThumbnail(colonyId: string, jpegBytes: Uint8Array, tick: number): Promise<void>;
   saveExperimentResult(colonyId: string, result: ExperimentResult): Promise<void>;
   /** Lists the newest result first, and omits damaged ones. */
   listExperimentResults(colonyId: string): Promise<ExperimentResult[]>;

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -12,20 +12,8 @@ interface ColonyThumbnailProps {
 
 export const THUMBNAIL_HEIGHT = 128;
 
-/** Keeps the argument count of String.fromCharCode below the engine's limit. */
-const CHUNK_LENGTH = 4096;
-
-function createJpegDataUri(bytes: Uint8Array): string {
-  let binaryText = '';
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
-    binaryText += String.fromCharCode(...bytes.subarray(offset, offset + CHUNK_LENGTH));
-  }
-  return `data:image/jpeg;base64,${btoa(binaryText)}`;
-}
-
 /** Shows the species' queen until the colony's own picture has been drawn. */
-export function ColonyThumbnail({ summary: { thumbnail, speciesId } }: ColonyThumbnailProps): ReactElement {
-  const uri = useMemo(() => thumbnail && createJpegDataUri(thumbnail), [thumbnail]);
+export function ColonyThumbnail({ summary: { thumbnail: uri, speciesId } }: ColonyThumbnailProps): ReactElement {
   return (
     <Frame aria-hidden>
       {uri === null && <GradientFill gradient="paper" />}

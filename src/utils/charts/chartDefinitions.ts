@@ -17,6 +17,8 @@ export interface ChartDefinition {
   series: SeriesDefinition[];
   /** Downsampling keeps the troughs of these fields as well as all peaks. A sample without them is not charted. */
   mainFields: SampleField[];
+  /** Omits the markers of the player's actions. */
+  areMarkersHidden?: boolean;
   getHeadline(sample: StatSample): string;
 }
 

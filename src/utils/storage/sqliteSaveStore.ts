@@ -11,6 +11,7 @@ import { countSamples, listSampleExtremes, listSamples } from './sampleTable';
 import { convertToSaveStoreError } from './saveStoreError';
 import { parseColony } from './serializedColony';
 import { parseTerrain, readTerrainRow } from './terrainTable';
+import { writeThumbnail } from './thumbnailTable';
 import { runInTransaction } from './transaction';
 import { countWeatherEvents, listWeatherEvents } from './weatherEventTable';
 
@@ -73,13 +74,8 @@ export function createSqliteSaveStore(openDatabase: () => Promise<SqlDatabase>):
         await database.runAsync('DELETE FROM colony WHERE id = ?', [colonyId]);
         deletedIds.add(colonyId);
       }),
-    saveThumbnail: (colonyId, imageBytes, tick) =>
-      enqueue(async (database) => {
-        await database.runAsync(
-          'INSERT OR REPLACE INTO thumbnail (colony_id, tick, image) SELECT id, ?, ? FROM colony WHERE id = ?',
-          [tick, imageBytes, colonyId],
-        );
-      }),
+    saveThumbnail: (colonyId, jpegBytes, tick) =>
+      enqueue((database) => writeThumbnail(database, colonyId, jpegBytes, tick)),
     saveExperimentResult: (colonyId, result) =>
       enqueue((database) => writeExperimentResult(database, colonyId, result)),
     listExperimentResults: (colonyId) => enqueue((database) => listExperimentResults(database, colonyId)),

@@ -144,12 +144,14 @@ describe('listColonies', () => {
     ]);
   });
 
-  it('returns the saved thumbnail', async () => {
+  it('returns the saved thumbnail as a data URI', async () => {
     const { store } = await openTestStore();
     await store.saveColony(createTestColony());
     await store.saveThumbnail('colony-1', Uint8Array.of(1, 2, 3), 0);
 
-    expect(await store.listColonies()).toMatchObject([{ thumbnail: Uint8Array.of(1, 2, 3), isThumbnailStale: false }]);
+    expect(await store.listColonies()).toMatchObject([
+      { thumbnail: 'data:image/jpeg;base64,AQID', isThumbnailStale: false },
+    ]);
   });
 
   it('marks a thumbnail of an earlier tick as stale', async () => {

@@ -63,7 +63,7 @@ export function ChartCard({ chart, variant = 'panel' }: ChartCardProps): ReactEl
       <ChartLegend
         chart={chart}
         index={shownIndex}
-        hasWinter={geometry.seasonBands.some(({ season }) => season === 'winter')}
+        hasWinter={variant === 'panel' && geometry.seasonBands.some(({ season }) => season === 'winter')}
       />
       {selectedIndex !== null &&
         findNearbyMarkers(chart, selectedIndex).map(({ day, text }, index) => (
