@@ -1,11 +1,9 @@
 import type { LodgeLayout, LodgePropId } from './lodge';
 import type { SceneFrame } from './scene';
-import type { SkyState } from './sky';
 
 /** A frame of the colony screen: what every renderer reads, and what the lodge's renderer reads besides. */
 export interface LiveFrame extends SceneFrame {
   lodgeLayout: LodgeLayout;
-  sky: SkyState;
   pressedPropId: LodgePropId | null;
   isRadioOn: boolean;
   isLoudspeakerOn: boolean;

@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Colony } from './colony';
+import type { SkyState } from './sky';
 
 /** A point in millimetres (farm) or metres (island). */
 export interface SceneLocation {
@@ -52,8 +53,7 @@ export interface SceneFrame {
   speed: number;
   /** Real seconds from an arbitrary origin, for cosmetic motion such as waves and mist. */
   animationTimeS: number;
-  /** The sky's time of day in [0, 1): 0 is midnight and 0.5 is midday. */
-  dayFraction: number;
+  sky: SkyState;
   /** The ant with the selection ring. */
   selectedAntId: number | null;
   /** The ant that Ant cam follows, drawn with the live model when large enough. */

@@ -1,4 +1,5 @@
 import type { Camera, SceneFrame, Viewport } from '../../types/scene';
+import { getSkyState } from '../sky/skyState';
 import { INITIAL_SPRITE_BUDGET } from './spriteBudget';
 
 /** Returns a frame for a single picture at tick: midday, with no selection, labels or motion. */
@@ -9,7 +10,7 @@ export function createStillFrame(camera: Camera, viewport: Viewport, tick: numbe
     time: tick,
     speed: 0,
     animationTimeS: 0,
-    dayFraction: 0.5,
+    sky: getSkyState('off', 0),
     selectedAntId: null,
     followedAntId: null,
     isScentVisible: false,

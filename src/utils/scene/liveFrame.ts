@@ -31,7 +31,6 @@ export function createLiveFrame(runner: SimulationRunner, clock: Clock, options:
     time: runner.getTime(),
     speed: runner.getEffectiveSpeed(),
     animationTimeS: clock.getMonotonicMs() / 1000,
-    dayFraction: sky.dayFraction,
     selectedAntId,
     followedAntId,
     isScentVisible,

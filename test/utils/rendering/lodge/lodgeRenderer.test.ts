@@ -31,7 +31,6 @@ function createFrame({ x, y, width, height }: Rectangle, overrides: Partial<Live
     time: 0,
     speed: 0,
     animationTimeS: 0,
-    dayFraction: 0.5,
     selectedAntId: null,
     followedAntId: null,
     isScentVisible: false,

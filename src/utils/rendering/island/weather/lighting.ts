@@ -1,7 +1,6 @@
 import type { MapScene } from '../../../../types/islandMap';
 import type { IslandPoint } from '../../../../types/terrain';
 import { MAX_BYTE, sampleLayer } from '../../../simulation/island/terrain/terrainGrid';
-import { getSkyState } from '../../../sky/skyState';
 import type { DrawingScope } from '../../common/drawingScope';
 import { lerp, smoothstep } from '../../common/math';
 import { enterMeterSpace, getTileTransform, projectX, projectY } from '../mapView';
@@ -71,7 +70,7 @@ export function createLighting(
     drawLight(scene, strikes) {
       const { canvas, view, frame, weather, island } = scene;
       const { lodge, station } = island.terrain.landmarks;
-      const sky = getSkyState('slow', frame.dayFraction * 720_000);
+      const { sky } = frame;
       const skyLight = getSkyLight(sky, weather, frame.isScentVisible);
       const dappleAmount = getDappleAmount(scene) * (1 - weather.snowCover * 0.5);
       if (dappleAmount === 0 && skyLight.every((channel) => channel === 1)) return;
