@@ -52,8 +52,8 @@ export function IslandOverlay(): ReactElement {
     <>
       <Row gap="small" wrap pointerEvents="none">
         <Chip isFloating icon={icon} label={name ? `${name}, ${temperature}` : temperature} />
-        <Chip isFloating icon="circle-medium" iconColor="accent" label={formatQuantity(nestCount, 'nest')} />
-        <Chip isFloating icon="rhombus-medium" iconColor="danger" label={formatQuantity(rivalCount, 'rival')} />
+        <Chip isFloating icon="circle" iconColor="accent" label={formatQuantity(nestCount, 'nest')} />
+        <Chip isFloating icon="rhombus" iconColor="danger" label={formatQuantity(rivalCount, 'rival')} />
         {isBurning && <Chip isFloating icon="fire" iconColor="danger" label="Fire" />}
       </Row>
       <BottomLeft pointerEvents="none">

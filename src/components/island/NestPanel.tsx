@@ -89,11 +89,13 @@ function NestFigures({ nest }: { nest: NestSummary }): ReactElement {
         <AppText variant="title" color={nest.isRival ? 'danger' : 'accent'} isTabular>
           {formatCount(nest.population)}
         </AppText>
-        <AppText variant="caption" color="mutedText" isTabular>
-          {`${formatQuantity(nest.workerCount, 'worker')} and ${formatCount(nest.broodCount)} brood`}
+        <AppText variant="caption" color="mutedText">
+          ants and brood
         </AppText>
       </Row>
       <Row gap="small" wrap>
+        <Chip label={formatQuantity(nest.workerCount, 'worker')} />
+        <Chip label={`${formatCount(nest.broodCount)} brood`} />
         <Chip icon={BIOME_ICONS[nest.biome]} label={BIOME_NAMES[nest.biome]} />
         {nest.isDormant && <Chip icon="snowflake" iconColor="info" label="Dormant until spring" />}
         {nest.isCutOff && !nest.isDormant && (

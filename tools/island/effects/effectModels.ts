@@ -3,10 +3,10 @@ import type { SpriteModel } from '../bakeAtlas';
 import { ORIGIN, samplePointInDisc, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import { buildCloud, shadeCloud } from './clouds';
-import { paintGull, paintThrush, paintWingedAnt } from './fliers';
+import { paintGull, paintBird, paintWingedAnt } from './fliers';
 import { paintPlayerMarker, paintRivalMarker } from './markers';
 
-const THRUSH_WING_SPREADS = [1, 0.6, 0];
+const BIRD_WING_SPREADS = [1, 0.6, 0];
 const GULL_WING_SWEEPS = [0, 0.22, -0.2];
 const ANT_WING_ANGLES = [1.7, 2.4];
 const RIPPLE_ALPHAS = [0.7, 0.42, 0.18];
@@ -36,7 +36,7 @@ function paintFallingLeaf(painter: Painter, colors: string[]): void {
 
 export const EFFECT_MODELS: Record<EffectSpriteName, SpriteModel> = {
   cloud: { shading: { shadowStart: 1, shadowLength: 0.2, shadowBlurPx: 2 }, build: buildCloud, shade: shadeCloud },
-  bird: { paint: (painter, random, index) => paintThrush(painter, random, THRUSH_WING_SPREADS[index]) },
+  bird: { paint: (painter, random, index) => paintBird(painter, random, BIRD_WING_SPREADS[index]) },
   playerMarker: { paint: paintPlayerMarker },
   rivalMarker: { paint: paintRivalMarker },
   wingedAnt: { paint: (painter, _, index) => paintWingedAnt(painter, ANT_WING_ANGLES[index]) },

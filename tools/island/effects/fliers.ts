@@ -4,33 +4,31 @@ import type { Painter } from '../painter';
 import { paintAntGlyph } from './markers';
 
 // Every flier faces +x.
-const THRUSH_COLOR: Rgb = [0.5, 0.37, 0.24];
+const BACK_COLOR: Rgb = [0.62, 0.68, 0.77];
+const WING_COLOR: Rgb = [0.3, 0.31, 0.38];
 const WING_FEATHER_COUNT = 13;
 
 function paintFeather(painter: Painter, root: Point, angle: number, length: number, color: Rgb): void {
   painter.drawTransformed({ origin: offsetPoint(root, angle, length / 2), angle }, () => {
     painter.drawEllipse(ORIGIN, length / 2 + 0.008, 0.058, { color: scaleColor(color, 0.55) });
     painter.drawEllipse(ORIGIN, length / 2, 0.048, { color });
-    painter.drawPath(`M${-length / 2},0h${length * 0.9}`, { color: '#E8D2A8', alpha: 0.35, width: 0.008 });
+    painter.drawPath(`M${-length / 2},0h${length * 0.9}`, { color: '#FFFFFF', alpha: 0.45, width: 0.008 });
   });
 }
 
-/** wingSpread is 1 in level flight and 0 when the wings are folded. */
-export function paintThrush(painter: Painter, random: Random, wingSpread: number): void {
+/** Paints a wheatear. wingSpread is 1 in level flight and 0 when the wings are folded. */
+export function paintBird(painter: Painter, random: Random, wingSpread: number): void {
   for (let feather = -2; feather <= 2; feather++) {
     const angle = Math.PI + feather * (0.04 + 0.09 * wingSpread);
-    paintFeather(painter, [-0.2, 0], angle, 0.58, scaleColor(THRUSH_COLOR, random(0.7, 0.85)));
+    paintFeather(painter, [-0.2, 0], angle, 0.58, scaleColor([1, 0.97, 0.92], random(0.9, 1)));
   }
   painter.drawEllipse([0.05, 0], 0.42, 0.2, {
-    shader: painter.createRadialGradient([0.15, 0], 0.45, [
-      scaleColor(THRUSH_COLOR, 1.25),
-      scaleColor(THRUSH_COLOR, 0.7),
-    ]),
+    shader: painter.createRadialGradient([0.15, 0], 0.45, [scaleColor(BACK_COLOR, 1.25), scaleColor(BACK_COLOR, 0.7)]),
   });
   for (const side of [-1, 1]) {
     for (const { length, gain } of [
       { length: 0.5, gain: 0.8 },
-      { length: 0.26, gain: 1.15 },
+      { length: 0.26, gain: 1.7 },
     ]) {
       for (let feather = 0; feather < WING_FEATHER_COUNT; feather++) {
         const fraction = 1 - feather / (WING_FEATHER_COUNT - 1);
@@ -41,17 +39,14 @@ export function paintThrush(painter: Painter, random: Random, wingSpread: number
           root,
           angle,
           length * (0.82 + fraction * 0.18),
-          scaleColor(THRUSH_COLOR, gain * random(0.92, 1.08)),
+          scaleColor(WING_COLOR, gain * random(0.92, 1.08)),
         );
       }
     }
   }
-  painter.drawPolygon('.58,-.04 .76,0 .58,.04', { color: '#E0A838' });
+  painter.drawPolygon('.58,-.04 .76,0 .58,.04', { color: '#1A1614' });
   painter.drawEllipse([0.47, 0], 0.15, 0.125, {
-    shader: painter.createRadialGradient([0.48, 0], 0.17, [
-      scaleColor(THRUSH_COLOR, 1.3),
-      scaleColor(THRUSH_COLOR, 0.8),
-    ]),
+    shader: painter.createRadialGradient([0.48, 0], 0.17, [scaleColor(BACK_COLOR, 1.3), scaleColor(BACK_COLOR, 0.8)]),
   });
   for (const side of [-1, 1]) painter.drawCircle([0.53, side * 0.095], 0.022, { color: '#0A0604' });
 }

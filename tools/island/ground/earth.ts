@@ -25,7 +25,7 @@ const GRIT_COLORS = ['#E2B47C', '#D09A62', '#ECC694', '#C28A56', '#DCA86E', '#F2
   parseHexColor,
 );
 const SOIL_COLOR: Rgb = [0.56, 0.42, 0.29];
-const SAND_COLOR: Rgb = [0.86, 0.75, 0.56];
+const SAND_COLOR: Rgb = [0.84, 0.75, 0.62];
 const FIBER_COLORS: Rgb[] = [
   [0.72, 0.6, 0.4],
   [0.33, 0.23, 0.15],
@@ -68,7 +68,7 @@ export function buildCrater(relief: Relief, random: Random): void {
     const distance = 0.1 + Math.abs(random(0, 0.3) + random(-0.12, 0.22) + (grain % 4 ? 0 : random(0, 0.34)));
     addStone(relief, random, offsetPoint(ORIGIN, random(0, TAU), distance), {
       radius: 0.009 + random() ** 3 * 0.016,
-      color: scaleColor(pickItem(random, GRIT_COLORS), getExposure(distance) * 0.92),
+      color: scaleColor(pickItem(random, GRIT_COLORS), getExposure(distance) * 0.84),
       z: getHeight(distance) + random(0, 0.006),
       rounding: 0.08,
       mottle: 0,
@@ -82,10 +82,10 @@ export function buildAntlionPit(relief: Relief, random: Random, areJawsOpen: boo
   const rimRadius = 0.62;
   const getHeight = (distance: number): number =>
     0.03 + (distance < rimRadius ? distance * 0.6 : rimRadius * 0.6 - smoothstep(rimRadius, 1, distance) * 0.08);
-  for (let grain = 0; grain < 26000; grain++) {
-    const center = samplePointInDisc(random, grain % 6 ? random(0.72, 0.85) : 0.97);
+  for (let grain = 0; grain < 60_000; grain++) {
+    const center = samplePointInDisc(random, 1);
     const distance = Math.hypot(...center);
-    const color = scaleColor(varyColor(random, SAND_COLOR, 0.05), 0.5 + 0.5 * smoothstep(0, 0.5, distance));
+    const color = scaleColor(varyColor(random, SAND_COLOR, 0.04), 0.5 + 0.5 * smoothstep(0, 0.5, distance));
     addEllipsoid(relief, center, getHeight(distance), { length: random(0.008, 0.016), thickness: 0.006, color });
   }
   const chitinColor: Rgb = [0.42, 0.26, 0.14];

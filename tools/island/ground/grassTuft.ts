@@ -64,7 +64,7 @@ function paintBlade(painter: Painter, spine: BladeNode[], color: Rgb): void {
   const outline = getBladeStrip(spine, 1, -1);
   const fillStrip = (points: Point[], gain: number): void => {
     const litColor = scaleColor(color, gain);
-    const colors = [scaleColor(litColor, 0.5), litColor, mixColors(litColor, [0.9, 0.95, 0.5], 0.3)];
+    const colors = [scaleColor(litColor, 0.62), litColor, mixColors(litColor, [0.9, 0.95, 0.5], 0.3)];
     painter.drawPolygon(points, {
       shader: painter.createLinearGradient(spine[0].point, spine[SEGMENT_COUNT].point, colors),
     });
@@ -85,15 +85,19 @@ export function paintGrassTuft(painter: Painter, random: Random, isDry: boolean)
         [0.86, 0.78, 0.48],
       ]
     : [
-        [0.26, 0.52, 0.2],
-        [0.56, 0.76, 0.25],
+        [0.34, 0.6, 0.22],
+        [0.64, 0.82, 0.3],
       ];
   const spines = Array.from({ length: BLADE_COUNT }, (_, index) =>
     createSpine(random, 0.84 - (index / BLADE_COUNT) * 0.2),
   );
   for (const spine of spines) {
     const shadowSpine = spine.map((node) => ({ ...node, point: offsetPoint(node.point, SHADOW_ANGLE, node.height) }));
-    painter.drawPolygon(getBladeStrip(shadowSpine, 1, -1), { color: '#0F1A16', alpha: isDry ? 0.2 : 0.36, blur: 0.01 });
+    painter.drawPolygon(getBladeStrip(shadowSpine, 1, -1), {
+      color: '#0F1A16',
+      alpha: isDry ? 0.18 : 0.28,
+      blur: 0.01,
+    });
   }
   spines.forEach((spine, index) => {
     const color = mixColors(lowColor, highColor, (index / BLADE_COUNT) * 0.7 + random(0, 0.3));

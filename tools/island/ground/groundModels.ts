@@ -1,7 +1,8 @@
 import { TAU } from '../../../src/utils/rendering/common/math';
 import { GROUND_SPRITES, type GroundSpriteName } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import type { SpriteModel } from '../bakeAtlas';
-import type { Shading } from '../relief/shading';
+import { fadeBitmapEdge } from '../relief/bitmap';
+import { shadeRelief, type Shading } from '../relief/shading';
 import { buildAntlionPit, buildCrater, buildGrit, buildPebble, paintHumus } from './earth';
 import { paintGrassTuft } from './grassTuft';
 import { buildAcorn, buildLeaf, buildLeafFragment, buildShell, buildTwig } from './litter';
@@ -20,7 +21,8 @@ export const GROUND_MODELS: Record<GroundSpriteName, SpriteModel> = {
   twig: { shading: { ...SOLID, shadowLength: 1.3 }, build: (relief, _, index) => buildTwig(relief, index) },
   spider: { paint: (painter, _, index) => paintSpider(painter, (index / GROUND_SPRITES.spider.variantCount) * TAU) },
   antlionPit: {
-    shading: { ...GRAINS, detailWeight: 0.25, occlusion: 4 },
+    shading: {},
+    shade: (relief) => fadeBitmapEdge(shadeRelief(relief, { ...GRAINS, detailWeight: 0.3, occlusion: 4 }), 0.64, 0.92),
     build: (relief, random, index) => buildAntlionPit(relief, random, index === 0),
   },
   moss: {

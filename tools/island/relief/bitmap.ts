@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../../src/types/graphics';
-import { clamp } from '../../../src/utils/rendering/common/math';
+import { clamp, smoothstep } from '../../../src/utils/rendering/common/math';
 import type { Rgb } from '../geometry';
 
 /** A square of premultiplied RGBA values in [0, 1]. */
@@ -27,6 +27,16 @@ export function halveBitmap({ size, pixels }: Bitmap): Bitmap {
     return (pixels[source] + pixels[source + 4] + pixels[source + rowLength] + pixels[source + rowLength + 4]) / 4;
   });
   return { size: halfSize, pixels: halved };
+}
+
+/** Fades to transparent between two distances from the center, where 1 is the distance to the edge. */
+export function fadeBitmapEdge({ size, pixels }: Bitmap, startRadius: number, endRadius: number): Bitmap {
+  const getRadius = (pixelIndex: number): number =>
+    Math.hypot(((pixelIndex % size) / size) * 2 - 1, (pixelIndex / size / size) * 2 - 1);
+  return {
+    size,
+    pixels: pixels.map((value, index) => value * smoothstep(endRadius, startRadius, getRadius(index >> 2))),
+  };
 }
 
 /** Applies two box blurs to a square field. Each pass blurs the rows and transposes the result. */

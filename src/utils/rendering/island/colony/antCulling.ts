@@ -1,19 +1,24 @@
 import type { IslandAnt } from '../../../../types/island';
 import type { MapView } from '../../../../types/islandMap';
 import type { SceneFrame } from '../../../../types/scene';
+import { getEnlargement } from '../zoomLevels';
 
 const SWAY_MARGIN_M = 0.04;
 const SPRITE_MARGIN_PT = 20;
-/** Further out, the workers on a mound would merge into one blot. */
-const MOUND_WORKER_MIN_SCALE = 90;
+/** Enlarged ants would merge into a blot, so beyond these enlargements a crowd is thinned in proportion. */
+const MAX_UNTHINNED_ENLARGEMENT = { mound: 2.5, foodTrail: 5, otherTrail: 14 };
 /** The most ants that are posed in one frame, whatever the device could draw. */
 const MAX_ANT_COUNT = 320;
 const RANK_COUNT = 64;
 /** An odd multiplier spreads consecutive ids over the ranks. */
 const RANK_MULTIPLIER = 37;
 
+function getRank(ant: IslandAnt): number {
+  return (ant.id * RANK_MULTIPLIER) % RANK_COUNT;
+}
+
 /**
- * Returns the ants that may be in view, judged without their poses. Beyond the budget it thins them by id, so that
+ * Returns the ants that may be in view, judged without their poses. Crowds are thinned by id, so that
  * the same ants stay on screen from frame to frame.
  */
 export function listAntsInView(
@@ -26,7 +31,10 @@ export function listAntsInView(
   const maxX = view.bounds.maxX + marginM;
   const minY = view.bounds.minY - marginM;
   const maxY = view.bounds.maxY + marginM;
-  const areMoundWorkersHidden = view.scale < MOUND_WORKER_MIN_SCALE;
+  const ranksPerEnlargement = RANK_COUNT / getEnlargement(view.scale);
+  const moundRankLimit = MAX_UNTHINNED_ENLARGEMENT.mound * ranksPerEnlargement;
+  const foodRankLimit = MAX_UNTHINNED_ENLARGEMENT.foodTrail * ranksPerEnlargement;
+  const trailRankLimit = MAX_UNTHINNED_ENLARGEMENT.otherTrail * ranksPerEnlargement;
   const candidates: IslandAnt[] = [];
 
   for (let index = 0; index < ants.length; index++) {
@@ -35,17 +43,19 @@ export function listAntsInView(
     if (trail !== null) {
       const { bounds } = trail.path;
       if (bounds.maxY < minY || bounds.minY > maxY || bounds.maxX < minX || bounds.minX > maxX) continue;
+      if (getRank(ant) >= (trail.kind === 'food' ? foodRankLimit : trailRankLimit)) continue;
     } else {
       const { fromX, fromY, toX, toY } = ant;
       if ((fromY < minY && toY < minY) || (fromY > maxY && toY > maxY)) continue;
       if ((fromX < minX && toX < minX) || (fromX > maxX && toX > maxX)) continue;
-      if (areMoundWorkersHidden && ant.activity === 'tendingMound') continue;
+      if (ant.activity === 'tendingMound' && getRank(ant) >= moundRankLimit) continue;
     }
     if (time >= ant.emergeTick) candidates.push(ant);
   }
 
   const maxCount = Math.min(spriteBudget, MAX_ANT_COUNT);
   if (candidates.length <= maxCount) return candidates;
-  const rankLimit = Math.floor((RANK_COUNT * maxCount) / candidates.length);
-  return candidates.filter((ant) => (ant.id * RANK_MULTIPLIER) % RANK_COUNT < rankLimit);
+  return candidates
+    .sort((first, second) => getRank(first) - getRank(second) || first.id - second.id)
+    .slice(0, maxCount);
 }

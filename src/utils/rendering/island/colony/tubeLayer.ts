@@ -2,12 +2,12 @@ import type { MapScene } from '../../../../types/islandMap';
 import { getPathPoint } from '../../../simulation/island/trailPath';
 import { withTransform } from '../../common/canvas';
 import type { DrawingScope } from '../../common/drawingScope';
-import { clamp, toDegrees } from '../../common/math';
+import { lerp, toDegrees } from '../../common/math';
 import { projectX, projectY } from '../mapView';
-import { getEnlargement } from '../zoomLevels';
+import { getEnlargement, getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';
 import type { PathPainter } from './pathPainter';
 
-const TRUE_WIDTH_M = 0.014;
+const TRUE_WIDTH_M = 0.018;
 const MAX_WIDTH_M = 0.56;
 const COLLAR_COUNT = 5;
 /** In tube widths, along and across the tube. */
@@ -39,7 +39,7 @@ export function createTubeLayer(scope: DrawingScope, painter: PathPainter): Tube
   function drawCollars({ canvas, view, island }: MapScene, widthPt: number): void {
     const { path } = island.trails[0];
     for (let index = 0; index < COLLAR_COUNT; index++) {
-      const distanceM = clamp((path.lengthM * index) / (COLLAR_COUNT - 1), 0, path.lengthM);
+      const distanceM = (path.lengthM * index) / (COLLAR_COUNT - 1);
       const center = getPathPoint(path, distanceM, { x: 0, y: 0 });
       const behind = getPathPoint(path, distanceM - HEADING_BASELINE_M, { x: 0, y: 0 });
       const ahead = getPathPoint(path, distanceM + HEADING_BASELINE_M, { x: 0, y: 0 });
@@ -57,11 +57,13 @@ export function createTubeLayer(scope: DrawingScope, painter: PathPainter): Tube
       withTransform(scene.canvas, { x: widthPt * 0.4, y: widthPt * 0.45 }, () =>
         painter.drawTrail(scene, tube, [{ paint: shadowPaint, widthPt, alpha: 0.26 }], 1),
       );
+      // From afar the glass is milky, so that it stands out; close up it is clear.
+      const opacity = lerp(1, 0.42, getZoomOpacity(ZOOM_RANGES.soil, scene.view.scale));
       const strokes = [
         { paint: wallPaint, widthPt, alpha: 0.72 },
         { paint: borePaint, widthPt: widthPt * 0.84, alpha: 0.42 },
       ];
-      painter.drawTrail(scene, tube, strokes, 1);
+      painter.drawTrail(scene, tube, strokes, opacity);
     },
     drawGlass(scene) {
       const [tube] = scene.island.trails;

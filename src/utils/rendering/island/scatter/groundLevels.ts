@@ -5,9 +5,9 @@ import { ZOOM_RANGES } from '../zoomLevels';
 import type { Placement, ScatterLevel } from './scatterLevel';
 import type { Site } from './site';
 
-const COVER_PASS = { humus: 0, litter: 1, plants: 2 };
-const GRASSY_HUMUS_TINT = Float32Array.of(0.15, 0.21, 0.07, 0.8);
-const PEATY_HUMUS_TINT = Float32Array.of(0.15, 0.1, 0.06, 0.72);
+const COVER_PASS = { humus: 0, moss: 1, litter: 2, plants: 3 };
+const GRASSY_HUMUS_TINT = Float32Array.of(0.17, 0.18, 0.05, 0.5);
+const PEATY_HUMUS_TINT = Float32Array.of(0.15, 0.09, 0.05, 0.42);
 const GRIT_TINT = Float32Array.of(0.9, 0.88, 0.86, 1);
 
 /** Returns 1 on turf and 0 on open sand, rock and water. */
@@ -15,27 +15,29 @@ function getFertility(site: Site): number {
   return site.isDry ? smoothstep(0.6, 0.3, site.sand) * smoothstep(0.6, 0.35, site.rock) : 0;
 }
 
-function placeLitter(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
-  const fertility = getFertility(site);
-  const leafChance = fertility * (0.16 + site.woodland * 0.5 - site.heath * 0.13);
-  if (chance < leafChance) return { name: 'leaf', radiusM: lerp(0.042, 0.06, size) };
-  const mossChance = fertility * (0.62 + site.wetland * 0.2 - site.heath * 0.25 + site.getPatch(0.7, 20) * 0.3);
-  return 1 - chance < mossChance ? { name: 'moss', radiusM: lerp(0.045, 0.07, size) } : null;
+function placeMoss(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+  const density = 0.56 + site.wetland * 0.25 - site.heath * 0.2 - site.woodland * 0.2 + site.getPatch(0.7, 20) * 0.3;
+  return chance < getFertility(site) * density ? { name: 'moss', radiusM: lerp(0.04, 0.062, size) } : null;
+}
+
+function placeLeaf(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+  const density = 0.42 + site.woodland * 0.58 - site.heath * 0.36;
+  return chance < getFertility(site) * density ? { name: 'leaf', radiusM: lerp(0.04, 0.058, size) } : null;
 }
 
 function placeSmallPlant(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
   const fertility = getFertility(site);
-  if (chance < fertility * site.heath * 0.8) return { name: 'heatherSprig', radiusM: lerp(0.045, 0.075, size) };
+  if (chance < fertility * site.heath * 0.95) return { name: 'heatherSprig', radiusM: lerp(0.055, 0.09, size) };
   const openness = fertility * (site.meadow + site.wetland * 0.6 + site.woodland * 0.3);
-  if (1 - chance < openness * 0.09) return { name: 'daisy', radiusM: lerp(0.011, 0.016, size), tint: NO_TINT };
-  return 1 - chance < openness * 0.5 ? { name: 'clover', radiusM: lerp(0.032, 0.046, size) } : null;
+  if (1 - chance < openness * 0.13) return { name: 'daisy', radiusM: lerp(0.011, 0.016, size), tint: NO_TINT };
+  return 1 - chance < openness * 0.62 ? { name: 'clover', radiusM: lerp(0.032, 0.046, size) } : null;
 }
 
 function placeDebris(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
   if (!site.isDry) return null;
   const woodland = site.woodland * getFertility(site);
-  if (chance < 0.05 + woodland * 0.16 - site.sand * 0.04) return { name: 'twig', radiusM: lerp(0.055, 0.085, size) };
-  if (chance < 0.03 + woodland * 0.3) return { name: 'acorn', radiusM: lerp(0.015, 0.019, size) };
+  if (chance < 0.035 + woodland * 0.1 - site.sand * 0.03) return { name: 'twig', radiusM: lerp(0.055, 0.085, size) };
+  if (chance < 0.025 + woodland * 0.18) return { name: 'acorn', radiusM: lerp(0.015, 0.019, size) };
   if (1 - chance < site.sand * 0.06) return { name: 'shell', radiusM: lerp(0.011, 0.02, size) };
   const pebbleChance = 0.3 + site.rock * 0.6 + site.heath * 0.2 - site.sand * 0.18;
   return 1 - chance < pebbleChance ? { name: 'pebble', radiusM: 0.007 + size * size * 0.014 } : null;
@@ -70,6 +72,7 @@ export const COVER_LEVEL: ScatterLevel<GroundSpriteName> = {
     { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0 },
     { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0.62 },
     { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0.62 },
+    { zoomRange: ZOOM_RANGES.groundCover, shadowOpacity: 0.62 },
   ],
   layers: [
     {
@@ -86,8 +89,9 @@ export const COVER_LEVEL: ScatterLevel<GroundSpriteName> = {
             }
           : null,
     },
-    { passIndex: COVER_PASS.litter, spacingM: 0.078, clearanceM: 0, maxTurn: 0.7, place: placeLitter },
-    { passIndex: COVER_PASS.plants, spacingM: 0.13, clearanceM: -0.5, maxTurn: 0.6, place: placeDebris },
+    { passIndex: COVER_PASS.moss, spacingM: 0.08, clearanceM: 0, maxTurn: 0.7, place: placeMoss },
+    { passIndex: COVER_PASS.litter, spacingM: 0.105, clearanceM: 0, maxTurn: 0.7, place: placeLeaf },
+    { passIndex: COVER_PASS.plants, spacingM: 0.095, clearanceM: -0.5, maxTurn: 0.6, place: placeDebris },
     { passIndex: COVER_PASS.plants, spacingM: 0.11, clearanceM: 0, maxTurn: 0.6, place: placeSmallPlant },
   ],
 };
@@ -104,9 +108,9 @@ export const FINE_LITTER_LEVEL: ScatterLevel<GroundSpriteName> = {
       maxTurn: 0.8,
       place(site, chance, size) {
         if (!site.isDry) return null;
-        if (chance < getFertility(site) * 0.1) return { name: 'fragment', radiusM: 0.0025 + size ** 3 * 0.007 };
+        if (chance < getFertility(site) * 0.14) return { name: 'fragment', radiusM: 0.0025 + size ** 3 * 0.007 };
         if (chance < 0.3 + site.sand * 0.45) return null;
-        return { name: chance > 0.85 ? 'pebble' : 'grit', radiusM: 0.0006 + size ** 7 * 0.0036, tint: GRIT_TINT };
+        return { name: chance > 0.85 ? 'pebble' : 'grit', radiusM: 0.0006 + size ** 6 * 0.004, tint: GRIT_TINT };
       },
     },
   ],

@@ -41,12 +41,13 @@ const TREE_REGROWTH_THRESHOLD = 0.6;
 const PLANT_REGROWTH_THRESHOLD = 0.2;
 
 /** Ants keep these distances clear, beyond the part of a sprite's radius that may not overhang. */
-const TRAIL_HALF_WIDTH_M = 0.028;
-const NEST_CLEARING_RADIUS_M = 0.05;
+const TRAIL_HALF_WIDTH_M = 0.022;
+const NEST_CLEARING_RADIUS_M = 0.06;
 const FOOD_CLEARING_RADIUS_M = 0.025;
-const SOLID_RADIUS_RATIO = 0.72;
+const SOLID_RADIUS_RATIO = 0.52;
+const HUMUS_SOLID_RADIUS_RATIO = 0.42;
 const MAX_CLEARING_REACH_M = 0.3;
-const MIN_OBSTACLE_RADIUS_M = 0.002;
+const MIN_OBSTACLE_RADIUS_M = 0.004;
 
 interface Clearing {
   start: IslandPoint;
@@ -105,11 +106,11 @@ function listClearings({ trails, nests, foodSources }: Island, bounds: IslandBou
   return clearings;
 }
 
-function isInClearing(clearings: Clearing[], { x, y, radiusM }: ScatterSprite<string>): boolean {
+function isInClearing(clearings: Clearing[], { name, x, y, radiusM }: ScatterSprite<string>): boolean {
   if (radiusM < MIN_OBSTACLE_RADIUS_M) return false;
+  const solidRadiusM = radiusM * (name === 'humus' ? HUMUS_SOLID_RADIUS_RATIO : SOLID_RADIUS_RATIO);
   for (const clearing of clearings) {
-    if (getSegmentDistanceM(clearing.start, clearing.end, x, y) < clearing.radiusM + radiusM * SOLID_RADIUS_RATIO)
-      return true;
+    if (getSegmentDistanceM(clearing.start, clearing.end, x, y) < clearing.radiusM + solidRadiusM) return true;
   }
   return false;
 }

@@ -8,10 +8,10 @@ uniform float3 rivalColor;
 
 float4 addTerritory(float4 base, float influence, float3 color) {
   float borderWidth = metersPerPixel / 20.0;
-  float fill = smoothstep(0.5 - borderWidth, 0.5, influence) * (0.07 + 0.22 * getFalloff(0.5, 0.62, influence));
+  float fill = smoothstep(0.5 - borderWidth, 0.5, influence) * (0.08 + 0.24 * getFalloff(0.5, 0.62, influence));
   // The fill is partly additive, so it warms dark canopy instead of turning it gray.
   float4 filled = base * (1.0 - fill) + float4(color * color, 0.62) * fill;
-  return compositeOver(filled, color, getFalloff(0.0, borderWidth * 1.6, abs(influence - 0.5)) * 0.7);
+  return compositeOver(filled, color, getFalloff(0.0, borderWidth * 2.0, abs(influence - 0.5)) * 0.8);
 }
 
 half4 main(float2 point) {
@@ -38,12 +38,12 @@ half4 main(float2 point) {
   // Tussocks break the surface wherever it is shallow.
   float depth = level - 0.3 + (fine.x * 0.9 + medium.z * 0.7) * (1.15 - level) * smoothstep(0.0, 0.2, level);
   float3 current = sampleNoise(texel * float2(1.0, 3.0) + medium.xy * 150.0 + float2(time * 8.0, 0.0));
-  float3 color = mix(float3(0.55, 0.47, 0.3), float3(0.66, 0.56, 0.4), smoothstep(0.0, 0.6, depth + medium.x));
-  color = mix(color, float3(0.76, 0.84, 0.9), smoothstep(0.0, 0.3, current.x * 0.7 + medium.y * 0.8) * 0.7);
+  float3 color = mix(float3(0.58, 0.56, 0.4), float3(0.64, 0.62, 0.52), smoothstep(0.0, 0.6, depth + medium.x));
+  color = mix(color, float3(0.74, 0.86, 0.96), smoothstep(-0.12, 0.2, current.x * 0.6 + medium.y * 0.9) * 0.85);
   float foam = getFalloff(0.0, 0.03, abs(current.y)) * smoothstep(0.0, 0.15, current.z + medium.x);
   float rim = getFalloff(0.0, 0.03, abs(depth - 0.015)) * (0.5 + fine.y * 2.0);
 
-  float4 result = float4(0.03, 0.03, 0.02, 0.36) * smoothstep(0.02, 0.25, level);
+  float4 result = float4(0.03, 0.03, 0.02, 0.3) * smoothstep(0.02, 0.25, level);
   float cover = smoothstep(0.0, 0.02, depth);
   result = compositeOver(result, color, cover * mix(0.5, 0.82, smoothstep(0.0, 0.6, depth)));
   result = compositeOver(result, float3(0.96, 0.94, 0.86), saturate(max(rim, foam * cover)) * 0.65);

@@ -25,17 +25,19 @@ half4 main(float2 point) {
   // The difference of two samples along the direction of the light shades shallow bumps.
   float2 texel = transformPoint(point, undulationTransform);
   float3 local = sampleNoise(texel + 1.6);
-  soil *= 1.0 + (local.y - sampleNoise(texel - 1.6).y) * float3(1.15, 1.1, 0.85);
+  float bump = local.y - sampleNoise(texel - 1.6).y;
+  soil *= 1.0 + bump * float3(1.15, 1.1, 0.85);
   float grain = soil.g / 0.42;
 
-  float3 color = soil * float3(1.16, 1.2, 1.26) * (1.0 + local.x * 0.3);
+  float3 color = soil * float3(1.25, 1.28, 1.27) * (1.0 + local.x * 0.3);
   float3 breakup = medium * 0.75 + fine * 0.35;
   color = mix(color, float3(0.92, 0.82, 0.63) * (0.52 + grain * 0.46), getEdge(relief.b - 0.5 + breakup.x * 0.55, 0.12));
   color = mix(color, float3(0.55, 0.55, 0.56) * (0.3 + grain * 0.7), getEdge(relief.g - 0.5 + breakup.y * 0.7, 0.08));
   float scar = sampleHazards(cell, medium, fine).r;
   color = mix(color, float3(0.24, 0.21, 0.2) * grain * (1.0 + local.z * 2.0), smoothstep(0.45, 0.75, scar + local.x * 0.3));
   float snowCover = getEdge(snow * 1.5 - 0.75 + local.z * 0.6 + breakup.x, 0.1) * smoothstep(0.0, 0.3, snow);
-  color = mix(color, mix(float3(0.66, 0.76, 0.92), float3(0.97, 0.98, 1.0), smoothstep(0.45, 1.1, grain)), snowCover);
+  float snowLight = smoothstep(0.2, 1.35, grain + bump * 1.5 + fine.z * 1.2 + local.x * 0.5);
+  color = mix(color, mix(float3(0.6, 0.72, 0.9), float3(0.98, 0.98, 1.0), snowLight), snowCover);
 
   float seaM = -decodeDistance(water.r, 32.0);
   float pondM = decodeDistance(water.g, 8.0);

@@ -75,7 +75,9 @@ float3 shadeTurf(float2 cell, float light, float stroke, float3 breakup, Noise n
   float3 heath = mix(heathTurfColor, dryMeadowColor * float3(0.93, 0.84, 1.0), smoothstep(0.0, 0.2, noise.coarse.y + breakup.z));
   heath = mix(heath, heatherColor, smoothstep(-0.04, 0.08, breakup.y + stroke * 0.7 + biome.g * 0.3 - 0.36));
   color = mix(color, heath, smoothstep(0.25, 0.6, biome.g + breakup.x));
-  color = mix(color, woodlandColor * (1.0 + breakup.x * 0.7), smoothstep(0.3, 0.85, biome.r + breakup.z * 0.7));
+  // Below the canopy, its shade gives way to leaf litter.
+  float3 woodland = mix(woodlandColor, float3(0.4, 0.36, 0.18), getFalloff(0.012, 0.02, metersPerPixel) * (0.7 + breakup.y * 1.5));
+  color = mix(color, woodland * (1.0 + breakup.x * 0.7), smoothstep(0.3, 0.85, biome.r + breakup.z * 0.7));
   color = mix(color, float3(0.85, 0.73, 0.42), drought * (1.0 - biome.r * 0.6) * (0.8 - wetness * 0.5));
   return color * (1.0 + stroke * float3(0.95, 0.8, 0.6));
 }
@@ -169,7 +171,7 @@ half4 main(float2 point) {
   float3 sea = float3(0.0);
   if (coastM < metersPerPixel) {
     float beyondGridM = length(max(abs(cell - 128.0) - 128.0, 0.0)) * 1.25;
-    sea = shadeSea(point, beyondGridM - coastM, 1.0 - (1.0 - water.b) * exp(-beyondGridM * 0.1), relief.g, noise);
+    sea = shadeSea(point, beyondGridM - coastM, 1.0 - (1.0 - water.b) * exp(-beyondGridM * 0.05), relief.g, noise);
     sea *= mix(float3(1.0), float3(0.55, 0.68, 0.78), saturate((0.5 - relief.r) * 3.0));
     if (coastM < -metersPerPixel) return half4(sea, 1.0);
   }

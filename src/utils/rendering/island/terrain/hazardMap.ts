@@ -2,7 +2,7 @@ import type { Island } from '../../../../types/island';
 import { REGROWTH_TICKS } from '../../../simulation/island/hazards';
 import { getCellIndex, MAX_BYTE } from '../../../simulation/island/terrain/terrainGrid';
 import { getDay } from '../../../simulation/time/calendar';
-import { clamp, lerp } from '../../common/math';
+import { clamp, lerp, smoothstep } from '../../common/math';
 
 const CHANNEL_COUNT = 4;
 const [SCAR_CHANNEL, FLAME_CHANNEL, FLOOD_CHANNEL] = [0, 1, 2];
@@ -10,8 +10,10 @@ const [SCAR_CHANNEL, FLAME_CHANNEL, FLOOD_CHANNEL] = [0, 1, 2];
 const EMPTY_PIXEL = 0xff000000;
 /** The lowest values of an affected cell, which keep its outline distinct from the cells around it. */
 const MIN_SCAR_LEVEL = 0.3;
-const MIN_FLAME_LEVEL = 0.55;
+
 const MIN_FLOOD_LEVEL = 0.55;
+/** A cell flares as it ignites and then smolders, which makes a front. */
+const SMOLDERING_FLAME_LEVEL = 0.16;
 
 type Hazards = Pick<Island, 'terrain' | 'burnScars' | 'burningCells' | 'floods'>;
 
@@ -39,7 +41,8 @@ export function computeHazardBytes({ terrain, burnScars, burningCells, floods }:
   });
   for (const { cellIndex, igniteTick, endTick } of burningCells) {
     const burnedRatio = clamp((tick - igniteTick) / (endTick - igniteTick), 0, 1);
-    bytes[cellIndex * CHANNEL_COUNT + FLAME_CHANNEL] = lerp(1, MIN_FLAME_LEVEL, burnedRatio) * MAX_BYTE;
+    bytes[cellIndex * CHANNEL_COUNT + FLAME_CHANNEL] =
+      lerp(1, SMOLDERING_FLAME_LEVEL, smoothstep(0.1, 0.7, burnedRatio)) * MAX_BYTE;
   }
   for (const { cellIndices, initialCellCount } of floods) {
     cellIndices.forEach((cellIndex, rank) => {

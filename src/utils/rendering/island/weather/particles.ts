@@ -28,7 +28,7 @@ export const RAIN: ParticleKind = {
   heading: 1.88,
   swayPt: 0,
   spinRadiansPerS: 0,
-  opacity: 0.62,
+  opacity: 0.8,
 };
 const SNOW: ParticleKind = {
   name: 'snowflake',

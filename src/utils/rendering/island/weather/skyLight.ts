@@ -5,7 +5,7 @@ import { lerp, smoothstep } from '../../common/math';
 type Light = [red: number, green: number, blue: number];
 
 /** Night stays bright enough to watch the ants. */
-const MOONLIGHT: Light = [0.34, 0.42, 0.68];
+const MOONLIGHT: Light = [0.4, 0.48, 0.74];
 const DAYLIGHT: Light = [1, 1, 1];
 const TWILIGHT: Light = [0.98, 0.7, 0.58];
 const OVERCAST_LIGHT: Light = [0.84, 0.87, 0.94];
