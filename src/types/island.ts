@@ -18,6 +18,10 @@ export interface OutdoorNest extends IslandPoint {
   countedWorkers: number;
   /** The number of IslandAnt individuals that belong to the nest. */
   individualCount: number;
+  /** Those of them who are on long journeys, counted once a day. */
+  travelerCount: number;
+  /** The individuals that the nest keeps on its mound and its food trails, set once a day. */
+  localQuota: number;
   eggs: number;
   larvae: number;
   pupae: number;

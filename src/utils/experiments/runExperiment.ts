@@ -1,8 +1,8 @@
 import type { Colony } from '../../types/colony';
 import type { ExperimentDesign, ExperimentPair, ExperimentProgress } from '../../types/experiment';
 import type { Services } from '../../types/services';
-import { countSimulatedDays, getColonyConditions } from './experimentDesign';
-import { createExperimentTask } from './experimentTask';
+import { getColonyConditions } from './experimentDesign';
+import { createExperimentTask, type ExperimentTask } from './experimentTask';
 
 type ExperimentServices = Pick<Services, 'clock' | 'appState'>;
 
@@ -11,7 +11,8 @@ interface RunOptions {
   onProgress?: (progress: ExperimentProgress) => void;
 }
 
-/** Leaves the rest of a 60 Hz frame to touches and drawing. */
+const FRAME_MS = 1000 / 60;
+/** Leaves the rest of a frame to touches and drawing. */
 const FRAME_BUDGET_MS = 11;
 const PROGRESS_INTERVAL_MS = 200;
 const PROBE_DAYS = 3;
@@ -20,18 +21,13 @@ function waitForFrame({ clock }: ExperimentServices): Promise<void> {
   return new Promise((resolve) => clock.requestFrame(resolve));
 }
 
-/**
- * Runs design on copies of colony, a slice in each frame, and does no work while the app is in the background.
- * Resolves to null if signal aborts. It writes nothing, so stopping at any point is safe.
- */
-export async function runExperiment(
+/** Runs task a slice in each frame, and does no work while the app is in the background. */
+async function runInFrames<Result>(
   services: ExperimentServices,
-  colony: Colony,
-  design: ExperimentDesign,
+  task: Iterator<ExperimentProgress, Result>,
   { signal, onProgress }: RunOptions,
-): Promise<ExperimentPair[] | null> {
+): Promise<Result | null> {
   const { clock, appState } = services;
-  const task = createExperimentTask(colony, design);
   let nextProgressMs = -Infinity;
   for (;;) {
     await waitForFrame(services);
@@ -48,6 +44,29 @@ export async function runExperiment(
   }
 }
 
+/** Runs design on copies of colony. Resolves to null if the signal aborts. It writes nothing, so stopping is safe. */
+export async function runExperiment(
+  services: ExperimentServices,
+  colony: Colony,
+  design: ExperimentDesign,
+  options: RunOptions,
+): Promise<ExperimentPair[] | null> {
+  return runInFrames(services, createExperimentTask(colony, design), options);
+}
+
+/** Returns the time spent in the treatment's slices. The control before it is a warm-up, and copying is left out. */
+function* timeTreatment({ clock }: ExperimentServices, task: ExperimentTask): Generator<ExperimentProgress, number> {
+  let workMs = 0;
+  for (let slice = task.next(); !slice.done;) {
+    const isTimed = slice.value.group === 'treatment';
+    yield slice.value;
+    const startMs = clock.getMonotonicMs();
+    slice = task.next();
+    if (isTimed) workMs += clock.getMonotonicMs() - startMs;
+  }
+  return workMs;
+}
+
 /** Times a short trial run on this device, and resolves to the real milliseconds per sim-day, or null if aborted. */
 export async function measureMsPerDay(
   services: ExperimentServices,
@@ -56,7 +75,6 @@ export async function measureMsPerDay(
 ): Promise<number | null> {
   const { mister } = getColonyConditions(colony);
   const design = { control: mister, treatment: mister, durationDays: PROBE_DAYS, replicateCount: 1 };
-  const startMs = services.clock.getMonotonicMs();
-  const pairs = await runExperiment(services, colony, design, { signal });
-  return pairs && (services.clock.getMonotonicMs() - startMs) / countSimulatedDays(design);
+  const workMs = await runInFrames(services, timeTreatment(services, createExperimentTask(colony, design)), { signal });
+  return workMs === null ? null : (workMs / PROBE_DAYS) * (FRAME_MS / FRAME_BUDGET_MS);
 }

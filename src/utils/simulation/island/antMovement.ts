@@ -9,6 +9,8 @@ import { getPathPoint } from './trailPath';
 /** 60 mm/s; bold ants walk faster. */
 const METERS_PER_TICK: Record<AntNature, number> = { bold: 0.0066, calm: 0.006, curious: 0.0061, steady: 0.006 };
 
+const MOUND_PACE_RATIO = 0.5;
+
 const scratchPoint: IslandPoint = { x: 0, y: 0 };
 
 /** Returns the completed fraction of the ant's segment at time. */
@@ -51,7 +53,8 @@ function beginSegment(ant: IslandAnt, activity: IslandActivity, startTick: numbe
   ant.previousDirectionY = ant.toY - ant.fromY;
   ant.activity = activity;
   ant.startTick = startTick;
-  ant.endTick = startTick + 1 + ((lengthM / METERS_PER_TICK[ant.nature]) | 0);
+  const metersPerTick = METERS_PER_TICK[ant.nature] * (activity === 'tendingMound' ? MOUND_PACE_RATIO : 1);
+  ant.endTick = startTick + 1 + ((lengthM / metersPerTick) | 0);
 }
 
 /** Starts a straight walk from the end of the ant's last segment. target must be rounded to millimetres. */

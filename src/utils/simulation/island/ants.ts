@@ -3,7 +3,7 @@ import type { Colony } from '../../../types/colony';
 import type { Island, IslandActivity, IslandAnt, OutdoorDeathCause, OutdoorNest } from '../../../types/island';
 import type { IslandPoint } from '../../../types/terrain';
 import { createAntIdentity } from '../farm/adults';
-import { nextInRange } from '../random/randomStream';
+import { nextChance, nextInRange } from '../random/randomStream';
 import { getSpecies } from '../species/speciesCatalog';
 import { TICKS_PER_DAY } from '../time/calendar';
 import { getAntPoint, setAntTrail } from './antMovement';
@@ -11,12 +11,12 @@ import { getPointDistance, isNearBounds } from './geometry';
 import { getNestWorkerCount, PLAYER_FACTION_ID } from './nests';
 
 export const MAX_INDIVIDUAL_COUNT = 2000;
-export const MAX_ROUTINE_INDIVIDUAL_COUNT = 1960;
 /** The farm numbers its ants from 1; a separate range keeps the farm independent of events outdoors. */
 export const FIRST_OUTDOOR_ANT_ID = 100_000_000;
 
 /** The age at which a worker takes up work in the open, as a fraction of her lifespan. */
 const EMERGENCE_AGE_RATIO = { min: 0.15, max: 0.6 };
+const OLD_AGE_DEATH_PROBABILITY = 0.08;
 
 export const ACTIVITY_ROLES: Record<IslandActivity, AntRole> = {
   emigrating: 'forager',
@@ -79,15 +79,6 @@ export function getAvailableWorkerCount(island: Island, nest: OutdoorNest, reque
   return Math.min(requestedCount, nest.countedWorkers, MAX_INDIVIDUAL_COUNT - island.ants.length);
 }
 
-/** As getAvailableWorkerCount, for everyday work, which leaves room for founders, fighters and arrivals from the farm. */
-export function getRoutineWorkerCount(island: Island, nest: OutdoorNest, requestedCount: number): number {
-  return getAvailableWorkerCount(
-    island,
-    nest,
-    Math.min(requestedCount, MAX_ROUTINE_INDIVIDUAL_COUNT - island.ants.length),
-  );
-}
-
 /** Turns one of nest's counted workers into an individual who comes out at emergeTick. */
 export function addEmergingAnt(colony: Colony, island: Island, nest: OutdoorNest, emergeTick: number): IslandAnt {
   const species = getSpecies(nest.speciesId);
@@ -128,9 +119,11 @@ export function killAnt(island: Island, ant: IslandAnt, cause: OutdoorDeathCause
   removeAnt(island, ant);
 }
 
-export function isPastLifespan(colony: Colony, ant: IslandAnt): boolean {
+/** Decides, each time an ant comes home, whether she dies of age. Past her lifespan she has a few trips left. */
+export function diesOfAge(colony: Colony, island: Island, ant: IslandAnt): boolean {
   const { workerLifespanDays } = getSpecies(ant.nest ? ant.nest.speciesId : colony.speciesId);
-  return colony.tick - ant.birthTick > workerLifespanDays * TICKS_PER_DAY;
+  const isPastLifespan = colony.tick - ant.birthTick > workerLifespanDays * TICKS_PER_DAY;
+  return isPastLifespan && nextChance(island.random, OLD_AGE_DEATH_PROBABILITY);
 }
 
 /** Weather and predators reach neither an ant underground nor one in the tube. */

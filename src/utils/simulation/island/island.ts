@@ -8,10 +8,10 @@ import { FIRST_OUTDOOR_ANT_ID } from './ants';
 import { advanceAnts } from './behavior/antBehavior';
 import { expireExpeditions } from './behavior/expeditions';
 import { updateFights } from './behavior/fights';
-import { recountSearchers } from './behavior/nestWorker';
 import { advanceFire, FIRE_STEP_TICKS } from './fire';
 import { drainFloods } from './flood';
 import { applyHazards } from './hazards';
+import { updateIndividualBudget } from './individualBudget';
 import { addIslandNote } from './islandNotes';
 import { updateNaturalWeather } from './naturalWeather';
 import { updateNest } from './nestLife';
@@ -33,8 +33,8 @@ const DAILY_PROCESSES: readonly DailyProcess[] = [
   updateFights,
   (colony, island) => expireExpeditions(island, colony.tick),
   (_colony, island) => evaporateTrails(island),
-  (_colony, island) => recountSearchers(island),
   updateSupplyNetwork,
+  (colony, island) => updateIndividualBudget(island, colony.tick),
   tryReplaceRivals,
   tryAddPredator,
   updateNuptialFlight,

@@ -1,8 +1,10 @@
 import type { AntIdentity } from '../../../types/ant';
 import type { Colony } from '../../../types/colony';
 import type { Island, OutdoorNest } from '../../../types/island';
+import { getSpecies } from '../species/speciesCatalog';
 import { scheduleAnt, walkTrailOut } from './antMovement';
 import { addAnt, MAX_INDIVIDUAL_COUNT } from './ants';
+import { findMouthExpedition } from './behavior/expeditions';
 import { getNestBroodDemand } from './nestLife';
 import { getDailyFoodNeedG, listFactionNests, PLAYER_FACTION_ID } from './nests';
 import { getTube } from './trails';
@@ -11,8 +13,10 @@ import { isDormantSeason } from './weather';
 /** The workers that the tube and its mouth hold while no nest takes them in. */
 const PIONEER_COUNT = 40;
 
-const DAILY_EMIGRANT_COUNT = { youngColony: 4, establishedColony: 1 };
-const ESTABLISHED_NEST_COUNT = 8;
+/** A young colony draws this many workers from the farm in one worker's lifespan, and an established one a few. */
+const YOUNG_EMIGRANTS_PER_LIFESPAN = 1500;
+const ESTABLISHED_DAILY_EMIGRANT_COUNT = 1;
+const ESTABLISHED_NEST_COUNT = 10;
 /** A nest sends the farm up to this share of its stores each day while they exceed MIN_STORE_DAYS_FOR_FARM. */
 const DAILY_FARM_SHARE = 0.02;
 const MIN_STORE_DAYS_FOR_FARM = 20;
@@ -60,12 +64,14 @@ export function admitBrood(island: Island, eggCount: number): void {
 
 function getEmigrantDemand(colony: Colony, island: Island, suppliedNestCount: number): number {
   const room = MAX_INDIVIDUAL_COUNT - island.ants.length;
-  if (suppliedNestCount === 0 || isDormantSeason(colony.tick)) {
+  // Reinforcements follow the first founders at once, because the tube takes two weeks to walk.
+  const hasDestination = suppliedNestCount > 0 || findMouthExpedition(island) !== null;
+  if (!hasDestination || isDormantSeason(colony.tick)) {
     const pioneerCount = island.ants.filter((ant) => ant.nest === null).length;
     return Math.max(0, Math.min(PIONEER_COUNT - pioneerCount, room));
   }
-  const { youngColony, establishedColony } = DAILY_EMIGRANT_COUNT;
-  return Math.min(suppliedNestCount < ESTABLISHED_NEST_COUNT ? youngColony : establishedColony, room);
+  if (suppliedNestCount >= ESTABLISHED_NEST_COUNT) return Math.min(ESTABLISHED_DAILY_EMIGRANT_COUNT, room);
+  return Math.min(Math.round(YOUNG_EMIGRANTS_PER_LIFESPAN / getSpecies(colony.speciesId).workerLifespanDays), room);
 }
 
 /** Returns the most workers and eggs that the island takes from the farm today. */

@@ -5,12 +5,13 @@ import { nextIndex } from '../random/randomStream';
 import { getSpecies } from '../species/speciesCatalog';
 import { getDay, TICKS_PER_DAY } from '../time/calendar';
 import { scheduleAnt } from './antMovement';
-import { addEmergingAnt, getRoutineWorkerCount } from './ants';
+import { addEmergingAnt, getAvailableWorkerCount } from './ants';
 import { trySendSiteScout } from './behavior/expeditions';
 import { tryStartFight } from './behavior/fights';
-import { getIndividualQuota, startNestTask } from './behavior/nestWorker';
+import { startNestTask } from './behavior/nestWorker';
 import { updateFoodSources } from './foodSources';
 import { isHazardAt } from './hazards';
+import { getLocalVacancyCount } from './individualBudget';
 import { addIslandNote } from './islandNotes';
 import { removeNest } from './nestLoss';
 import {
@@ -40,7 +41,7 @@ const FULL_METABOLISM_C = 25;
 const ZERO_METABOLISM_C = 5;
 const MIN_METABOLIC_RATE = 0.08;
 const MIN_VIABLE_WORKER_COUNT = 8;
-const MAX_DAILY_EMERGENCE_COUNT = 12;
+const MAX_DAILY_EMERGENCE_COUNT = 16;
 const TERRITORY_INTERVAL_DAYS = 10;
 
 export function getNestCapacity(nest: OutdoorNest): number {
@@ -88,8 +89,8 @@ function feedNest(island: Island, nest: OutdoorNest, metabolicRate: number): voi
 
 function sendWorkersOut(colony: Colony, island: Island, nest: OutdoorNest): void {
   if (isHazardAt(island, nest.x, nest.y)) return;
-  const vacancyCount = getIndividualQuota(island, nest, colony.tick) - nest.individualCount;
-  const count = getRoutineWorkerCount(island, nest, Math.min(vacancyCount, MAX_DAILY_EMERGENCE_COUNT));
+  const vacancyCount = getLocalVacancyCount(nest);
+  const count = getAvailableWorkerCount(island, nest, Math.min(vacancyCount, MAX_DAILY_EMERGENCE_COUNT));
   for (let index = 0; index < count; index++) {
     const ant = addEmergingAnt(colony, island, nest, colony.tick + nextIndex(island.random, TICKS_PER_DAY));
     startNestTask(island, ant, nest, ant.emergeTick);

@@ -14,7 +14,7 @@ import { findTrail } from './trails';
 export const MIN_NEST_SPACING_M = 10;
 
 /** Scouts prefer sites with this much room around them. */
-const ROOMY_SPACING_M = 20;
+const ROOMY_SPACING_M = 28;
 /** A nest's whole foraging range is dry and open, so ants there walk straight without routing. */
 const MIN_SITE_CLEARANCE_M = FORAGING_RANGE_M + 0.9;
 const ROOM_WEIGHT = 0.8;

@@ -54,6 +54,8 @@ export function addNest(colony: Colony, island: Island, factionId: number, site:
     foundedTick: colony.tick,
     countedWorkers: 0,
     individualCount: 0,
+    travelerCount: 0,
+    localQuota: MIN_FOUNDER_COUNT,
     eggs: 0,
     larvae: 0,
     pupae: 0,

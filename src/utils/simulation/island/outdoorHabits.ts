@@ -9,7 +9,7 @@ export interface OutdoorHabits {
   dietShares: Record<FoodSourceKind, number>;
   /** The month indices (0 is January) in which a mature colony sends out winged ants. */
   flightMonthIndices: readonly number[];
-  /** The species that competes with this one on the island. */
+  /** The possible rivals: hardy species whose colour tells them apart from this one. */
   rivalSpeciesIds: readonly SpeciesId[];
 }
 
@@ -18,7 +18,7 @@ export const OUTDOOR_HABITS: Record<SpeciesId, OutdoorHabits> = {
     biomeSuitability: { meadow: 1, heath: 0.75, woodland: 0.5, dunes: 0.35, wetland: 0.15 },
     dietShares: { honeydew: 0.65, insect: 0.35, seeds: 0, leaves: 0 },
     flightMonthIndices: [6, 7],
-    rivalSpeciesIds: ['wood', 'fire'],
+    rivalSpeciesIds: ['wood'],
   },
   fire: {
     biomeSuitability: { meadow: 1, wetland: 0.7, heath: 0.5, dunes: 0.5, woodland: 0.35 },
@@ -42,12 +42,12 @@ export const OUTDOOR_HABITS: Record<SpeciesId, OutdoorHabits> = {
     biomeSuitability: { woodland: 1, meadow: 0.45, heath: 0.45, wetland: 0.2, dunes: 0.15 },
     dietShares: { honeydew: 0.6, insect: 0.4, seeds: 0, leaves: 0 },
     flightMonthIndices: [3, 4, 5],
-    rivalSpeciesIds: ['wood', 'fire'],
+    rivalSpeciesIds: ['wood'],
   },
   harvester: {
     biomeSuitability: { dunes: 1, meadow: 0.75, heath: 0.7, woodland: 0.3, wetland: 0.1 },
     dietShares: { honeydew: 0, insect: 0.15, seeds: 0.85, leaves: 0 },
     flightMonthIndices: [8, 9],
-    rivalSpeciesIds: ['wood', 'fire'],
+    rivalSpeciesIds: ['wood'],
   },
 };

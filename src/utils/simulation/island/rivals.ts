@@ -8,7 +8,8 @@ import { nextPointNear } from './geometry';
 import { addIslandNote } from './islandNotes';
 import { chooseNestSite } from './nestSites';
 import { addNest, getDailyFoodNeedG, getTubeMouth, listFactionNests } from './nests';
-import { BIOME_NAMES, getCoastDistanceM } from './terrain/terrainGrid';
+import { findReachableCells } from './routing';
+import { BIOME_NAMES, getCellIndex } from './terrain/terrainGrid';
 import { measureTerritory } from './territory';
 
 interface RivalStart {
@@ -24,8 +25,7 @@ const RIVAL_STARTS: readonly RivalStart[] = [
 ];
 const CANDIDATE_COUNT = 12;
 const MAX_INITIAL_ATTEMPT_COUNT = 20;
-/** Further inland than any point of an islet or the spit. */
-const MIN_COAST_DISTANCE_M = 11;
+const LANDING_DISTANCE_M: NumberRange = { min: 50, max: 135 };
 const SPACING_M = { initial: 42, later: 26 };
 const WORKER_COUNT = { initial: { min: 450, max: 800 }, later: { min: 60, max: 90 } };
 const INITIAL_STORE_DAYS = 45;
@@ -36,10 +36,11 @@ function trySettleRival(
   island: Island,
   start: RivalStart,
   stage: 'initial' | 'later',
+  reachableCells: Uint8Array,
 ): OutdoorNest | null {
   const candidates = Array.from({ length: CANDIDATE_COUNT }, () =>
     nextPointNear(island.random, getTubeMouth(island), start.distanceM.min, start.distanceM.max),
-  ).filter(({ x, y }) => getCoastDistanceM(island.terrain, x, y) > MIN_COAST_DISTANCE_M);
+  ).filter(({ x, y }) => reachableCells[getCellIndex(island.terrain, x, y)] === 1);
   const site = chooseNestSite(island, island.rivalSpeciesId, candidates, SPACING_M[stage]);
   if (!site) return null;
   const nest = addNest(colony, island, start.factionId, site);
@@ -52,9 +53,10 @@ function trySettleRival(
 
 /** Places the rival colonies that live on the island when the port opens. */
 export function settleInitialRivals(colony: Colony, island: Island): void {
+  const reachableCells = findReachableCells(island.terrain, getTubeMouth(island));
   for (const start of RIVAL_STARTS) {
     for (let attempt = 0; attempt < MAX_INITIAL_ATTEMPT_COUNT; attempt++) {
-      if (trySettleRival(colony, island, start, 'initial')) break;
+      if (trySettleRival(colony, island, start, 'initial', reachableCells)) break;
     }
   }
 }
@@ -63,8 +65,15 @@ export function settleInitialRivals(colony: Colony, island: Island): void {
 export function tryReplaceRivals(colony: Colony, island: Island): void {
   if (getSeason(getDay(colony.tick)) !== 'summer' || !nextChance(island.random, DAILY_LANDING_PROBABILITY)) return;
   const vacantStart = RIVAL_STARTS.find((start) => listFactionNests(island, start.factionId).length === 0);
-  const nest =
-    vacantStart && trySettleRival(colony, island, { ...vacantStart, distanceM: { min: 50, max: 135 } }, 'later');
+  if (!vacantStart) return;
+  const reachableCells = findReachableCells(island.terrain, getTubeMouth(island));
+  const nest = trySettleRival(
+    colony,
+    island,
+    { ...vacantStart, distanceM: LANDING_DISTANCE_M },
+    'later',
+    reachableCells,
+  );
   if (!nest) return;
   const name = getSpecies(nest.speciesId).commonName.toLowerCase();
   addIslandNote(

@@ -12,7 +12,7 @@ import {
   turnDirection,
 } from './geometry';
 import { getBuildingClearanceM } from './terrain/landmarks';
-import { getWaterClearanceM } from './terrain/terrainGrid';
+import { getCellIndex, getWaterClearanceM, isDryCell } from './terrain/terrainGrid';
 
 const STEP_M = 1.2;
 const LOOK_AHEAD_M = 2.4;
@@ -83,4 +83,23 @@ export function createShortRoute(random: RandomStream, start: IslandPoint, end: 
     offsetPoint(lerpPoint(start, end, ratio), sideways, nextInRange(random, -maxBendM, maxBendM)),
   );
   return smoothPolyline([start, ...bends, end], 2);
+}
+
+/** Returns 1 for each dry cell that an ant can walk to from start, and 0 for every other cell. */
+export function findReachableCells(terrain: Terrain, start: IslandPoint): Uint8Array {
+  const reached = new Uint8Array(terrain.coast.length);
+  const pendingCells: number[] = [];
+  const visit = (cellIndex: number): void => {
+    if (reached[cellIndex] !== 0 || !isDryCell(terrain, cellIndex)) return;
+    reached[cellIndex] = 1;
+    pendingCells.push(cellIndex);
+  };
+  visit(getCellIndex(terrain, start.x, start.y));
+  for (let cellIndex = pendingCells.pop(); cellIndex !== undefined; cellIndex = pendingCells.pop()) {
+    visit(cellIndex - 1);
+    visit(cellIndex + 1);
+    visit(cellIndex - terrain.gridSize);
+    visit(cellIndex + terrain.gridSize);
+  }
+  return reached;
 }

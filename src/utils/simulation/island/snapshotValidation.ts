@@ -46,7 +46,16 @@ export function validateIslandSnapshot({ nests, trails, state }: IslandSnapshot,
     'nest',
     nests,
     (nest) =>
-      areCounts([nest.id, nest.factionId, nest.countedWorkers, nest.eggs, nest.larvae, nest.pupae]) &&
+      areCounts([
+        nest.id,
+        nest.factionId,
+        nest.countedWorkers,
+        nest.travelerCount,
+        nest.localQuota,
+        nest.eggs,
+        nest.larvae,
+        nest.pupae,
+      ]) &&
       areFinite([nest.x, nest.y, nest.seed, nest.foundedTick, nest.foodG, nest.territoryRadiusM, nest.territoryM2]) &&
       (nest.kind === 'outdoor' || nest.kind === 'rival') &&
       BIOMES.includes(nest.biome) &&

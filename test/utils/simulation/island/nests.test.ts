@@ -107,6 +107,14 @@ describe('an outdoor nest', () => {
     expect(nearbyAnts.length).toBeGreaterThan(20);
   });
 
+  it('stays busy while many of its ants are on long journeys', () => {
+    const colony = createEmptyIsland();
+    const { nest } = placeSuppliedNest(colony, 700);
+    advanceUntil(colony, () => nest.travelerCount >= 50, 40);
+    advanceDays(colony, 8);
+    expect(nest.individualCount - nest.travelerCount).toBeGreaterThan(100);
+  });
+
   it('has no ants in the open in winter', () => {
     const colony = createEmptyIsland(DECEMBER_DAY - 16);
     const nest = placeNest(colony, WOODLAND, 100);

@@ -3,13 +3,12 @@ import type { FoodSourceKind, Island, OutdoorNest, Trail } from '../../../../typ
 import type { SpeciesId } from '../../../../types/species';
 import { nextChance, nextFloat, nextIndex } from '../../random/randomStream';
 import { scheduleAnt, walkTrailBack, walkTrailOut } from '../antMovement';
-import { addEmergingAnt, getRoutineWorkerCount, transferAnt } from '../ants';
+import { addEmergingAnt, getAvailableWorkerCount, transferAnt } from '../ants';
 import { OUTDOOR_HABITS } from '../outdoorHabits';
-import { getIndividualQuota } from './nestWorker';
 
 /** The daily chance that a file of carriers leaves each end of a link. */
-const DAILY_FILE_PROBABILITY = 1 / 22;
-const FILE_LENGTH_PER_QUOTA = 0.1;
+const DAILY_FILE_PROBABILITY = 1 / 30;
+const FILE_LENGTH_PER_QUOTA = 0.14;
 const MIN_FILE_LENGTH = 3;
 const LADEN_PROBABILITY = 0.6;
 
@@ -40,10 +39,10 @@ export function trySendCarriers(
   destination: OutdoorNest | null,
 ): void {
   if (!nextChance(island.random, DAILY_FILE_PROBABILITY)) return;
-  const fileLength = Math.floor(getIndividualQuota(island, origin, colony.tick) * FILE_LENGTH_PER_QUOTA);
+  const fileLength = Math.floor(origin.localQuota * FILE_LENGTH_PER_QUOTA);
   if (fileLength < MIN_FILE_LENGTH) return;
   const isOutward = link.fromNestId === origin.id;
-  const carrierCount = getRoutineWorkerCount(island, origin, fileLength);
+  const carrierCount = getAvailableWorkerCount(island, origin, fileLength);
   for (let index = 0; index < carrierCount; index++) {
     const ant = addEmergingAnt(colony, island, origin, colony.tick + getFileDelayTicks(island, index));
     transferAnt(ant, destination);

@@ -42,24 +42,26 @@ const FIRST_SITE_SEARCH: SiteSearch = {
   candidateCount: 16,
 };
 /** For a new start beside an older nest that has lost its link to the tube. */
-const WIDE_SITE_SEARCH: SiteSearch = {
+const RESTART_SITE_SEARCH: SiteSearch = {
   distanceM: { min: 7, max: 20 },
   minSpacingM: MIN_NEST_SPACING_M,
   candidateCount: 16,
 };
-const SITE_SEARCH: SiteSearch = { distanceM: { min: 15, max: 23 }, minSpacingM: 14, candidateCount: 8 };
+/** A young colony spreads out widely; an older one also fills the gaps. */
+const YOUNG_SITE_SEARCH: SiteSearch = { distanceM: { min: 23, max: 32 }, minSpacingM: 20, candidateCount: 8 };
+const SITE_SEARCH: SiteSearch = { distanceM: { min: 16, max: 26 }, minSpacingM: 15, candidateCount: 8 };
 
 /**
  * A nest sends out a scout once it has baseWorkers + workersPerNest × the nests and expeditions of its colony.
- * For the first unsurveyedNestCount nests the founders go with her at once; later she surveys the site alone first.
+ * For the first youngNestCount nests the founders go with her at once; later she surveys the site alone first.
  */
 const EXPANSION_RULES = {
-  outdoor: { baseWorkers: 50, workersPerNest: 24, maxNestCount: 32, dailyProbability: 0.12, unsurveyedNestCount: 8 },
-  rival: { baseWorkers: 500, workersPerNest: 110, maxNestCount: 5, dailyProbability: 0.006, unsurveyedNestCount: 0 },
+  outdoor: { baseWorkers: 50, workersPerNest: 24, maxNestCount: 32, dailyProbability: 0.12, youngNestCount: 9 },
+  rival: { baseWorkers: 400, workersPerNest: 80, maxNestCount: 5, dailyProbability: 0.006, youngNestCount: 0 },
 };
 /** A few more than the minimum, since some die on the way. */
 const FOLLOWER_COUNT = MIN_FOUNDER_COUNT + 4;
-const EXPEDITION_TICKS = 220 * TICKS_PER_DAY;
+const EXPEDITION_TICKS = 260 * TICKS_PER_DAY;
 const SITE_INSPECTION_TICKS = 60;
 const GATHERING_RANGE_M = 0.15;
 /** Founders bring this many days of food in their crops, from their parent nest if they have one. */
@@ -103,7 +105,7 @@ export function tryStartMouthExpedition(colony: Colony, island: Island): Expedit
   const gatheredCount = island.ants.filter((ant) => ant.nest === null && ant.trail === null).length;
   if (gatheredCount <= MIN_FOUNDER_COUNT) return null;
   const isCrowded = island.nests.some((nest) => getPointDistance(nest, getTubeMouth(island)) < 2 * MIN_NEST_SPACING_M);
-  const trail = tryStartExpedition(colony, island, null, isCrowded ? WIDE_SITE_SEARCH : FIRST_SITE_SEARCH);
+  const trail = tryStartExpedition(colony, island, null, isCrowded ? RESTART_SITE_SEARCH : FIRST_SITE_SEARCH);
   return trail && findExpedition(island, trail);
 }
 
@@ -118,10 +120,11 @@ export function trySendSiteScout(colony: Colony, island: Island, nest: OutdoorNe
   if (plannedCount >= rules.maxNestCount || getNestWorkerCount(nest) < requiredWorkerCount) return;
   const partySize = FOLLOWER_COUNT + 1;
   if (getAvailableWorkerCount(island, nest, partySize) < partySize) return;
-  const trail = tryStartExpedition(colony, island, nest, SITE_SEARCH);
+  const isYoung = plannedCount < rules.youngNestCount;
+  const trail = tryStartExpedition(colony, island, nest, isYoung ? YOUNG_SITE_SEARCH : SITE_SEARCH);
   if (!trail) return;
   const scout = addEmergingAnt(colony, island, nest, colony.tick + 1);
-  if (plannedCount < rules.unsurveyedNestCount) recruitFounders(colony, island, scout, nest, trail);
+  if (isYoung) recruitFounders(colony, island, scout, nest, trail);
   else walkTrailOut(scout, 'surveyingSite', trail, scout.emergeTick);
   scheduleAnt(island, scout, colony.tick);
 }

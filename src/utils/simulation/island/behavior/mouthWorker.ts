@@ -3,7 +3,7 @@ import type { Island, IslandAnt, Trail } from '../../../../types/island';
 import { nextChance, nextIndex, pickItem } from '../../random/randomStream';
 import { markReported } from '../../records/colonyRecords';
 import { walkTo, walkTrailBack, walkTrailOut } from '../antMovement';
-import { isPastLifespan, killAnt, transferAnt } from '../ants';
+import { diesOfAge, killAnt, transferAnt } from '../ants';
 import { nextPointNear } from '../geometry';
 import { addIslandNote, recordIslandMoment } from '../islandNotes';
 import { FARM_NEST_ID, findNest, getTubeMouth } from '../nests';
@@ -42,7 +42,7 @@ export function visitMouth(colony: Colony, island: Island, ant: IslandAnt): void
     recordIslandMoment(colony, 'firstAntOutdoors', 'The first worker steps outside', getTubeMouth(island), ant.id);
   }
   ant.load = null;
-  if (!isEmigrant && isPastLifespan(colony, ant)) return killAnt(island, ant, 'deathsAge');
+  if (!isEmigrant && diesOfAge(colony, island, ant)) return killAnt(island, ant, 'deathsAge');
 
   const isDormant = isDormantSeason(colony.tick);
   const links = listMouthLinks(island);

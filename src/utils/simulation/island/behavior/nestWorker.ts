@@ -6,24 +6,19 @@ import { getDistance } from '../../math';
 import { nextChance, nextFloat, nextIndex, nextInRange } from '../../random/randomStream';
 import { markReported } from '../../records/colonyRecords';
 import { walkTo, walkTrailBack, walkTrailSection } from '../antMovement';
-import { isPastLifespan, killAnt, MAX_ROUTINE_INDIVIDUAL_COUNT, retireAnt } from '../ants';
+import { diesOfAge, killAnt, retireAnt } from '../ants';
 import { FORAGING_RANGE_M } from '../foodSources';
 import { getPointDistance, nextPointNear } from '../geometry';
 import { isHazardAt } from '../hazards';
+import { getLocalVacancyCount } from '../individualBudget';
 import { addIslandNote } from '../islandNotes';
 import { DAILY_RATION_G, getNestWorkerCount } from '../nests';
 import { createShortRoute } from '../routing';
 import { addTrail, depositScent } from '../trails';
-import { isDormantSeason } from '../weather';
 
-/** The usual number of ants in the tube and at its mouth. */
-const TUBE_INDIVIDUAL_COUNT = 40;
-const MAX_INDIVIDUALS_PER_NEST = 160;
-const MAX_OPEN_WORKER_RATIO = 0.6;
-
-const MOUND_PROBABILITY = 0.58;
-const MOUND_RANGE_M = { min: 0.04, max: 0.24 };
-const MOUND_PAUSE_TICKS = { min: 10, max: 75 };
+const MOUND_PROBABILITY = 0.66;
+const MOUND_RANGE_M = { min: 0.03, max: 0.22 };
+const MOUND_PAUSE_TICKS = { min: 8, max: 55 };
 /** The scent strength at which a forager is as likely to follow a trail as to search. */
 const SEARCH_THRESHOLDS: Record<AntNature, number> = { bold: 0.24, calm: 0.24, curious: 0.4, steady: 0.12 };
 const SEARCH_STEP_M = { min: 0.4, max: 0.8 };
@@ -35,20 +30,9 @@ const DETECTION_RADIUS_M = 0.5;
 const FEEDING_RING_M = 0.025;
 const COLLECT_TICKS = { min: 15, max: 45 };
 /** A visible forager stands for all of her nest's foragers: her load is this many rations per represented worker. */
-const RATIONS_PER_REPRESENTED_WORKER = 24;
+const RATIONS_PER_REPRESENTED_WORKER = 32;
 /** An ant that finds a source exhausted weakens its trail by this ratio on her way back. */
 const EMPTY_RETURN_RETENTION = 0.8;
-
-/** Returns the number of individuals that nest keeps in the open. */
-export function getIndividualQuota(island: Island, nest: OutdoorNest, tick: number): number {
-  if (isDormantSeason(tick)) return 0;
-  const share = (MAX_ROUTINE_INDIVIDUAL_COUNT - TUBE_INDIVIDUAL_COUNT) / island.nests.length;
-  return Math.floor(Math.min(share, MAX_INDIVIDUALS_PER_NEST, getNestWorkerCount(nest) * MAX_OPEN_WORKER_RATIO));
-}
-
-export function recountSearchers(island: Island): void {
-  island.searcherCount = island.ants.filter((ant) => ant.activity === 'searching').length;
-}
 
 /** Picks a food trail with a weight of its squared scent strength, or null to search instead. */
 function chooseFoodSource(island: Island, ant: IslandAnt, nest: OutdoorNest): FoodSource | null {
@@ -88,8 +72,8 @@ export function enterNest(colony: Colony, island: Island, ant: IslandAnt, nest: 
   nest.foodG += ant.loadUg / MICROGRAMS_PER_GRAM;
   ant.load = null;
   ant.loadUg = 0;
-  if (isPastLifespan(colony, ant)) return killAnt(island, ant, 'deathsAge');
-  const isSurplus = nest.individualCount > getIndividualQuota(island, nest, colony.tick);
+  if (diesOfAge(colony, island, ant)) return killAnt(island, ant, 'deathsAge');
+  const isSurplus = getLocalVacancyCount(nest) < 0;
   if (isSurplus || isHazardAt(island, nest.x, nest.y)) return retireAnt(island, ant, nest);
   startNestTask(island, ant, nest, colony.tick + 3 + nextIndex(island.random, ant.nature === 'calm' ? 16 : 8));
 }
@@ -140,7 +124,7 @@ export function collectFood(colony: Colony, island: Island, ant: IslandAnt, nest
       addIslandNote(colony, 'food', FIRST_TRAIL_NOTES[source.kind], source);
     }
   }
-  const representedWorkerCount = getNestWorkerCount(nest) / nest.individualCount;
+  const representedWorkerCount = getNestWorkerCount(nest) / Math.max(1, nest.individualCount - nest.travelerCount);
   const loadG = Math.min(source.amountG, DAILY_RATION_G * RATIONS_PER_REPRESENTED_WORKER * representedWorkerCount);
   if (loadG > 0) {
     source.amountG -= loadG;
