@@ -90,6 +90,8 @@ export interface FarmProgress {
   degreeDays: number;
   /** Eggs that the queen is ready to lay. */
   eggCredit: number;
+  /** The queen's condition, which drifts around 1 and scales her laying rate. */
+  vigor: number;
   /** Deaths and departures that she has yet to replace. */
   unreplacedLossCount: number;
   /** The fraction of a brood death from the habitat that carries over. */

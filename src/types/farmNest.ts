@@ -124,6 +124,8 @@ export interface FarmNest {
   /** Indexed by id; includes planned rooms, whose growthStep is 0. */
   rooms: Room[];
   shafts: Shaft[];
+  /** The line that each shaft follows, dug or not. Derived when it is first needed. */
+  shaftLines: PathPoint[][] | null;
   /** The nodes of the passage that rises through the mound, from ground level upwards. */
   chimneyNodeIds: number[];
   /** The highest chimney node that lies below the surface. */

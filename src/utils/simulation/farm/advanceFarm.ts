@@ -12,7 +12,7 @@ import { EVAPORATION_INTERVAL_TICKS, evaporateScent } from './scent';
 import { consumeDailyFood } from './stores';
 
 const DEVELOPMENT_INTERVAL_TICKS = 9;
-const PLANNING_INTERVAL_TICKS = 53;
+const PLANNING_INTERVAL_TICKS = 29;
 
 /** Advances the clock by one tick and runs the ants whose tasks end on it. */
 export function advanceAnts(farm: Farm): void {

@@ -47,6 +47,7 @@ export function createEmptyFarm(species: Species, nest: FarmNest, random: Random
       nextFoodItemId: DISH_ID + 1,
       degreeDays: 0,
       eggCredit: 1,
+      vigor: 1,
       unreplacedLossCount: 0,
       pendingBroodDeaths: 0,
       emigrantQuota: 0,

@@ -14,9 +14,9 @@ const TRAVEL_SPEED_MM_PER_TICK = 2;
 /** Within one room she strolls. */
 const ROOM_SPEED_MM_PER_TICK = 0.7;
 const BOLD_SPEED_RATIO = 1.15;
-/** Rests and unhurried jobs last their full time in a colony of this many workers, and this share of it in a new one. */
-const UNHURRIED_WORKER_COUNT = 3000;
+/** Rests and unhurried jobs last this share of their time in a new colony, and regain half the rest at this size. */
 const MIN_DURATION_RATIO = 0.3;
+const HALF_UNHURRIED_WORKER_COUNT = 280;
 const SURFACE_MARGIN_MM = 8;
 /** Positions in a room avoid this many outline segments at each end. */
 const ROOM_END_SEGMENT_COUNT = 2;
@@ -119,6 +119,8 @@ export function drawDuration(farm: Farm, minTicks: number, maxTicks: number): nu
 
 /** Returns a duration in [minTicks, maxTicks), shortened in a small colony, where every worker is needed. */
 export function drawUnhurriedDuration(farm: Farm, minTicks: number, maxTicks: number): number {
-  const ratio = MIN_DURATION_RATIO + ((1 - MIN_DURATION_RATIO) * farm.workers.length) / UNHURRIED_WORKER_COUNT;
-  return (nextInRange(farm.random, minTicks, maxTicks) * (ratio < 1 ? ratio : 1)) | 0;
+  const workerCount = farm.workers.length;
+  const ratio =
+    MIN_DURATION_RATIO + ((1 - MIN_DURATION_RATIO) * workerCount) / (workerCount + HALF_UNHURRIED_WORKER_COUNT);
+  return (nextInRange(farm.random, minTicks, maxTicks) * ratio) | 0;
 }

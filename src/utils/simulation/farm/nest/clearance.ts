@@ -3,14 +3,17 @@ import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../farmGeometry';
 import type { RoomPlan } from './passageShapes';
 import { getSurfaceY } from './surface';
 
+/** An obstacle further than this from a room or a path cannot touch it. */
+export const OBSTACLE_MARGIN_MM = 16;
+
 const GLASS_MARGIN_MM = 6;
 const MIN_COVER_MM = 5;
 /** Rooms stay this far below the ground line unless the species lives in its mound. */
 const TOPSOIL_DEPTH_MM = 12;
 const LOG_BARK_MM = 12;
-const LOG_END_MM = 30;
+const LOG_END_MM = 20;
 /** The nest may widen by this much on each side per millimetre above its base. */
-const NEST_FLARE_RATIO = 0.55;
+const NEST_FLARE_RATIO = 0.6;
 const MIN_WALL_MM = 2.5;
 /** The vertical gap between rooms grows by its own size over this depth. */
 const GAP_DOUBLING_DEPTH_MM = 600;
@@ -57,11 +60,29 @@ export function hasSpaceForRoom(nest: FarmNest, room: RoomPlan): boolean {
   );
 }
 
+/** Returns those of points that lie within marginMm of the room's bounding box. */
+export function listPointsAround(room: RoomPlan, points: readonly PathPoint[], marginMm: number): PathPoint[] {
+  const top = room.floorY - room.plannedHeightMm - marginMm;
+  const bottom = room.floorY + marginMm;
+  const reachMm = room.plannedWidthMm / 2 + marginMm;
+  const nearby: PathPoint[] = [];
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index];
+    if (y > top && y < bottom && x > room.x - reachMm && x < room.x + reachMm) nearby.push(points[index]);
+  }
+  return nearby;
+}
+
 /** Returns true when room leaves a wall to every one of obstacles. */
 export function isRoomClearOf(room: RoomPlan, obstacles: readonly PathPoint[]): boolean {
-  const top = room.floorY - room.plannedHeightMm - 10;
-  const bottom = room.floorY + 10;
-  return !obstacles.some((point) => point.y > top && point.y < bottom && isNearRoom(point, room, MIN_WALL_MM));
+  return !obstacles.some((point) => isNearRoom(point, room, MIN_WALL_MM));
+}
+
+function getPathBounds(path: readonly PathPoint[]): RoomPlan {
+  const xs = path.map(({ x }) => x);
+  const ys = path.map(({ y }) => y);
+  const [left, right, floorY] = [Math.min(...xs), Math.max(...xs), Math.max(...ys)];
+  return { x: (left + right) / 2, floorY, plannedWidthMm: right - left, plannedHeightMm: floorY - Math.min(...ys) };
 }
 
 function isPointInBounds(nest: FarmNest, point: PathPoint): boolean {
@@ -81,6 +102,7 @@ export function isPathClear(
   joinedRooms: readonly RoomPlan[],
   obstacles: readonly PathPoint[],
 ): boolean {
+  const nearby = listPointsAround(getPathBounds(path), obstacles, OBSTACLE_MARGIN_MM);
   return path.every((point) => {
     if (!isPointInBounds(nest, point)) return false;
     if (joinedRooms.some((room) => isNearRoom(point, room, -point.radiusMm))) return true;
@@ -90,7 +112,7 @@ export function isPathClear(
     const isWithinReach = (other: PathPoint): boolean =>
       Math.abs(other.y - point.y) < reachMm && Math.abs(other.x - point.x) < reachMm;
     if (isWithinReach(origin)) return true;
-    return !obstacles.some(
+    return !nearby.some(
       (other) => isWithinReach(other) && !joinedRooms.some((room) => isNearRoom(other, room, -other.radiusMm)),
     );
   });

@@ -8,6 +8,7 @@ import { createRouteCache } from './routes';
 import { getGroundY, updateSurface } from './surface';
 
 const SHAPE_SEED_COUNT = 1000000;
+const LOG_BOTTOM_Y = 386;
 const MOUTH_RADIUS_RATIO = 1.25;
 /** The first node lies this far below the ground. */
 const MOUTH_DEPTH_MM = 1;
@@ -22,6 +23,7 @@ export function createEmptyNest(architecture: NestArchitecture, shapeSeed: numbe
     tunnels: [],
     rooms: [],
     shafts: [],
+    shaftLines: null,
     chimneyNodeIds: [0],
     entranceNodeId: 0,
     digSites: [],
@@ -40,8 +42,8 @@ export function createEmptyNest(architecture: NestArchitecture, shapeSeed: numbe
 
 /** The log runs out of view on the left and shows its sawn end on the right. */
 function createLog(random: RandomStream): Rectangle {
-  const y = Math.round(nextInRange(random, 112, 120));
-  return { x: -12, y, width: Math.round(nextInRange(random, 280, 292)), height: 366 - y };
+  const y = Math.round(nextInRange(random, 110, 116));
+  return { x: -12, y, width: Math.round(nextInRange(random, 290, 298)), height: LOG_BOTTOM_Y - y };
 }
 
 /** Creates undug soil, with the entrance's position and the shafts' directions drawn from seed. */

@@ -110,7 +110,7 @@ export function traceTunnel(nest: FarmNest, from: PathPoint, to: PathPoint, bowR
 }
 
 /** The points at which tunnels meet a room lie this far from its centre, in widths. */
-const DOOR_OFFSET_RATIO = 0.43;
+export const DOOR_OFFSET_RATIO = 0.43;
 
 /** Returns the x within the room's doors that is nearest to x. */
 export function clampToDoors(room: RoomPlan, x: number): number {

@@ -1,6 +1,6 @@
 import type { DigSite, FarmNest, NestNode, PathPoint, RoomPurpose } from '../../../../types/farmNest';
 import { getDistance } from '../../math';
-import { nextInRange, pickItem } from '../../random/randomStream';
+import { nextChance, nextInRange, pickItem } from '../../random/randomStream';
 import { GROUND_Y } from '../farmGeometry';
 import { isPathClear } from './clearance';
 import { addNode, addRoom, addTunnel } from './nestGraph';
@@ -10,16 +10,20 @@ import { ROOM_GROWTH_STEP_COUNT } from './roomShape';
 import { PATH_STEP_MM } from './routePath';
 import { getNodeDistances } from './routes';
 
-const ATTEMPTS_PER_ROUND = 24;
+const ATTEMPTS_PER_ROUND = 40;
 const PROPOSALS_PER_ROUND = 3;
 /** After this many fruitless rounds in a row the soil counts as used up. */
-const MAX_FAILED_PLAN_COUNT = 40;
+const MAX_FAILED_PLAN_COUNT = 90;
 const MIN_ROOM_COUNT_FOR_LOOPS = 6;
+const LOOP_ATTEMPT_CHANCE = 0.6;
 const MAX_LINK_GAP_MM = 42;
 /** A link is dug only where it shortens the walk between its rooms by this much. */
 const MIN_SHORTCUT_MM = 55;
 /** The queen moves to a new chamber when the nest is this much deeper than hers. */
 const QUEEN_MOVE_DEPTH_MM = 75;
+/** She prefers a room at least this wide, where her species digs such rooms, and leaves the tall vaults to the fungus. */
+const QUEEN_ROOM_WIDTH_MM = 54;
+const MAX_QUEEN_ROOM_HEIGHT_MM = 38;
 
 function chooseRoomPurpose(nest: FarmNest): RoomPurpose {
   const { firstRooms, laterRooms } = nest.architecture;
@@ -28,15 +32,20 @@ function chooseRoomPurpose(nest: FarmNest): RoomPurpose {
   return laterRooms[(rooms.length - firstRooms.length) % laterRooms.length];
 }
 
-function surveyNest(nest: FarmNest): Survey {
+function traceShafts(nest: FarmNest): PathPoint[][] {
   const mainLine = traceShaft(nest, nest.shafts[0], nest.nodes[0]);
-  const shaftLines = nest.shafts.map((shaft, index) =>
+  return nest.shafts.map((shaft, index) =>
     index === 0 ? mainLine : traceShaft(nest, shaft, mainLine[getForkIndex(index)]),
   );
+}
+
+function surveyNest(nest: FarmNest): Survey {
+  nest.shaftLines ??= traceShafts(nest);
+  const { shaftLines } = nest;
   // The queen's own two rooms may lie where a side shaft will later pass.
-  const reservedLines = nest.rooms.length < 2 ? [mainLine] : shaftLines;
+  const reservedLines = nest.rooms.length < 2 ? shaftLines.slice(0, 1) : shaftLines;
   const undugPoints = reservedLines.flatMap((line, index) => line.slice(nest.shafts[index].nodeIds.length));
-  return { purpose: chooseRoomPurpose(nest), shaftLines, obstacles: [...nest.nodes, ...undugPoints] };
+  return { purpose: chooseRoomPurpose(nest), shaftLines, obstacles: undugPoints.concat(nest.nodes) };
 }
 
 /** Ants prefer to dig in the mound and near the entrance, and downwards rather than sideways. */
@@ -62,8 +71,13 @@ function addDigSite(nest: FarmNest, start: NestNode, path: readonly PathPoint[],
 function isSuitableForQueen(nest: FarmNest, { room }: RoomProposal): boolean {
   const { architecture, rooms } = nest;
   const isDeep = rooms.every((other) => other.type !== 'queen' || room.floorY > other.floorY + QUEEN_MOVE_DEPTH_MM);
-  const isLarge = room.plannedWidthMm > (architecture.roomWidthMm.min + architecture.roomWidthMm.max) * 0.47;
-  return isDeep && isLarge && rooms.length >= architecture.firstRooms.length;
+  const isWide = room.plannedWidthMm >= Math.min(QUEEN_ROOM_WIDTH_MM, architecture.roomWidthMm.max * 0.85);
+  return (
+    isDeep &&
+    isWide &&
+    room.plannedHeightMm <= MAX_QUEEN_ROOM_HEIGHT_MM &&
+    rooms.length >= architecture.firstRooms.length
+  );
 }
 
 function acceptProposal(nest: FarmNest, proposal: RoomProposal, intendedPurpose: RoomPurpose): void {
@@ -132,6 +146,7 @@ export function hasSpaceToDig(nest: FarmNest): boolean {
 export function planDigSite(nest: FarmNest): void {
   const survey = surveyNest(nest);
   const loopCount = nest.tunnels.length - nest.nodes.length + 1;
-  if (loopCount + 1 <= nest.rooms.length * nest.architecture.loopsPerRoom && planLoop(nest, survey)) return;
+  const isLoopDue = loopCount + 1 <= nest.rooms.length * nest.architecture.loopsPerRoom;
+  if (isLoopDue && nextChance(nest.random, LOOP_ATTEMPT_CHANCE) && planLoop(nest, survey)) return;
   nest.failedPlanCount = planRoom(nest, survey) ? Math.floor(nest.failedPlanCount * 0.75) : nest.failedPlanCount + 1;
 }

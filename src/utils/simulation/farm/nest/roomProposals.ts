@@ -2,9 +2,10 @@ import type { FarmNest, NestNode, PathPoint, Room, RoomPurpose } from '../../../
 import { lerp, roundTo } from '../../math';
 import { nextChance, nextFloat, nextIndex, nextInRange, pickItem } from '../../random/randomStream';
 import { GROUND_Y } from '../farmGeometry';
-import { hasSpaceForRoom, isPathClear, isRoomClearOf } from './clearance';
+import { hasSpaceForRoom, isPathClear, isRoomClearOf, listPointsAround, OBSTACLE_MARGIN_MM } from './clearance';
 import {
   clampToDoors,
+  DOOR_OFFSET_RATIO,
   getWalkwayPoint,
   type RoomPlan,
   getForkIndex,
@@ -33,6 +34,9 @@ export interface Survey {
   obstacles: PathPoint[];
 }
 
+const MIN_ROOM_SCALE = 0.62;
+const SCALE_GAIN_PER_ROOM = 0.07;
+const SCALE_LOSS_PER_FAILURE = 0.024;
 const MIN_QUEEN_ROOM_MM = { width: 44, height: 15 };
 const FIRST_FOOD_ROOM_MM = { width: 30, height: 11 };
 /** Up to this height a scaled-down room loses less height than width, so that ants still fit. */
@@ -43,6 +47,7 @@ const FOUNDING_DEPTH_MM = 48;
 const MAX_SHAFT_EXTENSION = 9;
 /** Each side shaft can be started once the nest has this many more rooms. */
 const ROOMS_PER_SHAFT = 3;
+const CHAIN_DIRECTIONS = ['left', 'right', 'below', 'below', 'above'] as const;
 const MOUND_ROOM_CHANCE = 0.2;
 /** Once the shafts are lined with rooms, at least this share of the attempts start from a room. */
 const CROWDED_CHAIN_CHANCE = 0.5;
@@ -52,7 +57,9 @@ const FIRST_GALLERY_DEPTH_MM = 30;
 /** Early rooms are smaller than the species' range, and so are those fitted into the last gaps. */
 function createRoomPlan(nest: FarmNest, purpose: RoomPurpose): RoomPlan {
   const { random, architecture, rooms } = nest;
-  const scale = Math.min(1, 0.62 + 0.07 * rooms.length) * Math.max(0.62, 1 - 0.03 * nest.failedPlanCount);
+  const scale =
+    Math.min(1, MIN_ROOM_SCALE + SCALE_GAIN_PER_ROOM * rooms.length) *
+    Math.max(MIN_ROOM_SCALE, 1 - SCALE_LOSS_PER_FAILURE * nest.failedPlanCount);
   const size = nextFloat(random) * (rooms.length === 0 ? 0.5 : 1);
   let width = lerp(architecture.roomWidthMm.min, architecture.roomWidthMm.max, size) * scale;
   let height = lerp(architecture.roomHeightMm.min, architecture.roomHeightMm.max, (size + nextFloat(random)) / 2);
@@ -84,15 +91,17 @@ function proposeRoomBeside(
   const { random, architecture } = nest;
   const room = createRoomPlan(nest, survey.purpose);
   const offset = nextInRange(random, architecture.roomOffset.min, architecture.roomOffset.max);
-  const tunnelLengthMm = Math.max(0, (offset - 0.43) * room.plannedWidthMm);
+  const tunnelLengthMm = Math.max(0, (offset - DOOR_OFFSET_RATIO) * room.plannedWidthMm);
   const x = anchor.x + (nextChance(random, 0.5) ? 1 : -1) * offset * room.plannedWidthMm;
   positionRoom(nest, room, x, anchor.y + architecture.tunnelRadiusMm + tunnelLengthMm * nextInRange(random, 0, 0.6));
   if (!hasSpaceForRoom(nest, room)) return null;
 
   // Where the species builds its rooms around a shaft, that shaft is no obstacle.
   const isAroundShaft = architecture.roomOffset.min < 0.5;
-  const isOnLine = (point: PathPoint): boolean => line.some((other) => other.x === point.x && other.y === point.y);
-  const nearby = survey.obstacles.filter((point) => Math.abs(point.y - room.floorY) < room.plannedHeightMm + 30);
+  const marginMm = OBSTACLE_MARGIN_MM + tunnelLengthMm;
+  const nearbyLine = listPointsAround(room, line, marginMm);
+  const isOnLine = (point: PathPoint): boolean => nearbyLine.some(({ x, y }) => x === point.x && y === point.y);
+  const nearby = listPointsAround(room, survey.obstacles, marginMm);
   const obstacles = nearby.filter((point) => !isOnLine(point));
   if (!isRoomClearOf(room, isAroundShaft ? obstacles : nearby)) return null;
 
@@ -157,18 +166,19 @@ function proposeChainedRoom(nest: FarmNest, survey: Survey, source: Room): RoomP
   const room = createRoomPlan(nest, survey.purpose);
   const spanMm = (source.plannedWidthMm + room.plannedWidthMm) / 2;
   const gapMm = architecture.roomGapMm * nextInRange(random, 1.1, 2.4);
-  const direction = nextFloat(random);
-  if (direction < 0.4) {
+  const direction = pickItem(random, CHAIN_DIRECTIONS);
+  if (direction === 'left' || direction === 'right') {
     const riseMm = nextInRange(random, -0.7, 1) * room.plannedHeightMm;
-    positionRoom(nest, room, source.x + (direction < 0.2 ? 1 : -1) * (spanMm + gapMm), source.floorY + riseMm);
+    positionRoom(nest, room, source.x + (direction === 'right' ? 1 : -1) * (spanMm + gapMm), source.floorY + riseMm);
   } else {
-    const isBelow = direction < 0.8;
+    const isBelow = direction === 'below';
     const floorY = isBelow
       ? source.floorY + room.plannedHeightMm + gapMm
       : source.floorY - source.plannedHeightMm - gapMm;
     positionRoom(nest, room, source.x + nextInRange(random, -1, 1) * spanMm, floorY);
   }
-  if (!hasSpaceForRoom(nest, room) || !isRoomClearOf(room, survey.obstacles)) return null;
+  if (!hasSpaceForRoom(nest, room)) return null;
+  if (!isRoomClearOf(room, listPointsAround(room, survey.obstacles, OBSTACLE_MARGIN_MM))) return null;
 
   const start = nest.nodes[source.nodeId];
   const path = traceRoomLink(nest, source, room);

@@ -15,7 +15,7 @@ import { createRoute } from '../nest/routePath';
 import { getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/routes';
 import { pickSpaciousRoom } from '../roomChoice';
 
-const REST_TICKS = { min: 200, max: 500 };
+const REST_TICKS = { min: 210, max: 510 };
 const CALM_REST_RATIO = 1.3;
 const GROOM_CHANCE = 0.06;
 const MEET_CHANCE = 0.06;

@@ -10,7 +10,10 @@ import { startPatrol } from './idle';
 /** About this many nurses set out to attend the queen per round of decisions, whatever the colony's size. */
 const RETINUE_COUNT = 12;
 const MAX_ATTENDANCE_CHANCE = 0.25;
+/** She checks up to this many items for one that lies in the wrong room. */
+const INSPECTED_BROOD_COUNT = 3;
 const FEEDING_CHANCE = 0.35;
+const KEEP_SORTING_CHANCE = 0.5;
 const GARDENING_CHANCE = 0.4;
 const STAY_WITH_BROOD_CHANCE = 0.6;
 /** The queen's chamber keeps this many eggs; nurses move the others to the egg rooms. */
@@ -24,11 +27,14 @@ function isMisplaced(farm: Farm, item: BroodItem): boolean {
   if (item.stage === 'egg' && room.type === 'queen') {
     return suitableRooms.length > 1 && room.broodCounts.egg > QUEEN_ROOM_EGG_COUNT;
   }
-  return !suitableRooms.includes(room);
+  return room.broodStage !== item.stage && (room.type !== 'fungus' || item.stage === 'egg');
 }
 
 function startBroodCare(farm: Farm, nurse: Ant, room: Room): void {
-  const item = pickItem(farm.random, farm.brood);
+  let item = pickItem(farm.random, farm.brood);
+  for (let count = 1; count < INSPECTED_BROOD_COUNT && !isMisplaced(farm, item); count++) {
+    item = pickItem(farm.random, farm.brood);
+  }
   const broodRoom = farm.nest.rooms[item.roomId];
   const { storage } = farm.nest.usableRooms;
   if (isMisplaced(farm, item)) {
@@ -84,6 +90,8 @@ export function finishCollectingBrood(farm: Farm, nurse: Ant): void {
 export function finishCarryingBrood(farm: Farm, nurse: Ant): void {
   const item = findBroodItem(farm, nurse.targetId);
   const room = getCurrentRoom(farm, nurse);
-  if (item && room) setDownBroodItem(item, room);
   nurse.load = null;
+  if (!item || !room) return;
+  setDownBroodItem(item, room);
+  if (nextChance(farm.random, KEEP_SORTING_CHANCE)) startBroodCare(farm, nurse, room);
 }
