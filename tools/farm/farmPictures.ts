@@ -22,7 +22,7 @@ const SWATCH_VIEW: SquareView = { centerX: 190, centerY: 250, sizeMm: 46, sizePx
 const FOUNDING_EGG_COUNT = 10;
 
 function releaseQueen(soilId: SoilId): Colony {
-  return createColony({ id: '', name: '', speciesId: 'harvester', soilId, seed: '7', createdAt: '' });
+  return createColony({ id: '', name: '', speciesId: 'harvester', soilId, seed: '48151623', createdAt: '' });
 }
 
 async function renderSquare(graphics: Graphics, colony: Colony, view: SquareView): Promise<SkImage> {

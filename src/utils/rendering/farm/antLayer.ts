@@ -34,7 +34,7 @@ const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
 const FRONT_ANT_INTERVAL = 4;
 const CULLING_MARGIN_MM = 12;
 const LIVE_ANT_MIN_LENGTH_PX = 170;
-const CLOSE_UP_MAGNIFICATION = 0.5;
+const CLOSE_UP_MAGNIFICATION = 0.9;
 const CLOSE_UP_REACH_MM = 20;
 /** From this speed on, a faint streak joins each ant to her previous position. */
 const MIN_STREAK_SPEED = 10;

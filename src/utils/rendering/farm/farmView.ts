@@ -7,8 +7,8 @@ import { clamp, lerp, smoothstep } from '../common/math';
 
 export const GLASS_RECT: Rectangle = { x: 0, y: 0, width: FARM_WIDTH_MM, height: FARM_HEIGHT_MM };
 
-const MAGNIFICATION_START_SCALE = 5;
-const MAGNIFICATION_END_SCALE = 13;
+const MAGNIFICATION_START_SCALE = 4.6;
+const MAGNIFICATION_END_SCALE = 9;
 const FOLLOWING_FADE_DURATION_S = 0.4;
 
 /** Returns value moved toward target by the share of a fade of durationS that passes in elapsedS. */

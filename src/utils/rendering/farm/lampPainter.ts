@@ -46,7 +46,7 @@ export function getLightGains(settings: LightSettings): number[] {
 }
 
 export function createLampPainter(scope: DrawingScope, drawScenery: SceneryPainter): LampPainter {
-  const airColors = ['#6c5c28', '#4c5028', '#3a4c2c', '#8c9854'];
+  const airColors = ['#6c5c28', '#4c5028', '#34442a', '#7c8648'];
   const airPaint = scope.createPaint(
     scope.createLinearGradient([0, 0], [0, AIR_RECT.height], airColors, [0, 0.2, 0.56, 1]),
   );

@@ -19,8 +19,12 @@ const TUNNEL_INFLATION_MM = 0.7;
 const ROOM_INFLATION_MM = 1.5;
 
 function getRoomOutline({ x, widthMm, floorYs, ceilingYs }: Room): SkPoint[] {
-  const toPoint = (y: number, index: number): SkPoint => ({ x: x + widthMm * (index / (floorYs.length - 1) - 0.5), y });
-  return [...ceilingYs.map(toPoint), ...floorYs.map(toPoint).reverse()];
+  const getEdge = (ys: number[], offsetY: number): SkPoint[] =>
+    ys.map((y, index) => ({
+      x: x + (widthMm + 2 * ROOM_INFLATION_MM) * (index / (ys.length - 1) - 0.5),
+      y: y + offsetY,
+    }));
+  return [...getEdge(ceilingYs, -ROOM_INFLATION_MM), ...getEdge(floorYs, ROOM_INFLATION_MM).reverse()];
 }
 
 function createTunnelPath(scope: DrawingScope, nest: FarmNest, region: Rectangle): SkPath {
@@ -66,13 +70,13 @@ export function createMaskPainter(scope: DrawingScope): MaskPainter {
     paint.setImageFilter(scope.track(Skia.ImageFilter.MakeBlur(sigmaMm, sigmaMm, TileMode.Decal, null)));
     return paint;
   };
-  const createChannel = (color: string, sigmaMm: number): Record<'layer' | 'fill' | 'outline', SkPaint> => ({
+  const createChannel = (color: string, sigmaMm: number): Record<'layer' | 'fill', SkPaint> => ({
     layer: createLayerPaint(sigmaMm),
     fill: scope.createPaint(color),
-    outline: scope.createPaint(color, { strokeWidth: ROOM_INFLATION_MM * 2 }),
   });
   const narrowChannel = createChannel('#ff0000', EDGE_BLUR_MM);
   const wideChannel = createChannel('#00ff00', WIDE_BLUR_MM);
+  wideChannel.fill.setAntiAlias(false);
   const airPaint = scope.createPaint('#0000ff', { blendMode: 'Plus' });
   const solidSoilPaint = scope.createPaint('#000000');
 
@@ -87,7 +91,6 @@ export function createMaskPainter(scope: DrawingScope): MaskPainter {
         canvas.saveLayer(channel.layer);
         canvas.drawPath(tunnelPath, channel.fill);
         canvas.drawPath(roomPath, channel.fill);
-        canvas.drawPath(roomPath, channel.outline);
         if (channel === narrowChannel) canvas.drawPath(createAirPath(regionScope, nest, region), airPaint);
         canvas.restore();
       }

@@ -19,8 +19,8 @@ export interface NestMask {
 }
 
 const PIXELS_PER_MM = 1.5;
-/** Three tiles in a frame at 60 Hz. A slower display paints more in each frame, so that it does not fall behind. */
-const TILES_PER_SECOND = 180;
+/** One tile in a frame at 60 Hz. A slower display paints more in each frame, so that it does not fall behind. */
+const TILES_PER_SECOND = 60;
 /** Each new mask is copied to the GPU, so changes are collected for this long. */
 const MIN_UPDATE_INTERVAL_S = 0.1;
 

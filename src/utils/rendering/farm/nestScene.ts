@@ -50,7 +50,7 @@ export interface NestScene extends Pick<AntLayer, 'findDrawnAnt'> {
 }
 
 /** The opacity that the other workers lose in the Ant cam, so that the followed ant stands out from them. */
-const CROWD_FADING = 0.4;
+const CROWD_FADING = 0.25;
 const BACKDROP_RECT = { ...GLASS_RECT, height: BACKDROP_HEIGHT_MM };
 /** Plants are recorded again each time their cover grows by one of this many steps. */
 const COVER_STEP_COUNT = 200;
@@ -81,7 +81,7 @@ function createBackdropPainter(
   const paint = scope.createPaint('#ffffff');
   const source = { x: 0, y: 0, width: backdrop.width(), height: backdrop.height() };
   return (canvas, grassCover) => {
-    paint.setAlphaf(0.15 + 0.35 * grassCover);
+    paint.setAlphaf(0.3 + 0.2 * grassCover);
     canvas.drawImageRectOptions(backdrop, source, BACKDROP_RECT, FilterMode.Linear, MipmapMode.None, paint);
   };
 }

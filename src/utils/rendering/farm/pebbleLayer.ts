@@ -42,7 +42,10 @@ function createPebbles(palette: SoilPalette): Pebble[] {
       const { x, y } = clusters[index % CLUSTER_COUNT];
       return { x: x + nextNormal() * 24, y: Math.max(GROUND_Y + 9, y + nextNormal() * 9) };
     },
-    sides: (index: number) => ({ x: Math.abs((index % 2) * FARM_WIDTH_MM - random() * 34), y: nextSoilY() + 6 }),
+    sides: (index: number, count: number) => ({
+      x: Math.abs((index % 2) * FARM_WIDTH_MM - random() * 44),
+      y: lerp(GROUND_Y + 14, FARM_HEIGHT_MM - 30, (index + random()) / count),
+    }),
     gravel: (index: number, count: number, size: number) => ({
       x: ((index + random()) / count) * FARM_WIDTH_MM,
       y: FARM_HEIGHT_MM + 1 - Math.abs(nextNormal()) * (size > 10 ? 11 : 15),

@@ -19,20 +19,21 @@ export interface Vegetation {
   tint?: string;
 }
 
-/** A plant's position, sprite, full scale, and the grass cover at which it sprouts. */
+/** A plant's position, sprite, full scale, and the grass cover at which it sprouts. The farm starts with those below 0. */
 type PlantSite = [x: number, name: SceneryName, scale: number, minCover: number];
 
 const PLANT_SITES: PlantSite[] = [
   [9, 'seededGrass', 1, 0.12],
   [200, 'seededGrass', 0.74, 0.25],
   [23, 'seededGrass', 0.7, 0.45],
-  [292, 'tallGrass', 0.72, 0.05],
-  [250, 'tallGrass', 0.62, 0],
+  [292, 'tallGrass', 0.72, -0.14],
+  [250, 'tallGrass', 0.62, -0.11],
   [50, 'tallGrass', 0.62, 0.3],
+  [14, 'tallGrass', 0.9, -0.15],
   [104, 'tallGrass', 0.55, 0.6],
-  [34, 'shortGrass', 1, 0.1],
+  [34, 'shortGrass', 1, -0.12],
   [178, 'shortGrass', 0.75, 0.5],
-  [211, 'shortGrass', 1, 0.2],
+  [211, 'shortGrass', 1, -0.1],
   [226, 'shortGrass', 0.9, 0],
   [274, 'shortGrass', 0.85, 0.15],
   [42, 'clover', 1, 0.4],

@@ -79,7 +79,7 @@ describe('createNestMask', () => {
     expect(maxDifference).toBeLessThanOrEqual(3);
   });
 
-  it('spreads a large change over many frames', () => {
+  it('repaints one of the 140 tiles in each frame at 60 Hz', () => {
     const { nest } = createInhabitedFarm(20);
     const mask = createNestMask(graphics);
     mask.update(nest, Infinity);
@@ -88,7 +88,7 @@ describe('createNestMask', () => {
     let frameCount = 0;
     for (; !mask.isCurrent(nest) && frameCount < 1000; frameCount++) mask.update(nest, 1 / 60);
 
-    expect(frameCount).toBeGreaterThan(30);
-    expect(frameCount).toBeLessThan(90);
+    expect(frameCount).toBeGreaterThanOrEqual(140);
+    expect(frameCount).toBeLessThan(150);
   });
 });
