@@ -20,10 +20,14 @@ export function createExperimentChart({ design, pairs }: ExperimentResult, metri
     };
   };
   return {
-    title: pairs.length > 1 ? `${METRIC_TEXTS[metric].label}, mean and range` : METRIC_TEXTS[metric].label,
+    title: METRIC_TEXTS[metric].label,
     timeAxis: 'elapsed',
     days: pairs[0].control[metric].map((_value, day) => day),
     series: GROUPS.map(createSeries),
-    axis: { title: METRIC_TEXTS[metric].axisTitle, unitSuffix: isMass ? ' g' : '', minimumExtent: isMass ? 0.001 : 4 },
+    axis: {
+      title: METRIC_TEXTS[metric].axisTitle + (pairs.length > 1 ? ', mean and range' : ''),
+      unitSuffix: isMass ? ' g' : '',
+      minimumExtent: isMass ? 0.001 : 4,
+    },
   };
 }

@@ -13,7 +13,7 @@ import { updateFoodSources } from './foodSources';
 import { isHazardAt } from './hazards';
 import { getLocalVacancyCount } from './individualBudget';
 import { addIslandNote } from './islandNotes';
-import { removeNest } from './nestLoss';
+import { removeNest, tryAbandonNest } from './nestLoss';
 import {
   getDailyFoodNeedG,
   getNestBroodCount,
@@ -121,7 +121,7 @@ export function updateNest(colony: Colony, island: Island, nest: OutdoorNest): v
   }
   updateFoodSources(colony, island, nest, getSpellCondition(colony.seed, Math.floor(day / SPELL_DAYS)) === 'drought');
   if ((day + nest.id) % TERRITORY_INTERVAL_DAYS === 0) measureTerritory(island, nest);
-  if (isDormantSeason(colony.tick)) return;
+  if (isDormantSeason(colony.tick)) return tryAbandonNest(colony, island, nest);
 
   sendWorkersOut(colony, island, nest);
   trySendSiteScout(colony, island, nest);

@@ -1,6 +1,6 @@
 import { getPointDistance } from '../../../../src/utils/simulation/island/geometry';
 import { admitBrood, getIslandDemand } from '../../../../src/utils/simulation/island/migration';
-import { removeNest } from '../../../../src/utils/simulation/island/nestLoss';
+import { removeNest, tryAbandonNest } from '../../../../src/utils/simulation/island/nestLoss';
 import { chooseNestSite } from '../../../../src/utils/simulation/island/nestSites';
 import { getNestWorkerCount, getTubeMouth, listFactionNests } from '../../../../src/utils/simulation/island/nests';
 import { getOutdoorPopulation } from '../../../../src/utils/simulation/island/outdoorSample';
@@ -157,6 +157,16 @@ describe('an outdoor nest', () => {
     removeNest(colony.island, nest, 'deathsRival');
     advanceDays(colony, 45);
     expect(colony.island.trails).not.toContain(link);
+  });
+
+  it('loses no ant when it is abandoned in old age', () => {
+    const colony = createEmptyIsland(0);
+    const parent = placeNest(colony, YARD, 300);
+    const nest = placeNest(colony, WOODLAND, 200);
+    addTrail(colony.island, { kind: 'link', factionId: 0, fromNestId: parent.id, toNestId: nest.id }, [parent, nest]);
+    nest.foundedTick -= 4 * 365 * 107;
+    for (let day = 0; day < 10_000; day++) tryAbandonNest(colony, colony.island, nest);
+    expect(colony.island.nests).toMatchObject([{ id: parent.id, countedWorkers: 500 }]);
   });
 
   it('loses territory to a neighbor', () => {
