@@ -1,28 +1,18 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 
-import { type DockedCardId, useDockedCard } from '../../hooks/useDockedCard';
 import { useLayout } from '../../hooks/useLayout';
-import { AntCard } from '../ant/AntCard';
-import { NestPanel } from '../island/NestPanel';
-import { WeatherPanel } from '../island/WeatherPanel';
-import { SpeedPanel } from './SpeedPanel';
+import { LANDSCAPE_DOCK_WIDTH } from '../../utils/layout/colonyRegions';
+import { DockedCard } from './DockedCard';
 
-const CARDS: Record<DockedCardId, ComponentType> = {
-  speed: SpeedPanel,
-  weather: WeatherPanel,
-  ant: AntCard,
-  nest: NestPanel,
-};
+const LANDSCAPE_STYLE = { alignSelf: 'flex-end', maxWidth: LANDSCAPE_DOCK_WIDTH, maxHeight: '100%' } as const;
 
-export function CardDock({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement | null {
-  const cardId = useDockedCard();
+/** Holds the docked card, and scrolls it when it is taller than the available space. */
+export function CardDock({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
   const isLandscape = useLayout().kind === 'phoneLandscape';
-  if (cardId === null) return null;
-  const DockedCard = CARDS[cardId];
   return (
-    <Scroller bounces={false} onLayout={onLayout} style={isLandscape && { alignSelf: 'flex-end', maxWidth: 340 }}>
+    <Scroller bounces={false} onLayout={onLayout} style={isLandscape && LANDSCAPE_STYLE}>
       <DockedCard />
     </Scroller>
   );

@@ -10,6 +10,7 @@ import { Region } from '../layout/Region';
 import { BottomBar } from './BottomBar';
 import { CardDock } from './CardDock';
 import { ColonyHeader } from './ColonyHeader';
+import { DockedCard } from './DockedCard';
 
 interface ColonyControlsProps {
   onBack: () => void;
@@ -30,7 +31,9 @@ export function ColonyControls({ onBack }: ColonyControlsProps): ReactElement {
       >
         <HeaderColumn pointerEvents="box-none">
           <ColonyHeader onBack={onBack} />
-          {isFolded(layout) && (hasDockedCard ? <CardDock /> : <Dashboard />)}
+          {layout.kind === 'tabletop' && <Dashboard sideCard={hasDockedCard && <DockedCard />} />}
+          {layout.kind === 'book' && <Dashboard />}
+          {layout.kind === 'book' && hasDockedCard && <CardDock />}
         </HeaderColumn>
         <BottomBar isVertical={isLandscape} />
       </Controls>
@@ -46,6 +49,5 @@ const Controls = styled(Region)`
 
 const HeaderColumn = styled.View`
   flex: 1;
-  justify-content: space-between;
   gap: ${CONTROLS_MARGIN}px;
 `;

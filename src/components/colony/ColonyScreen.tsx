@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useRunnerStatus } from '../../hooks/useColonyValue';
@@ -32,7 +33,10 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
   const isLensOpen = useColonyView((view) => view.lensAntId !== null);
   const fatalError = useRunnerStatus((status) => status.fatalError);
   const sceneRect = isCinematic ? getCinematicRect(layout) : layout.sceneRect;
-  const sceneInsets = useMemo(() => getSceneInsets(layout), [layout]);
+  const isFollowingBesidePanel = useColonyView(
+    (view) => view.followedAntId !== null && (view.selectedAntId ?? view.panelId) !== null,
+  );
+  const sceneInsets = useMemo(() => getSceneInsets(layout, isFollowingBesidePanel), [layout, isFollowingBesidePanel]);
   const [isPortDecisionRequested, setIsPortDecisionRequested] = useState(false);
   const { hasSaveFailed, saveAndLeave, leaveWithoutSaving, cancelLeaving } = useLeaveColony(navigation.popToTop);
 
@@ -53,6 +57,7 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
     <Backdrop>
       {isFocused && <DarkStatusBar />}
       <View style={StyleSheet.absoluteFill} aria-hidden={isLensOpen}>
+        {isCinematic && <CinematicBackdrop accessible={false} onPress={closeTopmostView} />}
         <Region rect={sceneRect} style={{ overflow: 'hidden' }}>
           <ColonyScene
             size={sceneRect}
@@ -82,3 +87,9 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
     </Backdrop>
   );
 }
+
+/** Visible across the hinge in a folded posture. */
+const CinematicBackdrop = styled.Pressable`
+  flex: 1;
+  background-color: black;
+`;

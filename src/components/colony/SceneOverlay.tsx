@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 
 import { useColonyView } from '../../hooks/useColonyView';
-import { useDockedCard } from '../../hooks/useDockedCard';
+import { useDockedCard, useIsSheetOpen } from '../../hooks/useDockedCard';
 import { useLayout } from '../../hooks/useLayout';
 import { useSceneCover } from '../../hooks/useSceneCover';
 import { CONTROLS_MARGIN, getSceneInsets, getUncoveredSceneRect, isFolded } from '../../utils/layout/colonyRegions';
@@ -16,6 +16,8 @@ import { ColonyWarning } from './ColonyWarning';
 import { isLodgeVisible } from './lodgeVisibility';
 import { hasRoomInHeader, ScentToggle } from './ScentToggle';
 
+const SCALE_BAR_CLEARANCE = 32;
+
 interface SceneOverlayProps {
   isResumedColony: boolean;
 }
@@ -27,12 +29,14 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
   const hasDockedCard = useDockedCard() !== null && !isFolded(layout);
   // Over the lodge the toggle would cover a prop; the speed panel offers it there.
   const hasScentToggle = !useColonyView(isLodgeVisible) && !hasRoomInHeader(layout) && !hasDockedCard;
+  const isSheetOpen = useIsSheetOpen();
   const [dockHeight, setDockHeight] = useState(0);
-  const isSceneBottomCovered = hasDockedCard && layout.kind !== 'phoneLandscape';
+  const isLandscape = layout.kind === 'phoneLandscape';
+  const isSceneBottomCovered = hasDockedCard && !isLandscape;
   useSceneCover(isSceneBottomCovered ? getSceneInsets(layout).bottom + CONTROLS_MARGIN + dockHeight : 0);
 
   return (
-    <Container rect={getUncoveredSceneRect(layout)}>
+    <Container rect={getUncoveredSceneRect(layout)} style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
       <FreeArea pointerEvents="box-none">
         {sceneId === 'island' && <IslandOverlay />}
         <Messages pointerEvents="box-none">
@@ -45,8 +49,10 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
             <ScentToggle />
           </BottomRight>
         )}
+        <BottomCenter pointerEvents="box-none" style={sceneId === 'island' && { marginBottom: SCALE_BAR_CLEARANCE }}>
+          {!isSheetOpen && <ActivityNotice />}
+        </BottomCenter>
       </FreeArea>
-      <ActivityNotice />
       {hasDockedCard && <CardDock onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} />}
     </Container>
   );
@@ -67,6 +73,12 @@ const Messages = styled.View`
   width: 100%;
   max-width: 440px;
   gap: ${({ theme }) => theme.spacing.small}px;
+`;
+
+const BottomCenter = styled.View`
+  flex: 1;
+  justify-content: flex-end;
+  margin: 0 ${({ theme }) => theme.sizes.control + theme.spacing.tiny}px;
 `;
 
 const BottomRight = styled.View`

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
@@ -7,7 +7,12 @@ import { PopulationChart } from '../data/PopulationChart';
 import { HabitatReadings } from '../habitat/HabitatReadings';
 import { Columns } from '../layout/Columns';
 
-export function Dashboard(): ReactElement {
+interface DashboardProps {
+  /** Replaces the second column. */
+  sideCard?: ReactNode;
+}
+
+export function Dashboard({ sideCard }: DashboardProps): ReactElement {
   // Below a horizontal hinge the chart needs a whole column's height.
   const isTabletop = useLayout().kind === 'tabletop';
   return (
@@ -21,10 +26,12 @@ export function Dashboard(): ReactElement {
           </>
         }
         second={
-          <>
-            {isTabletop && <HabitatReadings />}
-            <LatestNotes />
-          </>
+          sideCard || (
+            <>
+              {isTabletop && <HabitatReadings />}
+              <LatestNotes />
+            </>
+          )
         }
       />
     </ScrollView>

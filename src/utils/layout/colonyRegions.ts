@@ -4,6 +4,7 @@ import { insetRect } from './rect';
 export const CONTROLS_MARGIN = 10;
 export const HEADER_HEIGHT = 46;
 export const BAR_THICKNESS = 64;
+export const LANDSCAPE_DOCK_WIDTH = 320;
 
 const HEADER_EXTENT = HEADER_HEIGHT + CONTROLS_MARGIN;
 const BAR_EXTENT = BAR_THICKNESS + CONTROLS_MARGIN;
@@ -19,10 +20,11 @@ export function getUncoveredSceneRect(layout: Layout): WindowRect {
   return insetRect(layout.safeSceneRect, { top: HEADER_EXTENT, ...barInset });
 }
 
-/** Returns the distances from the edges of the scene to its uncovered part. */
-export function getSceneInsets(layout: Layout): Insets {
+/** Returns the distances from the edges of the scene to its uncovered part, optionally beside a landscape phone's card. */
+export function getSceneInsets(layout: Layout, isDockExcluded = false): Insets {
   const { sceneRect } = layout;
-  const { x, y, width, height } = getUncoveredSceneRect(layout);
+  const dockWidth = isDockExcluded && layout.kind === 'phoneLandscape' ? LANDSCAPE_DOCK_WIDTH : 0;
+  const { x, y, width, height } = insetRect(getUncoveredSceneRect(layout), { right: dockWidth });
   return {
     top: y - sceneRect.y,
     left: x - sceneRect.x,

@@ -57,13 +57,18 @@ describe('NewColonyScreen', () => {
     expect(screen.getByText(/couldn't be saved. This device is out of space/)).toBeOnTheScreen();
   });
 
+  it('keeps the typed name across a posture change', async () => {
+    const { postureSource } = await renderForm('Test');
+    await act(async () => postureSource.setPosture(createCenteredPosture('book', 390, 844)));
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test');
+  });
+
   it('moves the form above a tabletop hinge, in place of the preview, when the keyboard opens', async () => {
     const { postureSource } = await renderForm('Test');
     await act(async () => postureSource.setPosture(createCenteredPosture('tabletop', 390, 844)));
     await act(async () =>
       DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
     );
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test');
     expect(screen.queryByText('Your queen', { includeHiddenElements: true })).toBeNull();
   });
 
