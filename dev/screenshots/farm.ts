@@ -30,7 +30,11 @@ function createCommandDefinition(name: string, command: Command): ScreenshotDefi
 const definitions: ScreenshotDefinition[] = [
   { name: 'farm-zoom', scenario: 'growing', prepare: showLargestRoom },
   { name: 'farm-ant-cam', scenario: 'growing', prepare: followCarrier },
-  { name: 'farm-scent', scenario: 'growing', prepare: (page) => page.getByRole('switch', { name: /Scent/ }).tap() },
+  {
+    name: 'farm-scent',
+    scenario: 'growing',
+    prepare: (page) => page.evaluate(() => window.devControls.updateView({ isScentVisible: true })),
+  },
   createCommandDefinition('farm-light-off', { type: 'setLight', mode: 'off', color: '#FFFFFF', brightness: 1 }),
   createCommandDefinition('farm-light-violet', { type: 'setLight', mode: 'bright', color: '#C79BFF', brightness: 2 }),
 ];

@@ -36,11 +36,11 @@ type CrowdFrame = Pick<SceneFrame, 'time' | 'speed' | 'spriteBudget'>;
 /** In a colony of up to this many workers, every one is drawn at all times. */
 const MAX_UNTHINNED_WORKER_COUNT = 60;
 const MIN_CROWD_SIZE = 150;
-const MAX_CROWD_SIZE = 560;
+const MAX_CROWD_SIZE = 500;
 /** The cavity area that keeps one ant distinct from her neighbors, as a multiple of the square of her length. */
 const AREA_PER_ANT_RATIO = 0.95;
 const FADE_DURATION_S = 0.5;
-const CANDIDATES_PER_SECOND = 1800;
+const CANDIDATES_PER_SECOND = 1200;
 /** A prime stride through Farm.workers, so that a partial scan still samples all ages. */
 const SCAN_STRIDE = 7919;
 /** One traveling candidate in this many is admitted; all of them would fill the main shaft solid. */

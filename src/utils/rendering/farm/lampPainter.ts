@@ -19,7 +19,7 @@ export interface LampPainter {
 /** The artwork is painted as if under a lamp of this color. */
 const PAINTED_LAMP_COLOR = parseHexColor(DEFAULT_LIGHT_COLOR);
 /** The share of a colored lamp's tint that is applied; the remainder keeps the ants legible. */
-const TINT_STRENGTH = 0.85;
+const TINT_STRENGTH = 0.82;
 const VIEWING_LIGHT_GAINS = [0.62, 0.2, 0.15];
 const EXPOSURE_EXPONENT = 0.42;
 const MAX_GAIN = 1.5;

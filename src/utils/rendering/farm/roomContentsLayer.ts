@@ -27,8 +27,10 @@ interface RoomPicture {
   pileKey: string;
 }
 
-/** Rooms whose pictures are recorded again per second of real time, to spread the cost over frames. */
-const RECORDINGS_PER_SECOND = 50;
+/** Rooms that are brought up to date per second of real time, to spread the cost over frames. */
+const REFRESHES_PER_SECOND = 30;
+/** A room without any picture uses only this much of the allowance, so that zooming out fills the rooms quickly. */
+const FIRST_PICTURE_COST = 0.25;
 const LEAF_LENGTH_MM = 3.6;
 const LUMPS_PER_LEAF = 9;
 const LUMPS_PER_TUFT = 7;
@@ -71,6 +73,7 @@ export function createRoomContentsLayer(
   const batch = createSpriteBatch(graphics, sprites);
   const pictures = new Map<number, RoomPicture>();
   let firstRoomIndex = 0;
+  let allowance = 0;
 
   /** Fresh leaves are planted on the outermost lumps, and a down of hyphae covers the garden. */
   function drawGardenSurface(canvas: SkCanvas, lumps: PileItem[], pixelsPerMm: number): void {
@@ -100,29 +103,29 @@ export function createRoomContentsLayer(
     if (room.type === 'fungus' && pile.kinds[0] === 'fungus') drawGardenSurface(canvas, items, pixelsPerMm);
   }
 
-  /** Returns true if it recorded a picture. */
-  function refreshRoom(farm: Farm, room: Room, detailLevel: number): boolean {
+  function refreshRoom(farm: Farm, room: Room, detailLevel: number): RoomPicture {
     const cached = pictures.get(room.id);
     const contentsHash = hashContents(room, detailLevel);
     const piles = listPiles(room, farm.species);
     const pileKey = `${detailLevel} ${room.growthStep} ${piles.map((pile) => `${pile.kinds} ${pile.itemCount} ${pile.centerX}`)}`;
     if (cached?.pileKey === pileKey) {
       cached.contentsHash = contentsHash;
-      return false;
+      return cached;
     }
     cached?.picture.dispose();
     const picture = recordPicture(graphics, (canvas) => {
       drawRootlets(canvas, drawScenery, farm, room);
       for (const pile of piles) drawPile(canvas, room, pile, 2 ** detailLevel);
     });
-    pictures.set(room.id, { picture, contentsHash, pileKey });
-    return true;
+    const recorded = { picture, contentsHash, pileKey };
+    pictures.set(room.id, recorded);
+    return recorded;
   }
 
   function draw(canvas: SkCanvas, farm: Farm, view: FarmView): boolean {
     const { rooms } = farm.nest;
     const detailLevel = Math.ceil(Math.log2(view.pixelsPerMm));
-    let allowance = Math.max(1, Math.round(view.elapsedS * RECORDINGS_PER_SECOND));
+    allowance = Math.min(allowance, 0) + view.elapsedS * REFRESHES_PER_SECOND;
     let isOutdated = false;
     // The starting room rotates, so that busy rooms cannot use up every frame's allowance.
     firstRoomIndex++;
@@ -130,11 +133,14 @@ export function createRoomContentsLayer(
       const room = rooms[(firstRoomIndex + offset) % rooms.length];
       const reach = room.widthMm / 2 + room.heightMm;
       if (room.growthStep === 0 || !isNearRectangle(view.visibleRect, room.x, room.floorY, reach)) continue;
-      if (pictures.get(room.id)?.contentsHash !== hashContents(room, detailLevel)) {
-        if (allowance > 0) allowance -= refreshRoom(farm, room, detailLevel) ? 1 : 0.25;
-        else isOutdated = true;
+      let cached = pictures.get(room.id);
+      const isCurrent = cached?.contentsHash === hashContents(room, detailLevel);
+      if (!isCurrent && allowance > 0) {
+        allowance -= cached ? 1 : FIRST_PICTURE_COST;
+        cached = refreshRoom(farm, room, detailLevel);
+      } else if (!isCurrent) {
+        isOutdated = true;
       }
-      const cached = pictures.get(room.id);
       if (cached) canvas.drawPicture(cached.picture);
     }
     return isOutdated;
