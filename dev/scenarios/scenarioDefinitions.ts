@@ -48,7 +48,9 @@ function countPlayerNests({ island }: Colony): number {
 }
 
 function isClearSummerDay(colony: Colony): boolean {
-  return getSeason(getDay(colony.tick)) === 'summer' && getIslandWeather(colony).condition === 'clear';
+  const { condition, cloudCover } = getIslandWeather(colony);
+  const isClear = condition === 'clear' && cloudCover < 0.2 && colony.island?.floods.length === 0;
+  return isClear && getSeason(getDay(colony.tick)) === 'summer';
 }
 
 function settleIsland(colony: Colony): Colony {

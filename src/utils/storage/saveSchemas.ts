@@ -62,3 +62,17 @@ export function assertValidSave(header: object, { habitat, ecology, rooms, foodI
     SNAPSHOT_SCHEMA.validate({ habitat, ecology, rooms, foodItems }, VALIDATION_OPTIONS).error;
   if (error) throw error;
 }
+
+/** Throws if container holds NaN or an infinity at any depth. JSON would write it as null, and the save would not load. */
+export function assertFiniteNumbers(container: object): void {
+  const values: unknown[] = Array.isArray(container) ? container : Object.values(container);
+  for (let index = 0, { length } = values; index < length; index++) {
+    const value = values[index];
+    if (typeof value === 'number') {
+      // The product is NaN for exactly these values; a call of Number.isFinite would double the time on Hermes.
+      if (value * 0 !== 0) throw new Error(`Value ${value} at key ${Object.keys(container)[index]} is not finite`);
+    } else if (typeof value === 'object' && value !== null) {
+      assertFiniteNumbers(value);
+    }
+  }
+}

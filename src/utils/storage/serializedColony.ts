@@ -4,7 +4,7 @@ import type { Terrain } from '../../types/terrain';
 import { createColonySnapshot, restoreColony } from '../simulation/colony/colonySnapshot';
 import { getPopulation } from '../simulation/colony/colonyStatus';
 import { computeTextChecksum } from './checksum';
-import { assertValidSave } from './saveSchemas';
+import { assertFiniteNumbers, assertValidSave } from './saveSchemas';
 
 /** The table and the scene column that hold each list of entities. */
 export const ENTITY_LISTS = {
@@ -52,6 +52,7 @@ export function serializeColony(colony: Colony): SerializedColony {
   const { ants, rooms, foodItems, habitat, ecology, state: farmState, island, ...colonyHeader } = snapshot;
   const header = { ...colonyHeader, population: getPopulation(colony) };
   assertValidSave(header, snapshot);
+  assertFiniteNumbers([rooms, foodItems, habitat, ecology, farmState, island]);
 
   const { nest, ...remainingFarmState } = farmState;
   const serialized = {

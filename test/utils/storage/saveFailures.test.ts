@@ -103,6 +103,7 @@ describe('NaN in the running colony', () => {
   it.each<[string, (farm: Farm) => void]>([
     ['the habitat', (farm) => (farm.habitat.moisturePct = NaN)],
     ['an ant', (farm) => (farm.queen!.sizeMm = NaN)],
+    ['the nest', (farm) => (farm.nest.dugAreaMm2 = NaN)],
   ])('does not replace the previous save when it is in %s', async (_description, damageFarm) => {
     const { store } = await openTestStore();
     const colony = createTestColony(1);
