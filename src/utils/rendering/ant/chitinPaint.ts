@@ -61,5 +61,10 @@ export function createChitinPaint(
     toLinearColor(patchColor),
     toLinearColor(solid.amberColor ?? DEFAULT_AMBER_COLOR),
   ];
-  return scope.createPaint(scope.track(compileShader(scope.graphics, CHITIN_SHADER).makeShader(uniforms.flat())));
+  const shader = compileShader(scope.graphics, CHITIN_SHADER).makeShader(uniforms.flat());
+  const paint = scope.createPaint(shader);
+  // Each live shader handle counts as 1 MB towards Hermes's heap limit of 3 GB, and one ant needs over a thousand.
+  // The paint keeps its own reference.
+  shader.dispose();
+  return paint;
 }

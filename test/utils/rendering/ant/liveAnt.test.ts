@@ -1,9 +1,12 @@
 import type { AntSprite, AntSprites } from '../../../../src/types/antSprite';
 import type { Graphics } from '../../../../src/types/graphics';
 import { loadAntSprites } from '../../../../src/utils/rendering/ant/antSprites';
+import { CHITIN_SHADER } from '../../../../src/utils/rendering/ant/chitinShader';
 import { createLiveAntRenderer } from '../../../../src/utils/rendering/ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../../../../src/utils/rendering/ant/spriteBatch';
 import { recordPicture, renderImage } from '../../../../src/utils/rendering/common/canvas';
+import { TAU } from '../../../../src/utils/rendering/common/math';
+import { compileShader } from '../../../../src/utils/rendering/common/shader';
 import { ALPHA_OFFSET, BYTES_PER_PIXEL, readImagePixels } from '../../../../tools/ants/transparentImage';
 import { createNodeGraphics } from '../../../../tools/nodeGraphics';
 
@@ -56,5 +59,17 @@ describe('drawLiveAnt', () => {
     recordAnt();
     expect(createPaint).not.toHaveBeenCalled();
     createPaint.mockRestore();
+  });
+
+  it('keeps no handle to a chitin shader while the ant turns', () => {
+    const renderer = createLiveAntRenderer(graphics, 'harvester', sprites);
+    const makeShader = jest.spyOn(compileShader(graphics, CHITIN_SHADER), 'makeShader');
+    for (let heading = 0; heading < TAU; heading += 0.1) {
+      recordPicture(graphics, (canvas) => renderer.drawLiveAnt(canvas, { ...ANT, heading }, 1)).dispose();
+    }
+    const shaders = makeShader.mock.results.map(({ value }) => value.ref);
+    makeShader.mockRestore();
+    expect(shaders.length).toBeGreaterThan(0);
+    expect(shaders.filter((shader) => !shader.isDeleted()).length).toBe(0);
   });
 });
