@@ -1,11 +1,12 @@
 import type { SkPicture, Transforms3d } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
-import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
+import { type DerivedValue, useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { RecordedFrame } from '../types/camera';
 import { areCamerasEqual } from '../utils/rendering/camera/cameraMath';
 import { recordPicture } from '../utils/rendering/common/canvas';
+import { createPictureQueue } from '../utils/scene/pictureQueue';
 import { useGraphics } from './useGraphics';
 import type { SceneCamera } from './useSceneCamera';
 
@@ -13,6 +14,7 @@ export interface ScenePicture {
   picture: DerivedValue<SkPicture>;
   /** Maps the picture from the camera that it was recorded with to the UI thread's current camera. */
   transform: DerivedValue<Transforms3d>;
+  /** Disposes of frame.picture once the UI thread has replaced it. The last one is left to the garbage collector. */
   presentFrame(frame: RecordedFrame): void;
 }
 
@@ -20,6 +22,8 @@ export function useScenePicture({ camera }: SceneCamera): ScenePicture {
   const graphics = useGraphics();
   const emptyPicture = useMemo(() => recordPicture(graphics, () => undefined), [graphics]);
   const frame = useSharedValue<RecordedFrame | null>(null);
+  const frameIndex = useSharedValue(0);
+  const { addPicture, disposePicturesBefore } = useMemo(() => createPictureQueue(), []);
 
   const picture = useDerivedValue(() => frame.get()?.picture ?? emptyPicture);
   // The difference between the cameras is taken in doubles; Skia's float32 sees only screen-sized values.
@@ -38,13 +42,22 @@ export function useScenePicture({ camera }: SceneCamera): ScenePicture {
     ];
   });
 
+  // The UI thread can stall for any number of frames. This runs after picture is derived, because it is declared later.
+  useAnimatedReaction(
+    () => frameIndex.get(),
+    (index) => scheduleOnRN(disposePicturesBefore, index),
+  );
+
   return useMemo(() => {
-    const showFrame = (recorded: RecordedFrame): void => {
+    const showFrame = (recorded: RecordedFrame, index: number): void => {
       'worklet';
       frame.set(recorded);
+      frameIndex.set(index);
       const followCamera = { ...recorded.camera, scale: camera.get().scale };
       if (recorded.isFollowing && !areCamerasEqual(followCamera, camera.get())) camera.set(followCamera);
     };
-    return { picture, transform, presentFrame: (recorded) => scheduleOnUI(showFrame, recorded) };
-  }, [camera, frame, picture, transform]);
+    const presentFrame = (recorded: RecordedFrame): void =>
+      scheduleOnUI(showFrame, recorded, addPicture(recorded.picture));
+    return { picture, transform, presentFrame };
+  }, [addPicture, camera, frame, frameIndex, picture, transform]);
 }

@@ -1,5 +1,3 @@
-import type { SkPicture } from '@shopify/react-native-skia';
-
 import type { RecordedFrame, SceneArea } from '../../types/camera';
 import type { LodgePropId } from '../../types/lodge';
 import type { SimulationRunner } from '../../types/runner';
@@ -14,8 +12,6 @@ import type { CameraDirector } from './cameraDirector';
 import { createLiveFrame } from './liveFrame';
 import { createRendererCache } from './rendererCache';
 
-/** The UI thread may still be drawing a replaced picture, so it is disposed of this many frames later. */
-const RETAINED_PICTURE_COUNT = 6;
 const CAMERA_PUBLISH_INTERVAL_MS = 250;
 const MAX_FRAME_DELTA_MS = 250;
 
@@ -29,6 +25,7 @@ export interface PresenterInput {
 }
 
 export interface PresenterOutput {
+  /** Takes ownership of frame.picture. */
   presentFrame(frame: RecordedFrame): void;
   onLoadingChange(isLoading: boolean): void;
   onError(error: unknown): void;
@@ -52,7 +49,6 @@ export function createScenePresenter(
   output: PresenterOutput,
 ): ScenePresenter {
   const renderers = createRendererCache(graphics, runner.colony, requestDraw, output.onError);
-  const pictures: SkPicture[] = [];
   let input: PresenterInput | null = null;
   let cancelDraw: Unsubscribe | null = null;
   let spriteBudget = INITIAL_SPRITE_BUDGET;
@@ -91,7 +87,6 @@ export function createScenePresenter(
       isUnsettled = renderer?.draw(canvas, runner.colony, frame) ?? false;
     });
     output.presentFrame({ picture, camera, widthPt: area.widthPt, heightPt: area.heightPt, isFollowing });
-    if (pictures.push(picture) > RETAINED_PICTURE_COUNT) pictures.shift()?.dispose();
 
     if (frame.speed > 0) spriteBudget = adaptSpriteBudget(spriteBudget, clock.getMonotonicMs() - startMs);
     const isLoading = renderer === null;
@@ -132,8 +127,6 @@ export function createScenePresenter(
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelDraw?.();
       renderers.dispose();
-      // The newest pictures are left to the collector: the canvas may draw them again while its screen animates out.
-      pictures.slice(0, -2).forEach((picture) => picture.dispose());
     },
   };
 }
