@@ -16,6 +16,11 @@ const missingOnHermes = [
   ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const canvasWithoutColorSpace = {
+  selector: "JSXOpeningElement[name.name='Canvas']:not(:has(JSXAttribute[name.name='colorSpace'][value.value='srgb']))",
+  message: 'Set colorSpace="srgb": on iOS the default is Display P3, which mixes the channels of data textures.',
+};
+
 const engineDependentMath = [
   'random',
   'sin',
@@ -61,6 +66,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': ['error', ...missingOnHermes],
       'no-restricted-globals': ['error', 'crypto', 'WebAssembly', 'document', 'window'],
+      'no-restricted-syntax': ['error', canvasWithoutColorSpace],
     },
   },
   {

@@ -45,7 +45,7 @@ export function SpecimenFigure({ specimen, label, selectedPartName, onSelectPart
   return (
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
       <View accessible role="img" aria-label={label} style={size}>
-        <Canvas style={size}>
+        <Canvas colorSpace="srgb" style={size}>
           <Picture picture={antPicture} />
           <Picture picture={highlightPicture} />
         </Canvas>

@@ -10,7 +10,7 @@ export const SceneCanvas = memo(function SceneCanvas({
   transform,
 }: Pick<ScenePicture, 'picture' | 'transform'>): ReactElement {
   return (
-    <Canvas style={StyleSheet.absoluteFill}>
+    <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
         <Picture picture={picture} />
       </Group>
