@@ -31,7 +31,8 @@ function createChannel(sessionReady: Promise<void>, listener: SoundChannelListen
       player.replace(source);
       return player;
     }
-    player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+    // By default, iOS deactivates the session 100 ms after a pause, even while the next source is loading.
+    player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
     player.addListener('playbackStatusUpdate', ({ error, didJustFinish, loop }) => {
       if (error) listener.onError();
       else if (didJustFinish && !loop) listener.onFinish();
