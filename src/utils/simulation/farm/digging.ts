@@ -3,6 +3,7 @@ import type { NestArchitecture } from '../../../types/species';
 import { hasSpaceToDig, planDigSite } from './nest/planner';
 
 const STARTER_WORKER_COUNT = 50;
+const MAX_STARTER_ROOM_COUNT = 5;
 const WORKERS_PER_EXTRA_SITE = 600;
 const MAX_SITE_COUNT = 3;
 
@@ -20,6 +21,7 @@ export function getCrowdingMm2(farm: Farm): number {
 /** Crowded workers look for somewhere new to dig. */
 export function openDigSiteIfCrowded(farm: Farm): void {
   const { nest } = farm;
+  if (farm.workers.length <= STARTER_WORKER_COUNT && nest.rooms.length >= MAX_STARTER_ROOM_COUNT) return;
   const maxSiteCount = Math.min(MAX_SITE_COUNT, 1 + Math.floor(farm.workers.length / WORKERS_PER_EXTRA_SITE));
   if (nest.digSites.length < maxSiteCount && hasSpaceToDig(nest) && getCrowdingMm2(farm) > 0) planDigSite(nest);
 }

@@ -36,7 +36,7 @@ const APPETITE_RANGE_DAYS = 10;
 const MAX_APPETITE = 3;
 const FEEDER_REFUSE_CHANCE = 0.04;
 
-export function createFoodItem(id: number, type: FoodType, x: number, placedTick: number, massUg: number): FoodItem {
+function createFoodItem(id: number, type: FoodType, x: number, placedTick: number, massUg: number): FoodItem {
   return {
     id,
     type,

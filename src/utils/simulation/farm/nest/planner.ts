@@ -1,4 +1,4 @@
-import type { DigSite, FarmNest, NestNode, PathPoint, RoomPurpose } from '../../../../types/farmNest';
+import type { DigSite, FarmNest, NestNode, PathPoint, Room, RoomPurpose } from '../../../../types/farmNest';
 import { getDistance } from '../../math';
 import { nextChance, nextInRange, pickItem } from '../../random/randomStream';
 import { GROUND_Y } from '../farmGeometry';
@@ -13,9 +13,11 @@ import { getNodeDistances } from './routes';
 const ATTEMPTS_PER_ROUND = 40;
 const PROPOSALS_PER_ROUND = 3;
 /** After this many fruitless rounds in a row the soil counts as used up. */
-const MAX_FAILED_PLAN_COUNT = 90;
+const MAX_FAILED_PLAN_COUNT = 140;
 const MIN_ROOM_COUNT_FOR_LOOPS = 6;
 const LOOP_ATTEMPT_CHANCE = 0.6;
+/** One attempt tries further source rooms until it has checked this many pairs. */
+const LOOP_ROOM_PAIR_BUDGET = 36;
 const MAX_LINK_GAP_MM = 42;
 /** A link is dug only where it shortens the walk between its rooms by this much. */
 const MIN_SHORTCUT_MM = 55;
@@ -117,11 +119,8 @@ function planRoom(nest: FarmNest, survey: Survey): boolean {
   return best !== null;
 }
 
-/** Plans a shortcut between two finished neighbouring rooms. */
-function planLoop(nest: FarmNest, survey: Survey): boolean {
-  const finishedRooms = nest.rooms.filter((room) => room.growthStep === ROOM_GROWTH_STEP_COUNT);
-  if (finishedRooms.length < MIN_ROOM_COUNT_FOR_LOOPS) return false;
-  const source = pickItem(nest.random, finishedRooms);
+/** Plans a shortcut from source to a neighbour among finishedRooms. */
+function planShortcut(nest: FarmNest, survey: Survey, source: Room, finishedRooms: readonly Room[]): boolean {
   const start = nest.nodes[source.nodeId];
   const distances = getNodeDistances(nest, start.id);
   for (const target of finishedRooms) {
@@ -134,6 +133,15 @@ function planLoop(nest: FarmNest, survey: Survey): boolean {
     if (!isPathClear(nest, start, path, [source, target], survey.obstacles)) continue;
     addDigSite(nest, start, path, nest.nodes[target.nodeId]);
     return true;
+  }
+  return false;
+}
+
+function planLoop(nest: FarmNest, survey: Survey): boolean {
+  const finishedRooms = nest.rooms.filter((room) => room.growthStep === ROOM_GROWTH_STEP_COUNT);
+  if (finishedRooms.length < MIN_ROOM_COUNT_FOR_LOOPS) return false;
+  for (let checkedCount = 0; checkedCount < LOOP_ROOM_PAIR_BUDGET; checkedCount += finishedRooms.length) {
+    if (planShortcut(nest, survey, pickItem(nest.random, finishedRooms), finishedRooms)) return true;
   }
   return false;
 }

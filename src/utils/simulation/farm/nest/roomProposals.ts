@@ -35,6 +35,7 @@ export interface Survey {
 }
 
 const MIN_ROOM_SCALE = 0.62;
+const MIN_GAP_FILLER_SCALE = 0.55;
 const SCALE_GAIN_PER_ROOM = 0.07;
 const SCALE_LOSS_PER_FAILURE = 0.024;
 const MIN_QUEEN_ROOM_MM = { width: 44, height: 15 };
@@ -59,7 +60,7 @@ function createRoomPlan(nest: FarmNest, purpose: RoomPurpose): RoomPlan {
   const { random, architecture, rooms } = nest;
   const scale =
     Math.min(1, MIN_ROOM_SCALE + SCALE_GAIN_PER_ROOM * rooms.length) *
-    Math.max(MIN_ROOM_SCALE, 1 - SCALE_LOSS_PER_FAILURE * nest.failedPlanCount);
+    Math.max(MIN_GAP_FILLER_SCALE, 1 - SCALE_LOSS_PER_FAILURE * nest.failedPlanCount);
   const size = nextFloat(random) * (rooms.length === 0 ? 0.5 : 1);
   let width = lerp(architecture.roomWidthMm.min, architecture.roomWidthMm.max, size) * scale;
   let height = lerp(architecture.roomHeightMm.min, architecture.roomHeightMm.max, (size + nextFloat(random)) / 2);
