@@ -17,6 +17,8 @@ import { isLodgeVisible } from './lodgeVisibility';
 import { hasRoomInHeader, ScentToggle } from './ScentToggle';
 
 const SCALE_BAR_CLEARANCE = 32;
+/** In a tall scene, messages start below the lodge's shelf so that its props stay reachable. */
+const SHELF_HEIGHT_RATIO = 0.17;
 
 interface SceneOverlayProps {
   isResumedColony: boolean;
@@ -27,8 +29,11 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
   const layout = useLayout();
   const sceneId = useColonyView((view) => view.sceneId);
   const hasDockedCard = useDockedCard() !== null && !isFolded(layout);
+  const rect = getUncoveredSceneRect(layout);
+  const arePropsVisible = useColonyView(isLodgeVisible);
+  const shelfHeight = arePropsVisible && rect.height > rect.width ? rect.height * SHELF_HEIGHT_RATIO : 0;
   // Over the lodge the toggle would cover a prop; the speed panel offers it there.
-  const hasScentToggle = !useColonyView(isLodgeVisible) && !hasRoomInHeader(layout) && !hasDockedCard;
+  const hasScentToggle = !arePropsVisible && !hasRoomInHeader(layout) && !hasDockedCard;
   const isSheetOpen = useIsSheetOpen();
   const [dockHeight, setDockHeight] = useState(0);
   const isLandscape = layout.kind === 'phoneLandscape';
@@ -36,10 +41,10 @@ export function SceneOverlay({ isResumedColony }: SceneOverlayProps): ReactEleme
   useSceneCover(isSceneBottomCovered ? getSceneInsets(layout).bottom + CONTROLS_MARGIN + dockHeight : 0);
 
   return (
-    <Container rect={getUncoveredSceneRect(layout)} style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
+    <Container rect={rect} style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
       <FreeArea pointerEvents="box-none">
         {sceneId === 'island' && <IslandOverlay />}
-        <Messages pointerEvents="box-none">
+        <Messages pointerEvents="box-none" style={{ marginTop: shelfHeight }}>
           <ColonyWarning />
           <Caption />
           <FirstRunHint isResumedColony={isResumedColony} />

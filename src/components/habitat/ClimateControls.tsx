@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useColonyRunner } from '../../hooks/useColonyRunner';
 import { useColonyValue } from '../../hooks/useColonyValue';
@@ -9,8 +10,12 @@ import { Slider } from '../ui/Slider';
 import { Column, Row } from '../ui/Stack';
 import { Toggle } from '../ui/Toggle';
 
+/** The Mist now button wraps onto its own line when enlarged text needs the width. */
+const MISTER_ROW_MIN_WIDTH = 160;
+
 export function ClimateControls(): ReactElement {
   const runner = useColonyRunner();
+  const { fontScale } = useWindowDimensions();
   const { misterAuto, heatMatOn, heatTargetC } = useColonyValue(({ farm: { habitat } }) => ({
     misterAuto: habitat.misterAuto,
     heatMatOn: habitat.heatMatOn,
@@ -27,25 +32,22 @@ export function ClimateControls(): ReactElement {
 
   return (
     <Column gap="tiny">
-      <ListRow
-        icon="sprinkler-variant"
-        title="Auto mister"
-        trailing={
-          <Row gap="small">
-            <Toggle
-              label="Auto mister"
-              isOn={misterAuto}
-              onChange={(enabled) => runner.dispatch({ type: 'setMisterAuto', enabled })}
-            />
-            <Button
-              label="Mist now"
-              variant="secondary"
-              isCompact
-              onPress={() => runner.dispatch({ type: 'mistFarm' })}
-            />
-          </Row>
-        }
-      />
+      <Row gap="small" wrap>
+        <Column style={{ flexGrow: 1, flexBasis: MISTER_ROW_MIN_WIDTH * fontScale, flexShrink: 1 }}>
+          <ListRow
+            icon="sprinkler-variant"
+            title="Auto mister"
+            trailing={
+              <Toggle
+                label="Auto mister"
+                isOn={misterAuto}
+                onChange={(enabled) => runner.dispatch({ type: 'setMisterAuto', enabled })}
+              />
+            }
+          />
+        </Column>
+        <Button label="Mist now" variant="secondary" isCompact onPress={() => runner.dispatch({ type: 'mistFarm' })} />
+      </Row>
       <Column gap="none">
         <ListRow
           icon="heating-coil"

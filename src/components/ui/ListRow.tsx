@@ -43,7 +43,7 @@ export function ListRow({
       )}
       {icon && <Icon name={icon} color={color ?? 'mutedText'} />}
       <Column gap="none" fill>
-        <AppText variant="bodyMedium" color={color}>
+        <AppText variant="bodyMedium" color={isDisabled ? 'mutedText' : color}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -58,7 +58,13 @@ export function ListRow({
   );
   if (!onPress) return content;
   return (
-    <Touchable role={role} aria-checked={isChecked} disabled={isDisabled} onPress={onPress}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      isDimmedWhenDisabled={false}
+      onPress={onPress}
+    >
       {content}
     </Touchable>
   );

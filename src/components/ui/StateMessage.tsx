@@ -45,7 +45,7 @@ const Container = styled(Column)`
 `;
 
 const TextColumn = styled(Column)`
-  max-width: 300px;
+  max-width: 284px;
 `;
 
 const IconDisc = styled.View`

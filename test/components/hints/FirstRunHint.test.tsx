@@ -18,8 +18,8 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('FirstRunHint', () => {
-  it('shows a hint and records it as shown', () => {
-    act(() => jest.advanceTimersByTime(8000));
+  it('shows a hint and records it as shown', async () => {
+    await act(async () => jest.advanceTimersByTime(8000));
     expect(screen.getByText(/Pinch to zoom/)).toBeOnTheScreen();
     expect(settingsStore.getState().shownHintIds).toEqual(['pinch']);
   });
