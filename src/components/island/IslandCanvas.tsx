@@ -27,7 +27,7 @@ export function IslandCanvas({ label, getTerrain, framing, width, height }: Isla
     if (!getTerrain || hasFailed) return <Icon name="waves" />;
     if (!picture) return <ActivityIndicator color={GLASS_THEME.colors.text} aria-hidden />;
     return (
-      <Canvas style={StyleSheet.absoluteFill}>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
         <Picture picture={picture} />
       </Canvas>
     );

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 
 import { useColonyValue } from '../../hooks/useColonyValue';
 import type { Colony } from '../../types/colony';
-import type { WeatherCondition } from '../../types/island';
+import type { IslandWeather, WeatherCondition } from '../../types/island';
 import { formatQuantity } from '../../utils/format/formatCount';
 import { getIslandWeather } from '../../utils/simulation/island/weather';
 import { Chip } from '../ui/Chip';
@@ -29,14 +29,21 @@ interface IslandStatus {
   isBurning: boolean;
 }
 
+/** The previous spell's rain or snow keeps its name for as long as it is still falling on the map. */
+function getVisibleCondition({ condition, storm, rain, snowfall }: IslandWeather): WeatherCondition {
+  if (storm > 0.5) return 'storm';
+  if (snowfall > 0.25) return 'snow';
+  return rain > 0.25 && condition !== 'storm' ? 'rain' : condition;
+}
+
 function getIslandStatus(colony: Colony): IslandStatus {
-  const { condition, temperatureC } = getIslandWeather(colony);
+  const weather = getIslandWeather(colony);
   const nests = colony.island?.nests ?? [];
   const rivalCount = nests.filter((nest) => nest.kind === 'rival').length;
   const isBurning = (colony.island?.burningCells.length ?? 0) > 0;
   return {
-    condition,
-    temperatureC: Math.round(temperatureC),
+    condition: getVisibleCondition(weather),
+    temperatureC: Math.round(weather.temperatureC),
     nestCount: nests.length - rivalCount,
     rivalCount,
     isBurning,

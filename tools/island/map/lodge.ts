@@ -1,6 +1,10 @@
 import { parseHexColor } from '../../../src/utils/rendering/common/color';
 import { TAU } from '../../../src/utils/rendering/common/math';
-import { LODGE_PORCH_WINDOWS, LODGE_WALL_WINDOWS } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
+import {
+  LODGE_DECK,
+  LODGE_PORCH_WINDOWS,
+  LODGE_WALL_WINDOWS,
+} from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import {
   mixColors,
   offsetPoint,
@@ -79,7 +83,12 @@ function paintRoofFacet(painter: Painter, random: Random, facet: RoofFacet, hasS
 function paintDeck(painter: Painter, random: Random, hasSnow: boolean): void {
   painter.drawBox([-4.1, 3.3, 8.6, 2.15], { color: SHADOW_COLOR, alpha: 0.45, blur: 0.1 });
   const deckColor = hasSnow ? '#E2E4EC' : '#D2A771';
-  paintPlanks(painter, random, [-4.2, 3.1, 8.4, 2], { color: deckColor, plankWidth: 0.27, isVertical: true });
+  const { minX, minY, maxX, maxY } = LODGE_DECK;
+  paintPlanks(painter, random, [minX, minY, maxX - minX, maxY - minY], {
+    color: deckColor,
+    plankWidth: 0.27,
+    isVertical: true,
+  });
   painter.drawBox([-4.2, 5.08, 8.4, 0.14], { color: '#6A4529' });
   paintPlanks(painter, random, [-0.8, 5.2, 1.6, 0.62], { color: '#DDB57F', plankWidth: 0.3 });
   const roofShadow = '-4,3.1 4.2,3.1 4.2,4.55 -.7,4.55 -1.5,3.75 -3.5,3.75';

@@ -106,6 +106,7 @@ async function loadLayers(scope: DrawingScope, colony: Colony): Promise<(scene: 
     nests.drawMounds(scene, landscape.getAtlas(seasons).frames.mound[0]);
     drawFloods(scene, drawShader, sprites);
     landscape.drawBuildings(canvas, view, seasons);
+    ground.drawDeckGrain(scene);
     tube.drawFloor(scene);
     drawGroundPredators(scene, sprites);
     ants.draw(scene);

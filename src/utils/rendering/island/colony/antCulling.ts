@@ -1,6 +1,8 @@
 import type { IslandAnt } from '../../../../types/island';
 import type { MapView } from '../../../../types/islandMap';
 import type { SceneFrame } from '../../../../types/scene';
+import { getSegmentProgress } from '../../../simulation/island/antMovement';
+import { getDistance } from '../../../simulation/math';
 import { getEnlargement } from '../zoomLevels';
 
 const SWAY_MARGIN_M = 0.04;
@@ -17,6 +19,16 @@ function getRank(ant: IslandAnt): number {
   return (ant.id * RANK_MULTIPLIER) % RANK_COUNT;
 }
 
+/** An ant is no further from an end of her segment than she is along the trail, however the trail bends. */
+function canReachCircle(ant: IslandAnt, time: number, centerX: number, centerY: number, radiusM: number): boolean {
+  const spanM = Math.abs(ant.toDistanceM - ant.fromDistanceM);
+  const walkedM = spanM * getSegmentProgress(ant, time);
+  return (
+    getDistance(ant.fromX, ant.fromY, centerX, centerY) <= walkedM + radiusM &&
+    getDistance(ant.toX, ant.toY, centerX, centerY) <= spanM - walkedM + radiusM
+  );
+}
+
 /**
  * Returns the ants that may be in view, judged without their poses. Crowds are thinned by id, so that
  * the same ants stay on screen from frame to frame.
@@ -31,6 +43,9 @@ export function listAntsInView(
   const maxX = view.bounds.maxX + marginM;
   const minY = view.bounds.minY - marginM;
   const maxY = view.bounds.maxY + marginM;
+  const centerX = (minX + maxX) / 2;
+  const centerY = (minY + maxY) / 2;
+  const radiusM = getDistance(minX, minY, centerX, centerY);
   const ranksPerEnlargement = RANK_COUNT / getEnlargement(view.scale);
   const moundRankLimit = MAX_UNTHINNED_ENLARGEMENT.mound * ranksPerEnlargement;
   const foodRankLimit = MAX_UNTHINNED_ENLARGEMENT.foodTrail * ranksPerEnlargement;
@@ -44,6 +59,7 @@ export function listAntsInView(
       const { bounds } = trail.path;
       if (bounds.maxY < minY || bounds.minY > maxY || bounds.maxX < minX || bounds.minX > maxX) continue;
       if (getRank(ant) >= (trail.kind === 'food' ? foodRankLimit : trailRankLimit)) continue;
+      if (trail.path.lengthM > radiusM && !canReachCircle(ant, time, centerX, centerY, radiusM)) continue;
     } else {
       const { fromX, fromY, toX, toY } = ant;
       if ((fromY < minY && toY < minY) || (fromY > maxY && toY > maxY)) continue;

@@ -1,9 +1,10 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 
 import type { Trail, TrailPath } from '../../../../types/island';
-import type { MapScene } from '../../../../types/islandMap';
+import type { MapScene, MapView } from '../../../../types/islandMap';
+import { MILLIMETERS_PER_METER } from '../../../simulation/island/geometry';
 import type { DrawingScope } from '../../common/drawingScope';
-import { areBoundsNear, enterMeterSpace } from '../mapView';
+import { areBoundsNear, projectX, projectY } from '../mapView';
 
 const CULLING_MARGIN_PT = 20;
 const CULLING_MARGIN_M = 0.05;
@@ -21,7 +22,12 @@ export interface PathPainter {
   drawTrail(scene: MapScene, trail: Trail, strokes: Stroke[], opacity: number): void;
 }
 
-/** Keeps one Skia path per trail, in metres from the trail's start, which keeps its coordinates small. */
+/** Paths are in millimetres, because the native binding truncates a dash phase to an integer. */
+export function getPathUnitsPerPoint(view: MapView): number {
+  return MILLIMETERS_PER_METER / view.scale;
+}
+
+/** Keeps one Skia path per trail, relative to the trail's start, which keeps its coordinates small. */
 export function createPathPainter(scope: DrawingScope): PathPainter {
   const paths = new Map<TrailPath, SkPath>();
   let layoutRevision = -1;
@@ -33,7 +39,10 @@ export function createPathPainter(scope: DrawingScope): PathPainter {
     const [start] = trailPath.points;
     const builder = scope.graphics.Skia.PathBuilder.Make();
     builder.addPoly(
-      trailPath.points.map(({ x, y }) => ({ x: x - start.x, y: y - start.y })),
+      trailPath.points.map(({ x, y }) => ({
+        x: (x - start.x) * MILLIMETERS_PER_METER,
+        y: (y - start.y) * MILLIMETERS_PER_METER,
+      })),
       false,
     );
     const path = builder.build();
@@ -58,10 +67,13 @@ export function createPathPainter(scope: DrawingScope): PathPainter {
     drawTrail({ canvas, view }, { path }, strokes, opacity) {
       if (opacity <= 0) return;
       const skiaPath = getPath(path);
-      enterMeterSpace(canvas, view, path.points[0].x, path.points[0].y);
+      const unitsPerPoint = getPathUnitsPerPoint(view);
+      canvas.save();
+      canvas.translate(projectX(view, path.points[0].x), projectY(view, path.points[0].y));
+      canvas.scale(1 / unitsPerPoint, 1 / unitsPerPoint);
       for (const { paint, widthPt, alpha } of strokes) {
         if (alpha === 0) continue;
-        paint.setStrokeWidth(widthPt / view.scale);
+        paint.setStrokeWidth(widthPt * unitsPerPoint);
         paint.setAlphaf(alpha * opacity);
         canvas.drawPath(skiaPath, paint);
       }

@@ -7,7 +7,7 @@ import type { DrawingScope } from '../../common/drawingScope';
 import { lerp, smoothstep } from '../../common/math';
 import { PLAYER_COLORS, RIVAL_COLORS, type TeamColors } from '../mapColors';
 import { getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';
-import type { PathPainter, Stroke } from './pathPainter';
+import { getPathUnitsPerPoint, type PathPainter, type Stroke } from './pathPainter';
 
 const DOT_SPACING_PT = 6;
 const DOT_SPEED_PT_PER_S = 7;
@@ -91,7 +91,11 @@ export function createTrailLayer(scope: DrawingScope, painter: PathPainter): Tra
       const opacity = getZoomOpacity(ZOOM_RANGES.trailLines, scale);
       if (opacity === 0) return;
       const phasePt = DOT_SPACING_PT - ((motionTimeS * DOT_SPEED_PT_PER_S) % DOT_SPACING_PT);
-      const dots = scope.graphics.Skia.PathEffect.MakeDash([0.01 / scale, DOT_SPACING_PT / scale], phasePt / scale);
+      const unitsPerPoint = getPathUnitsPerPoint(scene.view);
+      const dots = scope.graphics.Skia.PathEffect.MakeDash(
+        [1, DOT_SPACING_PT * unitsPerPoint],
+        phasePt * unitsPerPoint,
+      );
       dotPaint.setPathEffect(dots);
       drawTrails(scene, opacity, (paints, trail) => [
         { paint: paints.outline, widthPt: 4.2, alpha: 0.5 },

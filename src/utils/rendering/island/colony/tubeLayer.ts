@@ -1,3 +1,5 @@
+import type { SkPaint } from '@shopify/react-native-skia';
+
 import type { MapScene } from '../../../../types/islandMap';
 import { getPathPoint } from '../../../simulation/island/trailPath';
 import { withTransform } from '../../common/canvas';
@@ -5,10 +7,11 @@ import type { DrawingScope } from '../../common/drawingScope';
 import { lerp, toDegrees } from '../../common/math';
 import { projectX, projectY } from '../mapView';
 import { getEnlargement, getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';
-import type { PathPainter } from './pathPainter';
+import type { PathPainter, Stroke } from './pathPainter';
 
 const TRUE_WIDTH_M = 0.018;
 const MAX_WIDTH_M = 0.56;
+const SOFT_WIDTH_RATIOS = [1, 0.92, 0.82, 0.7, 0.56, 0.4, 0.22];
 const COLLAR_COUNT = 5;
 /** In tube widths, along and across the tube. */
 const COLLAR = { rect: { x: -0.17, y: -0.6, width: 0.34, height: 1.2 }, rx: 0.1, ry: 0.1 };
@@ -22,6 +25,11 @@ export interface TubeLayer {
 
 function getWidthPt(scale: number): number {
   return Math.min(TRUE_WIDTH_M * getEnlargement(scale), MAX_WIDTH_M) * scale;
+}
+
+/** Nested strokes, each with alpha, add up to a soft edge without a blur. */
+function createSoftStrokes(paint: SkPaint, widthPt: number, alpha: number): Stroke[] {
+  return SOFT_WIDTH_RATIOS.map((ratio) => ({ paint, widthPt: widthPt * ratio, alpha }));
 }
 
 export function createTubeLayer(scope: DrawingScope, painter: PathPainter): TubeLayer {
@@ -55,13 +63,13 @@ export function createTubeLayer(scope: DrawingScope, painter: PathPainter): Tube
       if (!painter.isInView(scene, tube)) return;
       const widthPt = getWidthPt(scene.view.scale);
       withTransform(scene.canvas, { x: widthPt * 0.4, y: widthPt * 0.45 }, () =>
-        painter.drawTrail(scene, tube, [{ paint: shadowPaint, widthPt, alpha: 0.26 }], 1),
+        painter.drawTrail(scene, tube, createSoftStrokes(shadowPaint, widthPt * 1.25, 0.04), 1),
       );
       // From afar the glass is milky, so that it stands out; close up it is clear.
       const opacity = lerp(1, 0.42, getZoomOpacity(ZOOM_RANGES.soil, scene.view.scale));
       const strokes = [
         { paint: wallPaint, widthPt, alpha: 0.72 },
-        { paint: borePaint, widthPt: widthPt * 0.84, alpha: 0.42 },
+        ...createSoftStrokes(borePaint, widthPt * 0.92, 0.08),
       ];
       painter.drawTrail(scene, tube, strokes, opacity);
     },
@@ -69,8 +77,8 @@ export function createTubeLayer(scope: DrawingScope, painter: PathPainter): Tube
       const [tube] = scene.island.trails;
       if (!painter.isInView(scene, tube)) return;
       const widthPt = getWidthPt(scene.view.scale);
-      withTransform(scene.canvas, { x: -widthPt * 0.22, y: -widthPt * 0.22 }, () =>
-        painter.drawTrail(scene, tube, [{ paint: highlightPaint, widthPt: widthPt * 0.1, alpha: 0.65 }], 1),
+      withTransform(scene.canvas, { x: -widthPt * 0.27, y: -widthPt * 0.27 }, () =>
+        painter.drawTrail(scene, tube, createSoftStrokes(highlightPaint, widthPt * 0.16, 0.11), 1),
       );
       drawCollars(scene, widthPt);
     },

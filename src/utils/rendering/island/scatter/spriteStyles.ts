@@ -45,7 +45,7 @@ const TRAIL_HALF_WIDTH_M = 0.022;
 const NEST_CLEARING_RADIUS_M = 0.06;
 const FOOD_CLEARING_RADIUS_M = 0.025;
 const SOLID_RADIUS_RATIO = 0.52;
-const HUMUS_SOLID_RADIUS_RATIO = 0.42;
+
 const MAX_CLEARING_REACH_M = 0.3;
 const MIN_OBSTACLE_RADIUS_M = 0.004;
 
@@ -106,9 +106,9 @@ function listClearings({ trails, nests, foodSources }: Island, bounds: IslandBou
   return clearings;
 }
 
-function isInClearing(clearings: Clearing[], { name, x, y, radiusM }: ScatterSprite<string>): boolean {
+function isInClearing(clearings: Clearing[], { x, y, radiusM }: ScatterSprite<string>): boolean {
   if (radiusM < MIN_OBSTACLE_RADIUS_M) return false;
-  const solidRadiusM = radiusM * (name === 'humus' ? HUMUS_SOLID_RADIUS_RATIO : SOLID_RADIUS_RATIO);
+  const solidRadiusM = radiusM * SOLID_RADIUS_RATIO;
   for (const clearing of clearings) {
     if (getSegmentDistanceM(clearing.start, clearing.end, x, y) < clearing.radiusM + solidRadiusM) return true;
   }

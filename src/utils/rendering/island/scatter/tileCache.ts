@@ -191,7 +191,7 @@ export function createTileCache<Name extends string>(
       if (opacity === 0 || visibleTiles.length === 0) return;
       if (opacity < 1) {
         fadePaint.setAlphaf(opacity);
-        canvas.saveLayer(fadePaint, view.rect);
+        canvas.saveLayer(fadePaint);
       }
       let previous = visibleTiles[0].bounds;
       enterMeterSpace(canvas, view, previous.minX, previous.minY);

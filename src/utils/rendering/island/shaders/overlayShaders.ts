@@ -130,3 +130,16 @@ half4 main(float2 point) {
   return half4(saturate(color) * alpha, alpha);
 }
 `;
+
+/** The grain of the lodge's deck, which lies under the tube and is too fine for the lodge's sprite. */
+export const DECK_GRAIN_SHADER = `${MAP_SHADER_LIBRARY}
+uniform float3 acrossTransform;
+uniform float3 alongTransform;
+
+half4 main(float2 point) {
+  float2 texel = float2(transformPoint(point, acrossTransform).x, transformPoint(point, alongTransform).y);
+  float rings = sin(sampleNoise(texel).x * 46.0);
+  float fibers = sampleNoise(texel * float2(14.0, 3.0)).y;
+  return half4(compositeOver(float4(0.0), float3(0.26, 0.14, 0.06), saturate(0.13 + rings * 0.09 + fibers * 0.6)));
+}
+`;

@@ -164,14 +164,16 @@ half4 main(float2 point) {
     sampleNoise(transformPoint(point, fineTransform)) * fineAmount
   );
   float2 cell = getWarpedCell(point, noise.medium, noise.fine);
-  float3 water = waterMap.eval(cell).rgb;
+  // The outermost cells are always deep sea, so the shelf continues from just inside them.
+  float2 innerCell = clamp(cell, 3.0, 253.0);
+  float3 water = waterMap.eval(innerCell).rgb;
   float3 relief = reliefMap.eval(cell).rgb;
   float coastM = decodeDistance(water.r, 32.0);
 
   float3 sea = float3(0.0);
   if (coastM < metersPerPixel) {
-    float beyondGridM = length(max(abs(cell - 128.0) - 128.0, 0.0)) * 1.25;
-    sea = shadeSea(point, beyondGridM - coastM, 1.0 - (1.0 - water.b) * exp(-beyondGridM * 0.05), relief.g, noise);
+    float beyondGridM = distance(cell, innerCell) * 1.25;
+    sea = shadeSea(point, beyondGridM - coastM, 1.0 - (1.0 - water.b) * exp(-beyondGridM * 0.08), relief.g, noise);
     sea *= mix(float3(1.0), float3(0.55, 0.68, 0.78), saturate((0.5 - relief.r) * 3.0));
     if (coastM < -metersPerPixel) return half4(sea, 1.0);
   }

@@ -18,6 +18,9 @@ export const BUILDING_FRAMES = {
   jetty: { radiusM: 6, offsetXM: 5.2, offsetYM: 1.5 },
 };
 
+/** In metres from the lodge's landmark. */
+export const LODGE_DECK = { minX: -4.2, minY: 3.1, maxX: 4.2, maxY: 5.1 };
+
 /** [x, y, width, height] in metres from the building's landmark. */
 export type WindowFrame = [x: number, y: number, width: number, height: number];
 export const LODGE_WALL_WINDOWS: WindowFrame[] = [

@@ -1,5 +1,6 @@
-import type { IslandAnt } from '../../../../../src/types/island';
+import type { IslandAnt, Trail } from '../../../../../src/types/island';
 import { listAntsInView } from '../../../../../src/utils/rendering/island/colony/antCulling';
+import { createTrailPath } from '../../../../../src/utils/simulation/island/trailPath';
 import { createTestView } from '../islandFixtures';
 
 const CLOSE_VIEW = createTestView(0, 0, 4000);
@@ -26,6 +27,24 @@ describe('listAntsInView', () => {
 
   it('keeps an ant whose segment crosses the view', () => {
     expect(listAntsInView(createAnts(1, { fromX: -1, toX: 1 }), CLOSE_VIEW, FRAME)).toHaveLength(1);
+  });
+
+  it.each([
+    [10, 0],
+    [50, 1],
+    [90, 0],
+  ])('at time %d lists %d of the ants on a trail that passes the view halfway', (time, expectedCount) => {
+    const trail = {
+      kind: 'link',
+      path: createTrailPath([
+        { x: -5, y: 0 },
+        { x: 5, y: 0 },
+      ]),
+    } as Trail;
+    const segment = { fromX: -5, toX: 5, fromDistanceM: 0, toDistanceM: 10, startTick: 0, endTick: 100 };
+    expect(listAntsInView(createAnts(1, { trail, ...segment }), CLOSE_VIEW, { ...FRAME, time })).toHaveLength(
+      expectedCount,
+    );
   });
 
   it('omits an ant that is underground', () => {
