@@ -71,7 +71,8 @@ export function ChartFrame({
         <GestureDetector gesture={scrubGesture} touchAction="pan-y">
           <View
             accessible
-            role="slider"
+            // On iOS, role="slider" does not set the adjustable trait.
+            accessibilityRole="adjustable"
             aria-label={summary}
             aria-valuetext={describeChartDay(chart, shownIndex)}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
