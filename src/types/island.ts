@@ -257,6 +257,7 @@ export type WeatherCondition = 'clear' | 'cloudy' | 'rain' | 'storm' | 'snow' | 
 
 /** The ratios run from 0 to 1 and change smoothly from tick to tick. */
 export interface IslandWeather {
+  /** Changes once the sky has finished its transition to the new spell. */
   condition: WeatherCondition;
   temperatureC: number;
   cloudCover: number;

@@ -14,7 +14,7 @@ import { getBuildingClearanceM } from './terrain/landmarks';
 import { getCellBiome, getCellCenter, getCellIndex, getCellSizeM, isDryCell } from './terrain/terrainGrid';
 import { getIslandWeather } from './weather';
 
-export const IGNITION_MOISTURE_PCT = 30;
+const IGNITION_MOISTURE_PCT = 30;
 export const FIRE_STEP_TICKS = 10;
 
 /** Fire spreads at its full rate below the first moisture and not at all above the second. */

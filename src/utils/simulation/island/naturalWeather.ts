@@ -21,7 +21,8 @@ const SPELL_NOTES = {
 };
 
 /** Returns a random point within the island's bounds, or null if that point is in water. */
-export function tryPickLandPoint(island: Island, random = island.weatherRandom): IslandPoint | null {
+function tryPickLandPoint(island: Island): IslandPoint | null {
+  const random = island.weatherRandom;
   const { minX, minY, maxX, maxY } = island.terrain.landmarks.landBounds;
   const point = roundPoint({ x: nextInRange(random, minX, maxX), y: nextInRange(random, minY, maxY) });
   return isDryLand(island.terrain, point.x, point.y) ? point : null;

@@ -21,7 +21,7 @@ const ROOM_WEIGHT = 0.8;
 const CHANCE_WEIGHT = 0.15;
 
 /** Lists the positions of the farm, the nests and the sites that expeditions have claimed. */
-export function listOccupiedSites(island: Island): IslandPoint[] {
+function listOccupiedSites(island: Island): IslandPoint[] {
   const claimedSites = island.expeditions.flatMap(({ trailId }) => {
     const trail = findTrail(island, trailId);
     return trail ? [getPathEnd(trail.path)] : [];
@@ -29,7 +29,7 @@ export function listOccupiedSites(island: Island): IslandPoint[] {
   return [island.terrain.landmarks.tube[0], ...island.nests, ...claimedSites];
 }
 
-export function getNearestDistanceM(points: readonly IslandPoint[], point: IslandPoint): number {
+function getNearestDistanceM(points: readonly IslandPoint[], point: IslandPoint): number {
   let nearestM = Infinity;
   for (const other of points) nearestM = Math.min(nearestM, getPointDistance(other, point));
   return nearestM;

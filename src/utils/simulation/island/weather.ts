@@ -111,7 +111,7 @@ export function getIslandWeather({ seed, tick }: Pick<Colony, 'seed' | 'tick'>):
   const groundRatio = spellDay / SPELL_DAYS;
   const warmth = getSeasonalWarmth(day);
   return {
-    condition,
+    condition: skyRatio < 1 ? previousCondition : condition,
     temperatureC:
       lerp(MIDWINTER_AIR_TEMPERATURE_C, MIDSUMMER_AIR_TEMPERATURE_C, warmth) +
       lerp(previous.temperatureOffsetC, current.temperatureOffsetC, skyRatio),

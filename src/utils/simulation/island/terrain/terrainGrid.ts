@@ -44,7 +44,7 @@ export function getCellSizeM(grid: Grid): number {
 }
 
 /** Returns the column of an x coordinate or the row of a y coordinate, clamped to the grid. */
-export function getCellCoordinate(grid: Grid, positionM: number): number {
+function getCellCoordinate(grid: Grid, positionM: number): number {
   const coordinate = (positionM / TERRAIN_SPAN_M + 0.5) * grid.gridSize;
   return coordinate < 0 ? 0 : coordinate >= grid.gridSize ? grid.gridSize - 1 : coordinate | 0;
 }
