@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useColonyRunner } from '../../hooks/useColonyRunner';
+import { useColonyRunner, useSuspendSimulation } from '../../hooks/useColonyRunner';
 import { useColonyView } from '../../hooks/useColonyView';
 import { useSceneCamera } from '../../hooks/useSceneCamera';
 import { useSceneGesture } from '../../hooks/useSceneGesture';
@@ -61,6 +61,8 @@ export function ColonyScene({ size, insets, isCovered, onOpenData, onOpenFieldGu
   const { picture, transform, presentFrame } = useScenePicture(sceneCamera);
   const { isLoading, findDrawnAnt } = useScenePresenter(director, sceneCamera, presentFrame, input);
   const gesture = useSceneGesture(sceneCamera, useSceneTapHandlers(director, sceneCamera.controller, findDrawnAnt));
+  // Otherwise a new queen would land behind the loading cover.
+  useSuspendSimulation(isLoading && sceneId === 'farm');
 
   const propActions: Record<LodgePropId, () => void> = {
     computer: onOpenData,
