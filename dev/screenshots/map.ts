@@ -36,6 +36,7 @@ const definitions: ScreenshotDefinition[] = [
     async prepare(page) {
       await showFirstNest(page, 50);
       await page.getByRole('switch', { name: /Scent/ }).tap();
+      await page.waitForTimeout(TILE_BUILD_MS);
     },
   },
   {

@@ -6,7 +6,7 @@ import type { Site } from './site';
 
 export const OVERVIEW_PASS = { footpaths: 0, flowerDots: 1, lowPlants: 2, shrubs: 3, smallTrees: 4, largeTrees: 5 };
 /** Larger trees overlap and shade the smaller ones. */
-export const LARGE_TREE_RADIUS_M = 3.7;
+const LARGE_TREE_RADIUS_M = 3.7;
 
 const MAX_VARIANT = 0.99;
 

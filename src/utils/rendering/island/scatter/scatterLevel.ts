@@ -56,7 +56,7 @@ export interface ScatterLevel<Name extends string> {
 }
 
 /** light is 0.5 on level ground. variation is in [0, 1). */
-export function getShadeTint(light: number, variation: number): SkColor {
+function getShadeTint(light: number, variation: number): SkColor {
   return SHADE_TINTS[Math.round(clamp((0.54 - light) * 1.6 + variation * 0.14, 0, 1) * SHADE_STEP_COUNT)];
 }
 
