@@ -111,6 +111,8 @@ export interface RouteCache {
   routes: Map<number, Route>;
   branches: Map<number, Route[]>;
   wanderRoutes: Map<number, Route | null>;
+  /** By node id: the keys in wanderRoutes whose walks reached that node. */
+  wanderKeys: number[][];
 }
 
 export interface FarmNest {

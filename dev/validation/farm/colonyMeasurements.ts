@@ -34,16 +34,17 @@ export function measureAreaLinearity(samples: readonly StatSample[]): number {
   return covariance ** 2 / (getMean(({ x }) => (x - meanX) ** 2) * getMean(({ y }) => (y - meanY) ** 2));
 }
 
-/** Stops growth with a mat that is too hot. Returns the area dug in 20 days of that, as a share of the 20 days before. */
+/** Stops growth with a mat that is too hot. Returns the area dug in 50 days of that, as a share of the 50 days before. */
 export function measureDiggingAfterGrowthStops(colony: Colony): number {
   const measureDugAreaMm2 = (): number => {
     const startAreaMm2 = colony.farm.nest.dugAreaMm2;
-    advanceDays(colony, 20);
+    // The span covers many of the steps in which the largest rooms are widened.
+    advanceDays(colony, 50);
     return colony.farm.nest.dugAreaMm2 - startAreaMm2;
   };
   const growingAreaMm2 = measureDugAreaMm2();
   applyCommand(colony, { type: 'setHeatMat', enabled: true, targetC: 33 });
-  advanceDays(colony, 15);
+  advanceDays(colony, 25);
   return measureDugAreaMm2() / growingAreaMm2;
 }
 

@@ -17,7 +17,8 @@ function listSamples(speciesId: SpeciesId, seed: string): StatSample[] {
 }
 
 function getFullDay(speciesId: SpeciesId, seed: string): number {
-  return listSamples(speciesId, seed).findIndex(({ population }) => population >= 4275);
+  const note = getUntouchedRun(speciesId, seed).records.pendingNotes.find(({ text }) => text.includes('95% full'));
+  return note ? getDay(note.tick) : Infinity;
 }
 
 function measureFoundingSeconds(speciesId: SpeciesId, seed: string, milestone: 'dig' | 'egg'): number[] {

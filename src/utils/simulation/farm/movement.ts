@@ -14,9 +14,10 @@ const TRAVEL_SPEED_MM_PER_TICK = 2;
 /** Within one room she strolls. */
 const ROOM_SPEED_MM_PER_TICK = 0.7;
 const BOLD_SPEED_RATIO = 1.15;
-/** Rests and unhurried jobs last this share of their time in a new colony, and regain half the rest at this size. */
+/** Rests and unhurried jobs lengthen with the colony between these multiples, and are halfway at this size. */
 const MIN_DURATION_RATIO = 0.3;
-const HALF_UNHURRIED_WORKER_COUNT = 280;
+const MAX_DURATION_RATIO = 1.22;
+const HALF_UNHURRIED_WORKER_COUNT = 460;
 const SURFACE_MARGIN_MM = 8;
 /** Positions in a room avoid this many outline segments at each end. */
 const ROOM_END_SEGMENT_COUNT = 2;
@@ -117,10 +118,11 @@ export function drawDuration(farm: Farm, minTicks: number, maxTicks: number): nu
   return minTicks + nextIndex(farm.random, maxTicks - minTicks);
 }
 
-/** Returns a duration in [minTicks, maxTicks), shortened in a small colony, where every worker is needed. */
+/** Draws from [minTicks, maxTicks) and scales by the colony's size: in a small one every worker is needed. */
 export function drawUnhurriedDuration(farm: Farm, minTicks: number, maxTicks: number): number {
   const workerCount = farm.workers.length;
   const ratio =
-    MIN_DURATION_RATIO + ((1 - MIN_DURATION_RATIO) * workerCount) / (workerCount + HALF_UNHURRIED_WORKER_COUNT);
+    MIN_DURATION_RATIO +
+    ((MAX_DURATION_RATIO - MIN_DURATION_RATIO) * workerCount) / (workerCount + HALF_UNHURRIED_WORKER_COUNT);
   return (nextInRange(farm.random, minTicks, maxTicks) * ratio) | 0;
 }

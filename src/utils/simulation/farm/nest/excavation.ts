@@ -8,6 +8,7 @@ import { addNode, addTunnel, indexUsableRooms, isTunnelOpen, openTunnel } from '
 import { getRoomArea, ROOM_GROWTH_STEP_COUNT, updateRoomOutline, USABLE_GROWTH_STEP } from './roomShape';
 import { PATH_STEP_MM } from './routePath';
 import { getSurfaceY, updateSurface } from './surface';
+import { dropWanderRoutesThrough } from './wanderRoutes';
 
 const CHIMNEY_STEP_MM = 8;
 const CHIMNEY_SWAY_MM = 2;
@@ -63,7 +64,7 @@ function widenRoom(nest: FarmNest, site: DigSite, room: Room): boolean {
   nest.dugAreaMm2 += getRoomArea(room) - previousAreaMm2;
   if (room.growthStep === USABLE_GROWTH_STEP) {
     nest.usableRooms = indexUsableRooms(nest.rooms);
-    nest.routeCache.wanderRoutes.clear();
+    dropWanderRoutesThrough(nest, room.nodeId);
   }
   const top = Math.min(...room.ceilingYs);
   logNestChange(nest, { x: room.x - room.widthMm / 2, y: top, width: room.widthMm, height: room.floorY + 1 - top });

@@ -7,6 +7,10 @@ export const PATH_STEP_MM = 3;
 const ROOM_CORE_RATIO = 0.26;
 const MAX_WALKWAY_RISE_MM = 2;
 
+export function getOtherNodeId(tunnel: Tunnel, nodeId: number): number {
+  return tunnel.fromNodeId === nodeId ? tunnel.toNodeId : tunnel.fromNodeId;
+}
+
 /** Returns the point of tunnel that lies stepCount steps from its end at nodeId. */
 function getPointFrom(tunnel: Tunnel, nodeId: number, stepCount: number): PathPoint {
   return tunnel.points[tunnel.fromNodeId === nodeId ? stepCount : tunnel.points.length - 1 - stepCount];

@@ -1,65 +1,75 @@
 import type { FarmNest, Route, RouteCache, Tunnel } from '../../../../types/farmNest';
-import { hashToFloat } from '../../random/hash';
-import { USABLE_GROWTH_STEP } from './roomShape';
-import { createRoute } from './routePath';
+import { createRoute, getOtherNodeId } from './routePath';
+import { dropWanderRoutesThrough } from './wanderRoutes';
 
-export const WANDER_VARIANT_COUNT = 10;
-
-/** A wandering ant walks on through rooms until she has come this far. */
-const MIN_WANDER_TUNNEL_COUNT = 14;
-const MAX_WANDER_TUNNEL_COUNT = 40;
 const UNREACHABLE = 1e6;
 /** Exceeds every node id, so that a pair of ids maps to one integer key. */
 const NODE_KEY_FACTOR = 4096;
 const MAX_CACHED_ROUTE_COUNT = 6000;
+const MAX_TEMPORARY_GOAL_COUNT = 8;
 /** A forager ignores a branch that is this many times longer than the distance that it gains her. */
 const MAX_DETOUR_RATIO = 2.2;
 
+/** A ring buffer, far longer than the front of any search. */
+const QUEUE_MASK = 4095;
+const relaxationQueue = new Uint16Array(QUEUE_MASK + 1);
+
 export function createRouteCache(): RouteCache {
-  return { distances: new Map(), routes: new Map(), branches: new Map(), wanderRoutes: new Map() };
+  return { distances: new Map(), routes: new Map(), branches: new Map(), wanderRoutes: new Map(), wanderKeys: [] };
 }
 
-function getOtherNodeId(tunnel: Tunnel, nodeId: number): number {
-  return tunnel.fromNodeId === nodeId ? tunnel.toNodeId : tunnel.fromNodeId;
-}
-
-/** A tunnel into new soil leaves every shortest route valid; one that closes a loop may shorten any of them. */
-export function updateRouteCache(nest: FarmNest, openedTunnel: Tunnel): void {
-  const { routeCache } = nest;
-  routeCache.branches.clear();
-  routeCache.wanderRoutes.clear();
-  if (nest.nodes[openedTunnel.toNodeId].tunnels.length > 1) {
-    routeCache.distances.clear();
-    routeCache.routes.clear();
-    return;
-  }
-  routeCache.distances.forEach((distances) => {
-    while (distances.length < nest.nodes.length) distances.push(UNREACHABLE);
-    distances[openedTunnel.toNodeId] = distances[openedTunnel.fromNodeId] + openedTunnel.points.length - 1;
-  });
-}
-
-/** Returns each node's distance from goalNodeId, in path steps. The graph is nearly a tree, so few nodes repeat. */
-export function getNodeDistances(nest: FarmNest, goalNodeId: number): readonly number[] {
-  const cached = nest.routeCache.distances.get(goalNodeId);
-  if (cached) return cached;
-  const distances = new Array<number>(nest.nodes.length).fill(UNREACHABLE);
-  distances[goalNodeId] = 0;
-  const queue = [goalNodeId];
-  for (let queueIndex = 0; queueIndex < queue.length; queueIndex++) {
-    const nodeId = queue[queueIndex];
-    const { tunnels } = nest.nodes[nodeId];
+/** Spreads every shortening of distances outwards from startNodeId. The graph is nearly a tree, so few nodes repeat. */
+function relaxDistances({ nodes }: FarmNest, distances: number[], startNodeId: number): void {
+  relaxationQueue[0] = startNodeId;
+  for (let head = 0, tail = 1; head !== tail; head = (head + 1) & QUEUE_MASK) {
+    const nodeId = relaxationQueue[head];
+    const { tunnels } = nodes[nodeId];
     for (let index = 0; index < tunnels.length; index++) {
       const tunnel = tunnels[index];
       const neighborId = tunnel.fromNodeId === nodeId ? tunnel.toNodeId : tunnel.fromNodeId;
       const distance = distances[nodeId] + tunnel.points.length - 1;
       if (distance >= distances[neighborId]) continue;
       distances[neighborId] = distance;
-      queue.push(neighborId);
+      relaxationQueue[tail] = neighborId;
+      tail = (tail + 1) & QUEUE_MASK;
     }
   }
+}
+
+/** A tunnel into new soil leaves every shortest route valid; one that closes a loop may shorten any of them. */
+export function updateRouteCache(nest: FarmNest, { fromNodeId, toNodeId }: Tunnel): void {
+  const { routeCache } = nest;
+  const isLoop = nest.nodes[toNodeId].tunnels.length > 1;
+  if (isLoop) routeCache.routes.clear();
+  // Lengthening a dead end creates no junction, so it changes no branch.
+  if (isLoop || nest.nodes[fromNodeId].tunnels.length > 2) routeCache.branches.clear();
+  dropWanderRoutesThrough(nest, fromNodeId);
+  dropWanderRoutesThrough(nest, toNodeId);
+  routeCache.distances.forEach((distances) => {
+    while (distances.length < nest.nodes.length) distances.push(UNREACHABLE);
+    relaxDistances(nest, distances, distances[fromNodeId] < distances[toNodeId] ? fromNodeId : toNodeId);
+  });
+}
+
+/** Returns each node's distance from goalNodeId, in path steps. */
+export function getNodeDistances(nest: FarmNest, goalNodeId: number): readonly number[] {
+  const cached = nest.routeCache.distances.get(goalNodeId);
+  if (cached) return cached;
+  const distances = new Array<number>(nest.nodes.length).fill(UNREACHABLE);
+  distances[goalNodeId] = 0;
+  relaxDistances(nest, distances, goalNodeId);
+  // A dig face is a goal only briefly, and every cached goal must be kept up to date.
+  const isLastingGoal = nest.nodes[goalNodeId].room !== null || goalNodeId === nest.entranceNodeId;
+  if (!isLastingGoal) dropTemporaryGoals(nest);
   nest.routeCache.distances.set(goalNodeId, distances);
   return distances;
+}
+
+function dropTemporaryGoals({ routeCache, nodes, rooms, entranceNodeId }: FarmNest): void {
+  if (routeCache.distances.size < rooms.length + MAX_TEMPORARY_GOAL_COUNT) return;
+  routeCache.distances.forEach((_, nodeId) => {
+    if (nodes[nodeId].room === null && nodeId !== entranceNodeId) routeCache.distances.delete(nodeId);
+  });
 }
 
 /** Returns the shortest route, or null when both nodes are the same. Throws when no dug route exists. */
@@ -130,37 +140,4 @@ export function listBranches(nest: FarmNest, nodeId: number, goalNodeId: number)
   });
   nest.routeCache.branches.set(key, branches);
   return branches;
-}
-
-function traceWanderRoute(nest: FarmNest, startNodeId: number, seed: number): Route | null {
-  const tunnels: Tunnel[] = [];
-  let node = nest.nodes[startNodeId];
-  let tunnelCountToRoom = 0;
-  while (tunnels.length < MAX_WANDER_TUNNEL_COUNT) {
-    const previous = tunnels[tunnels.length - 1];
-    const exitCount = node.tunnels.length - (previous ? 1 : 0);
-    if (exitCount === 0) break;
-    const exit = node.tunnels[(hashToFloat(seed, tunnels.length) * exitCount) | 0];
-    // The last tunnel stands in for the one that she came by.
-    const tunnel = exit === previous ? node.tunnels[exitCount] : exit;
-    tunnels.push(tunnel);
-    node = nest.nodes[getOtherNodeId(tunnel, node.id)];
-    if (!node.room || node.room.growthStep < USABLE_GROWTH_STEP) continue;
-    tunnelCountToRoom = tunnels.length;
-    if (tunnelCountToRoom >= MIN_WANDER_TUNNEL_COUNT) break;
-  }
-  return tunnelCountToRoom > 0 ? createRoute(nest, startNodeId, tunnels.slice(0, tunnelCountToRoom)) : null;
-}
-
-/**
- * Returns a walk from startNodeId that takes random turnings and ends in a usable room, or null if it finds
- * none. variant, below WANDER_VARIANT_COUNT, selects the turnings.
- */
-export function getWanderRoute(nest: FarmNest, startNodeId: number, variant: number): Route | null {
-  const key = startNodeId * WANDER_VARIANT_COUNT + variant;
-  const cached = nest.routeCache.wanderRoutes.get(key);
-  if (cached !== undefined) return cached;
-  const route = traceWanderRoute(nest, startNodeId, key);
-  nest.routeCache.wanderRoutes.set(key, route);
-  return route;
 }

@@ -11,6 +11,8 @@ import { startPatrol } from './idle';
 
 /** A trip lasts days on the calendar, so a pellet stands for this area shared among the diggers. */
 const SHARED_LOAD_MM2 = 700;
+/** A site attracts no more diggers than it takes to remove this much. */
+const MAX_WORK_PER_SITE_MM2 = 1300;
 const LOAD_MM2 = { min: 6, max: 60 };
 /** The queen takes several bites before each trip to the surface. */
 const QUEEN_BITES_PER_LOAD = 12;
@@ -63,7 +65,10 @@ export function walkToFace(farm: Farm, digger: Ant, site: DigSite): void {
 export function startDigging(farm: Farm, digger: Ant): void {
   const { digSites } = farm.nest;
   const capacityMm2 = farm.roleCounts.digger * getLoadMm2(farm, digger);
-  if (digSites.length > 0 && nextChance(farm.random, getCrowdingMm2(farm) / capacityMm2)) {
+  if (
+    digSites.length > 0 &&
+    nextChance(farm.random, Math.min(getCrowdingMm2(farm), digSites.length * MAX_WORK_PER_SITE_MM2) / capacityMm2)
+  ) {
     walkToFace(farm, digger, pickItem(farm.random, digSites));
   } else {
     startPatrol(farm, digger, 'inspectWalls');

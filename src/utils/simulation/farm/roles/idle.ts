@@ -12,7 +12,7 @@ import {
   workInPlace,
 } from '../movement';
 import { createRoute } from '../nest/routePath';
-import { getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/routes';
+import { getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/wanderRoutes';
 import { pickSpaciousRoom } from '../roomChoice';
 
 const REST_TICKS = { min: 210, max: 510 };

@@ -15,7 +15,7 @@ const INSPECTED_BROOD_COUNT = 3;
 const FEEDING_CHANCE = 0.35;
 const KEEP_SORTING_CHANCE = 0.5;
 const GARDENING_CHANCE = 0.4;
-const STAY_WITH_BROOD_CHANCE = 0.6;
+const STAY_WITH_BROOD_CHANCE = 0.75;
 /** The queen's chamber keeps this many eggs; nurses move the others to the egg rooms. */
 const QUEEN_ROOM_EGG_COUNT = 40;
 
