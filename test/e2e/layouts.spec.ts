@@ -29,6 +29,9 @@ function listControlsOnHinge(page: Page, kind: 'tabletop' | 'book') {
   }, kind === 'tabletop');
 }
 
+// These tests read no pixels, and software rendering of a close-up is slow at full resolution.
+test.use({ deviceScaleFactor: 0.25 });
+
 test('acceptance check 12: Fold change', async ({ page }) => {
   await openScenario(page, 'founding');
   const runner = await page.evaluateHandle(() => window.devControls.getRunner()!);
@@ -55,8 +58,9 @@ test.describe('on an open foldable', () => {
     );
 
     for (let index = 0; index < 10; index++) {
-      await setPosture(page, (['tabletop', 'book', 'flat'] as const)[index % 3]);
-      await expect(page.getByRole('heading', { name: 'Dashboard' })).toHaveCount(index % 3 === 2 ? 1 : 0);
+      const [kind, expectedHeight] = index % 2 === 0 ? (['tabletop', '372px'] as const) : (['book', '760px'] as const);
+      await setPosture(page, kind);
+      await expect(page.getByTestId('scene')).toHaveCSS('height', expectedHeight);
     }
 
     expect(await page.evaluate(() => window.devControls.getView().followedAntId)).toBe(queenId);

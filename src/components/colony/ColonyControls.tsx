@@ -31,8 +31,7 @@ export function ColonyControls({ onBack }: ColonyControlsProps): ReactElement {
       >
         <HeaderColumn pointerEvents="box-none">
           <ColonyHeader onBack={onBack} />
-          {layout.kind === 'tabletop' && <Dashboard sideCard={hasDockedCard && <DockedCard />} />}
-          {layout.kind === 'book' && <Dashboard />}
+          {isFolded(layout) && <Dashboard sideCard={layout.kind === 'tabletop' && hasDockedCard && <DockedCard />} />}
           {layout.kind === 'book' && hasDockedCard && <CardDock />}
         </HeaderColumn>
         <BottomBar isVertical={isLandscape} />

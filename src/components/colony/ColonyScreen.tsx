@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useRunnerStatus } from '../../hooks/useColonyValue';
 import { useColonyView } from '../../hooks/useColonyView';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,6 +11,7 @@ import { useSoundscape } from '../../hooks/useSoundscape';
 import type { ScreenProps } from '../../types/navigation';
 import { getCinematicRect, getSceneInsets } from '../../utils/layout/colonyRegions';
 import { closeTopmostView, colonyViewStore, showScene } from '../../utils/runner/colonyViewStore';
+import { openColonyStore } from '../../utils/runner/openColony';
 import { LensOverlay } from '../ant/LensOverlay';
 import { Backdrop } from '../layout/Backdrop';
 import { Region } from '../layout/Region';
@@ -47,8 +47,10 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
     else showScene(sceneId === 'nest' ? 'island' : 'farm');
   }
 
-  useBackHandler(() => {
-    if (!closeTopmostView()) saveAndLeave();
+  // Android's Back button arrives here. The screen is removed only once its colony is closed.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (openColonyStore.getState().runner === null) navigation.dispatch(action);
+    else if (!closeTopmostView()) saveAndLeave();
   });
   useSoundscape();
   if (fatalError) throw fatalError;

@@ -30,7 +30,7 @@ const SPECTRUM = ['#FF6B6B', '#FFD166', '#7BE495', '#5AB8FF', '#C78BFF'] as cons
 const SWATCH_SIZE = 34;
 
 export function LightColorPicker({ color, isOpen, onToggle, onChange }: LightColorPickerProps): ReactElement {
-  const { sizes, spacing, radii } = useTheme();
+  const { sizes, spacing, radii, shadows } = useTheme();
   const selectedPreset = PRESETS.find((preset) => preset.color.toUpperCase() === color.toUpperCase());
   return (
     <>
@@ -50,7 +50,7 @@ export function LightColorPicker({ color, isOpen, onToggle, onChange }: LightCol
             aria-checked={preset === selectedPreset}
             onPress={() => onChange(preset.color)}
           >
-            <Swatch style={{ backgroundColor: preset.color }}>
+            <Swatch style={{ backgroundColor: preset.color, boxShadow: shadows.thumb }}>
               {preset === selectedPreset && <SelectionRing $radius={SWATCH_SIZE / 2} />}
             </Swatch>
           </Target>
@@ -95,5 +95,4 @@ const Swatch = styled.View`
   width: ${SWATCH_SIZE}px;
   height: ${SWATCH_SIZE}px;
   border-radius: ${SWATCH_SIZE / 2}px;
-  box-shadow: ${({ theme }) => theme.shadows.thumb};
 `;

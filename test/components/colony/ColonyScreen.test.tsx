@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createCenteredPosture } from '../../../dev/fakes/postureSource';
+import { App } from '../../../src/components/App';
 import { ColonyScene } from '../../../src/components/scene/ColonyScene';
-import { colonyViewStore, updateColonyView } from '../../../src/utils/runner/colonyViewStore';
-import { openColonyStore } from '../../../src/utils/runner/openColony';
+import { colonyViewStore, stopFollowing, updateColonyView } from '../../../src/utils/runner/colonyViewStore';
+import { openColony, openColonyStore } from '../../../src/utils/runner/openColony';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
 import { createServicesWithColonies, createTestColony, pressControl, renderApp } from '../appHarness';
 
@@ -26,6 +27,14 @@ async function renderWithUnsavableChange() {
   jest.spyOn(services.saveStore, 'saveColony').mockRejectedValue(DISK_FULL_ERROR);
   act(() => void runner.dispatch({ type: 'mistFarm' }));
   return runner;
+}
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Android calls the most recently added listener first. */
+async function pressAndroidBack(): Promise<void> {
+  const [, latestListener] = addBackListener.mock.lastCall!;
+  await act(async () => latestListener({ type: 'hardwareBackPress', timeStamp: 0 }));
 }
 
 afterEach(() => jest.mocked(ColonyScene).mockReset());
@@ -78,13 +87,22 @@ describe('ColonyScreen', () => {
   });
 
   it("closes only the open sheet on Android's Back button", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderColonyScreen();
     await pressControl('Feed');
-    const [, latestListener] = addListener.mock.lastCall!;
-    act(() => void latestListener({ type: 'hardwareBackPress', timeStamp: 0 }));
+    await pressAndroidBack();
     expect(screen.queryByRole('switch', { name: 'Auto-feeder' })).toBeNull();
     expect(openColonyStore.getState().runner).not.toBeNull();
+  });
+
+  it("closes a colony that was open before the app mounted on Android's Back button", async () => {
+    const colony = createTestColony();
+    const services = await createServicesWithColonies(colony);
+    openColony(colony, services);
+    stopFollowing();
+    render(<App services={services} />);
+    await screen.findByRole('button', { name: 'Habitat' });
+    await pressAndroidBack();
+    expect(openColonyStore.getState().runner).toBeNull();
   });
 
   it('shows the advanced date in the list after leaving', async () => {
