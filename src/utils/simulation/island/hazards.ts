@@ -1,4 +1,4 @@
-import type { Island, Trail } from '../../../types/island';
+import type { Island, IslandAnt, Trail } from '../../../types/island';
 import type { IslandPoint } from '../../../types/terrain';
 import { DAYS_PER_YEAR, TICKS_PER_DAY } from '../time/calendar';
 import { delayAnt, getAntPoint } from './antMovement';
@@ -13,6 +13,7 @@ export const REGROWTH_TICKS = DAYS_PER_YEAR * TICKS_PER_DAY;
 const CHECK_INTERVAL_TICKS = 10;
 /** An ant stops when fire or water lies this many ticks ahead of her. */
 const LOOK_AHEAD_TICKS = 25;
+const LOOK_AHEAD_STEP_TICKS = 5;
 
 const scratchPoint: IslandPoint = { x: 0, y: 0 };
 
@@ -37,6 +38,15 @@ function isTrailCrossed(island: Island, { kind, path }: Trail): boolean {
     island.burningCells.length > 0 ||
     island.floods.some((flood) => isNearBounds(path.bounds, flood.x, flood.y, flood.radiusM + marginM));
   return isNearHazard && path.points.some((point) => isHazardAt(island, point.x, point.y));
+}
+
+/** Samples several points, because a path can clip just the corner of a flooded or burning cell. */
+function isHazardAhead(island: Island, ant: IslandAnt, tick: number): boolean {
+  for (let aheadTicks = LOOK_AHEAD_TICKS; aheadTicks > 0; aheadTicks -= LOOK_AHEAD_STEP_TICKS) {
+    getAntPoint(ant, tick + aheadTicks, scratchPoint);
+    if (isHazardAt(island, scratchPoint.x, scratchPoint.y)) return true;
+  }
+  return false;
 }
 
 /** Marks the blocked trails, kills the exposed ants in fire or water, and stops those who would walk into it. */
@@ -65,10 +75,7 @@ export function applyHazards(island: Island, tick: number): void {
       }
       continue;
     }
-    const lookAheadTick = tick + LOOK_AHEAD_TICKS;
-    getAntPoint(ant, lookAheadTick, scratchPoint);
-    if (ant.startTick < lookAheadTick && (isInHazard || isHazardAt(island, scratchPoint.x, scratchPoint.y))) {
-      delayAnt(ant, tick, CHECK_INTERVAL_TICKS);
-    }
+    const isAboutToMove = ant.startTick < tick + LOOK_AHEAD_TICKS;
+    if (isAboutToMove && (isInHazard || isHazardAhead(island, ant, tick))) delayAnt(ant, tick, CHECK_INTERVAL_TICKS);
   }
 }
