@@ -18,7 +18,12 @@ function defineScreenshot(
 
 const definitions: ScreenshotDefinition[] = [
   defineScreenshot('colony-list-empty', undefined),
-  defineScreenshot('colony-list', LIST_SCENARIOS),
+  {
+    name: 'colony-list',
+    scenario: LIST_SCENARIOS,
+    // The second thumbnail is the last to be drawn.
+    prepare: (page) => page.locator('img[src^="data:image/jpeg"]').nth(1).waitFor({ state: 'attached' }),
+  },
   defineScreenshot('colony-menu', LIST_SCENARIOS, /^Options for/),
   defineScreenshot('colony-rename', LIST_SCENARIOS, /^Options for/, /^Rename/),
   defineScreenshot('colony-delete', LIST_SCENARIOS, /^Delete /),
