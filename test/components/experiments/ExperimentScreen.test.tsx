@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ExperimentScreen } from '../../../src/components/experiments/ExperimentScreen';
 import type { ScreenProps } from '../../../src/types/navigation';
@@ -73,6 +73,15 @@ describe('ExperimentScreen', () => {
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
     await act(async () => fireEvent.press(retryButton));
     expect(await saveStore.listExperimentResults(COLONY_ID)).toHaveLength(1);
+  });
+
+  it('shares a result as a CSV file', async () => {
+    const { advanceFrame, shareSheet } = await renderResult();
+    fireEvent.press(screen.getByRole('button', { name: 'Export as CSV' }));
+    await waitFor(async () => {
+      await advanceFrame();
+      expect(shareSheet.shareFile).toHaveBeenCalledWith(expect.stringMatching(/experiment.*\.csv$/), expect.anything());
+    });
   });
 
   it('deletes a result after confirmation', async () => {
