@@ -1,13 +1,13 @@
 import type { Ant, AntProfile } from '../../../types/ant';
 import type { Colony } from '../../../types/colony';
 import type { SceneLocation } from '../../../types/scene';
+import { getDistance } from '../../math';
 import { describeActivity } from '../farm/activityText';
 import { getAntAgeFacts, hasWings } from '../farm/adults';
 import { computeAntPose, createAntPose } from '../farm/antPose';
 import { locateFarmAnt } from '../farm/farmLocations';
 import { findFoodItem } from '../farm/foodItems';
 import { describeIslandAnt, locateIslandAnt } from '../island/islandQueries';
-import { getDistance } from '../math';
 
 /** The queen counts as this much nearer, in her own lengths, so that a tap on her is not taken by her retinue. */
 const QUEEN_PRIORITY_RATIO = 0.25;

@@ -4,13 +4,13 @@ import type { Habitat } from '../../../types/farm';
 import type { FieldNote } from '../../../types/records';
 import type { NumberRange } from '../../../types/simulation';
 import { formatCount } from '../../format/formatCount';
+import { roundTo } from '../../math';
 import { PORT_X, PORT_Y } from '../farm/farmGeometry';
 import { countUneatenFood, MANUAL_FOOD_TYPES, MAX_UNEATEN_FOOD_COUNT, placeFood, updateDish } from '../farm/foodItems';
 import { BRIGHTNESS_RANGE, HEAT_TARGET_RANGE_C, LIGHT_MODES, mistSoil } from '../farm/habitat';
 import { getSurfaceY } from '../farm/nest/surface';
 import { getFarmPopulation } from '../farm/population';
 import { applyWeatherCommand } from '../island/weatherCommands';
-import { roundTo } from '../math';
 import { addFieldNote } from '../records/colonyRecords';
 import { FOOD_NAMES, formatMass } from '../records/noteText';
 import { openPort } from './port';
@@ -21,7 +21,7 @@ const ACCEPTED: CommandResult = { isAccepted: true };
 const LIGHT_MODE_NAMES: Record<LightMode, string> = { bright: 'Bright', soft: 'Soft', off: 'Off' };
 const HEX_COLOR_PATTERN = /^#[0-9A-F]{6}$/i;
 
-function reject(message: string): CommandResult {
+function rejectCommand(message: string): CommandResult {
   return { isAccepted: false, message };
 }
 
@@ -43,9 +43,9 @@ function describeSwitch(name: string, isOn: boolean): string {
 }
 
 function setLight(colony: Colony, command: CommandOf<'setLight'>): CommandResult {
-  if (!LIGHT_MODES.includes(command.mode)) return reject('Choose Bright, Soft or Off.');
-  if (!HEX_COLOR_PATTERN.test(command.color)) return reject('That is not a colour the lamp can show.');
-  if (!isInRange(command.brightness, BRIGHTNESS_RANGE)) return reject('Brightness runs from 0.5 to 2.0.');
+  if (!LIGHT_MODES.includes(command.mode)) return rejectCommand('Choose Bright, Soft or Off.');
+  if (!HEX_COLOR_PATTERN.test(command.color)) return rejectCommand('That is not a colour the lamp can show.');
+  if (!isInRange(command.brightness, BRIGHTNESS_RANGE)) return rejectCommand('Brightness runs from 0.5 to 2.0.');
   const { habitat } = colony.farm;
   const color = command.color.toUpperCase();
   const brightness = roundTo(command.brightness, 10);
@@ -86,7 +86,7 @@ function describeHeatMat(habitat: Habitat): string {
 }
 
 function setHeatMat(colony: Colony, { enabled, targetC }: CommandOf<'setHeatMat'>): CommandResult {
-  if (!isInRange(targetC, HEAT_TARGET_RANGE_C)) return reject('The heat mat runs from 15 to 35 °C.');
+  if (!isInRange(targetC, HEAT_TARGET_RANGE_C)) return rejectCommand('The heat mat runs from 15 to 35 °C.');
   const { habitat } = colony.farm;
   const previous = describeHeatMat(habitat);
   habitat.heatMatOn = enabled;
@@ -107,9 +107,9 @@ function setAutoFeeder(colony: Colony, isEnabled: boolean): CommandResult {
 
 function addFood(colony: Colony, foodType: ManualFoodType): CommandResult {
   const { farm } = colony;
-  if (!MANUAL_FOOD_TYPES.includes(foodType)) return reject('Choose seeds, sugar, a fly or a cricket.');
+  if (!MANUAL_FOOD_TYPES.includes(foodType)) return rejectCommand('Choose seeds, sugar, a fly or a cricket.');
   if (countUneatenFood(farm) >= MAX_UNEATEN_FOOD_COUNT) {
-    return reject(
+    return rejectCommand(
       `The farm holds ${MAX_UNEATEN_FOOD_COUNT} uneaten portions at most. Let the ants carry some home first.`,
     );
   }
@@ -124,10 +124,11 @@ function addFood(colony: Colony, foodType: ManualFoodType): CommandResult {
 }
 
 function setPortState(colony: Colony, { portState }: CommandOf<'setPortState'>): CommandResult {
-  if (portState !== 'open' && portState !== 'decided_contained') return reject('Choose Keep contained or Open port.');
+  if (portState !== 'open' && portState !== 'decided_contained')
+    return rejectCommand('Choose Keep contained or Open port.');
   if (portState === colony.portState) return ACCEPTED;
-  if (colony.portState === 'open') return reject('The port is open, and cannot be closed again.');
-  if (colony.phase !== 'full') return reject('The port stays sealed until the farm is 95% full.');
+  if (colony.portState === 'open') return rejectCommand('The port is open, and cannot be closed again.');
+  if (colony.phase !== 'full') return rejectCommand('The port stays sealed until the farm is 95% full.');
   const population = formatCount(getFarmPopulation(colony.farm));
   if (portState === 'open') {
     const text = `Port changed from closed to open, with ${population} ants and brood in the farm. The queen stays inside.`;
@@ -142,7 +143,7 @@ function setPortState(colony: Colony, { portState }: CommandOf<'setPortState'>):
 
 /** Applies a player's action at the current tick. A command that changes nothing is accepted without a note. */
 export function applyCommand(colony: Colony, command: Command): CommandResult {
-  if ('enabled' in command && typeof command.enabled !== 'boolean') return reject('Choose on or off.');
+  if ('enabled' in command && typeof command.enabled !== 'boolean') return rejectCommand('Choose on or off.');
   switch (command.type) {
     case 'setLight':
       return setLight(colony, command);

@@ -1,4 +1,4 @@
-import type { Colony, ColonyPhase, PortState } from '../../../types/colony';
+import type { Colony } from '../../../types/colony';
 import type { ColonyHeader, ColonySnapshot, ColonyState } from '../../../types/colonySnapshot';
 import type { ColonyRecords, NoteMemory } from '../../../types/records';
 import type { Terrain } from '../../../types/terrain';
@@ -8,9 +8,7 @@ import { createIslandSnapshot, restoreIsland } from '../island/islandSnapshot';
 import { MODEL_VERSION } from '../modelVersion';
 import { createColonyRecords } from '../records/colonyRecords';
 import { SPECIES_IDS } from '../species/speciesCatalog';
-
-const PORT_STATES: readonly PortState[] = ['closed', 'decided_contained', 'open'];
-const PHASES: readonly ColonyPhase[] = ['founding', 'growing', 'full', 'expanding'];
+import { COLONY_PHASES, PORT_STATES } from './colonyValues';
 
 function copyHeader(source: ColonyHeader): ColonyHeader {
   const { id, name, speciesId, soilId, seed, createdAt, tick, speed, isPaused, portState, phase } = source;
@@ -55,7 +53,7 @@ export function restoreColony(snapshot: ColonySnapshot, terrain: Terrain | null)
   assertValid(SPECIES_IDS.includes(snapshot.speciesId), `speciesId is ${snapshot.speciesId}`);
   assertValid(isCount(tick), `tick is ${tick}`);
   assertValid(
-    PORT_STATES.includes(snapshot.portState) && PHASES.includes(snapshot.phase),
+    PORT_STATES.includes(snapshot.portState) && COLONY_PHASES.includes(snapshot.phase),
     'portState or phase is unknown',
   );
   assertValid(

@@ -2,7 +2,7 @@ import type { AdultCaste, Ant, AntIdentity, AntNature, AntProfile, AntRole } fro
 import type { Farm } from '../../../types/farm';
 import type { RandomStream } from '../../../types/simulation';
 import type { Species } from '../../../types/species';
-import { lerp, roundTo } from '../math';
+import { lerp, roundTo } from '../../math';
 import { nextFloat, pickItem } from '../random/randomStream';
 import { TICKS_PER_DAY } from '../time/calendar';
 

@@ -1,7 +1,7 @@
 import type { Ant, BroodItem, BroodStage } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
 import type { Room } from '../../../types/farmNest';
-import { roundTo } from '../math';
+import { roundTo } from '../../math';
 import { nextIndex, nextInRange } from '../random/randomStream';
 import { TICKS_PER_DAY } from '../time/calendar';
 import { addAdult, createAnt, createAntIdentity } from './adults';

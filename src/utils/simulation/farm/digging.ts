@@ -4,8 +4,8 @@ import { hasSpaceToDig, planDigSite } from './nest/planner';
 
 const STARTER_WORKER_COUNT = 50;
 const MAX_STARTER_ROOM_COUNT = 5;
-const WORKERS_PER_EXTRA_SITE = 600;
-const MAX_SITE_COUNT = 3;
+const WORKERS_PER_EXTRA_SITE = 450;
+const MAX_SITE_COUNT = 5;
 
 /** Returns the dug area below which workerCount workers are crowded. */
 export function getRequiredAreaMm2(architecture: NestArchitecture, workerCount: number): number {

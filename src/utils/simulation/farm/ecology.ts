@@ -1,5 +1,5 @@
 import type { Ecology, Habitat } from '../../../types/farm';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 
 const MOULD_MOISTURE_PCT = 70;
 /** The soil under the mister is this much wetter than the farm's mean. */

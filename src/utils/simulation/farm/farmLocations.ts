@@ -2,7 +2,7 @@ import type { Ant } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
 import type { Room } from '../../../types/farmNest';
 import type { SceneLocation } from '../../../types/scene';
-import { roundTo } from '../math';
+import { roundTo } from '../../math';
 import { computeAntPose, createAntPose } from './antPose';
 import { DAMP_PATCH } from './farmGeometry';
 

@@ -2,7 +2,7 @@ import type { Ant, LoadKind } from '../../../types/ant';
 import type { ManualFoodType } from '../../../types/command';
 import type { Farm, FoodItem, FoodType, Nutrient } from '../../../types/farm';
 import type { Room } from '../../../types/farmNest';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextChance, nextInRange } from '../random/randomStream';
 import { NO_TARGET } from './adults';
 import { FARM_WIDTH_MM, FEEDER_X } from './farmGeometry';
@@ -29,7 +29,7 @@ const DROP_ATTEMPT_COUNT = 12;
 const DISH_CAPACITY_DAYS = 8;
 const MIN_DISH_CAPACITY_UG = 30000;
 /** A trip lasts days on the calendar, so one load stands for the need of this many days shared among the foragers. */
-const FORAGING_CYCLE_DAYS = 9;
+const FORAGING_CYCLE_DAYS = 10;
 /** Loads shrink to nothing as the stores approach this many days of need. */
 const SATIATED_STORE_DAYS = 36;
 const APPETITE_RANGE_DAYS = 10;

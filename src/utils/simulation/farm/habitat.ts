@@ -2,7 +2,7 @@ import type { LightMode } from '../../../types/command';
 import type { Farm, Habitat, HabitatWarning } from '../../../types/farm';
 import type { NumberRange } from '../../../types/simulation';
 import type { Species } from '../../../types/species';
-import { clamp, lerp } from '../math';
+import { clamp, lerp } from '../../math';
 import { getSeasonalWarmth, TICKS_PER_DAY } from '../time/calendar';
 import { killBrood } from './brood';
 

@@ -1,6 +1,6 @@
 import type { PortState } from '../../../types/colony';
 import type { Farm } from '../../../types/farm';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextInRange } from '../random/randomStream';
 import { getDay, getSeason } from '../time/calendar';
 import { isHabitatHarmful } from './habitat';

@@ -1,7 +1,7 @@
 import type { Ant, AntTask, Footing } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
 import type { Room, Route } from '../../../types/farmNest';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextIndex, nextInRange } from '../random/randomStream';
 import { MAX_DELAY_TICKS, scheduleItem } from '../time/timingWheel';
 import { measureMovement } from './antPose';
@@ -16,8 +16,8 @@ const ROOM_SPEED_MM_PER_TICK = 0.7;
 const BOLD_SPEED_RATIO = 1.15;
 /** Rests and unhurried jobs lengthen with the colony between these multiples, and are halfway at this size. */
 const MIN_DURATION_RATIO = 0.3;
-const MAX_DURATION_RATIO = 1.22;
-const HALF_UNHURRIED_WORKER_COUNT = 460;
+const MAX_DURATION_RATIO = 1.55;
+const HALF_UNHURRIED_WORKER_COUNT = 720;
 const SURFACE_MARGIN_MM = 8;
 /** Positions in a room avoid this many outline segments at each end. */
 const ROOM_END_SEGMENT_COUNT = 2;
@@ -26,7 +26,7 @@ const FLOOR_CHANCE = 0.2;
 const POSITION_STEP_COUNT = 1024;
 
 /** Positions are multiples of 0.1 mm, so that a save holds them as integers. */
-function quantize(valueMm: number): number {
+function roundToTenth(valueMm: number): number {
   return ((valueMm * 10 + 0.5) | 0) / 10;
 }
 
@@ -36,8 +36,8 @@ export function setDestination(ant: Ant, route: Route | null, x: number, y: numb
   ant.fromX = ant.toX;
   ant.fromY = ant.toY;
   ant.fromFooting = ant.toFooting;
-  ant.toX = quantize(x);
-  ant.toY = quantize(y);
+  ant.toX = roundToTenth(x);
+  ant.toY = roundToTenth(y);
   ant.toFooting = footing;
   if (route) ant.nodeId = route.endNodeId;
 }

@@ -12,7 +12,7 @@ import { getRequiredAreaMm2 } from './digging';
 import { updateDish } from './foodItems';
 import { workInPlace } from './movement';
 import { createNest } from './nest/createNest';
-import { depositSoil, excavate, retireOldQueenRooms } from './nest/excavation';
+import { depositSoil, excavateSite, retireOldQueenRooms } from './nest/excavation';
 import { indexUsableRooms } from './nest/nestGraph';
 import { hasSpaceToDig, planDigSite } from './nest/planner';
 import { pickSpaciousRoom } from './roomChoice';
@@ -44,7 +44,7 @@ function growNest(nest: FarmNest, areaMm2: number): void {
       planDigSite(nest);
       continue;
     }
-    if (excavate(nest, nest.digSites[0], EXCAVATION_STEP_MM2)) {
+    if (excavateSite(nest, nest.digSites[0], EXCAVATION_STEP_MM2)) {
       retireOldQueenRooms(nest);
       depositSoil(nest, Math.max(0, nest.dugAreaMm2 - nest.mound.depositedMm2));
     }

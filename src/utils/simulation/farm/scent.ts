@@ -14,7 +14,7 @@ const MIN_SCENT = 0.05;
 /** The attraction of an unmarked branch, k in the choice function (k + A)² / ((k + A)² + (k + B)²). */
 const UNMARKED_ATTRACTION = 6;
 
-function evaporate(scent: number, retainedRatio: number): number {
+function getRemainingScent(scent: number, retainedRatio: number): number {
   // Rounding down to thousandths keeps saves short.
   return scent < MIN_SCENT ? 0 : ((scent * retainedRatio * 1000) | 0) / 1000;
 }
@@ -27,9 +27,9 @@ function isFoodItemInUse(item: FoodItem): boolean {
 export function evaporateScent(farm: Farm): void {
   const { tunnels } = farm.nest;
   for (let index = 0; index < tunnels.length; index++) {
-    if (tunnels[index].scent > 0) tunnels[index].scent = evaporate(tunnels[index].scent, RETAINED_RATIO);
+    if (tunnels[index].scent > 0) tunnels[index].scent = getRemainingScent(tunnels[index].scent, RETAINED_RATIO);
   }
-  for (const item of farm.foodItems) item.trailScent = evaporate(item.trailScent, SURFACE_RETAINED_RATIO);
+  for (const item of farm.foodItems) item.trailScent = getRemainingScent(item.trailScent, SURFACE_RETAINED_RATIO);
   farm.foodItems = farm.foodItems.filter(isFoodItemInUse);
 }
 

@@ -1,11 +1,11 @@
 import type { Colony } from '../../../types/colony';
 import type { Farm } from '../../../types/farm';
 import type { StatSample } from '../../../types/records';
+import { roundTo } from '../../math';
 import { createDailyCounters } from '../farm/createFarm';
 import { countRestingWorkers, getFarmPopulation } from '../farm/population';
 import { getStoredUg, MICROGRAMS_PER_GRAM } from '../farm/stores';
 import { createOutdoorSample } from '../island/outdoorSample';
-import { roundTo } from '../math';
 import { getDay } from '../time/calendar';
 
 /** The values for which All is the sum of Farm and Outdoor. */

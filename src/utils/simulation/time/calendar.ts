@@ -1,4 +1,5 @@
 import type { CalendarDate, Season } from '../../../types/simulation';
+import { smoothstep } from '../../math';
 
 export const TICKS_PER_SECOND = 10;
 export const TICKS_PER_DAY = 107;
@@ -38,6 +39,5 @@ export function getSeason(day: number): Season {
 /** Returns a smooth annual curve: 0 on 15 January and 1 in mid-July. day may be fractional. */
 export function getSeasonalWarmth(day: number): number {
   const phase = ((day + RELEASE_DAY_OF_YEAR - MIDWINTER_DAY_OF_YEAR) % DAYS_PER_YEAR) / DAYS_PER_YEAR;
-  const ramp = 1 - Math.abs(2 * phase - 1);
-  return ramp * ramp * (3 - 2 * ramp);
+  return smoothstep(0, 1, 1 - Math.abs(2 * phase - 1));
 }

@@ -1,6 +1,6 @@
 import type { DigSite, FarmNest, PathPoint, Room, Tunnel } from '../../../../types/farmNest';
 import type { Rectangle } from '../../../../types/scene';
-import { getDistance, roundTo } from '../../math';
+import { getDistance, roundTo } from '../../../math';
 import { hashToFloat } from '../../random/hash';
 import { isNearRoom } from './clearance';
 import { logNestChange } from './nestChanges';
@@ -72,7 +72,7 @@ function widenRoom(nest: FarmNest, site: DigSite, room: Room): boolean {
 }
 
 /** Removes areaMm2 of soil from the site. Returns true when that finishes it, and then drops it from the nest. */
-export function excavate(nest: FarmNest, site: DigSite, areaMm2: number): boolean {
+export function excavateSite(nest: FarmNest, site: DigSite, areaMm2: number): boolean {
   site.progressMm2 += areaMm2;
   for (let tunnel = getActiveTunnel(nest, site); tunnel; tunnel = getActiveTunnel(nest, site)) {
     if (!extendTunnel(nest, site, tunnel)) return false;

@@ -1,5 +1,5 @@
 import type { FarmNest, NestNode, PathPoint, Room, RoomRecord, Tunnel } from '../../../../types/farmNest';
-import { getDistance, lerp } from '../../math';
+import { getDistance, lerp } from '../../../math';
 import { hashToFloat } from '../../random/hash';
 import { getRoomPurpose } from './roomLabel';
 import { updateRoomOutline, USABLE_GROWTH_STEP } from './roomShape';

@@ -1,5 +1,5 @@
 import type { FarmNest, PathPoint, Shaft } from '../../../../types/farmNest';
-import { clamp, getDistance, lerp, roundTo } from '../../math';
+import { clamp, getDistance, lerp, roundTo } from '../../../math';
 import { hashToFloat, sampleValueNoise } from '../../random/hash';
 import { nextFloat, nextIndex, nextInRange } from '../../random/randomStream';
 import { FARM_WIDTH_MM } from '../farmGeometry';

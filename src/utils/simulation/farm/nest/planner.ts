@@ -1,5 +1,5 @@
 import type { DigSite, FarmNest, NestNode, PathPoint, Room, RoomPurpose } from '../../../../types/farmNest';
-import { getDistance } from '../../math';
+import { getDistance } from '../../../math';
 import { nextChance, nextInRange, pickItem } from '../../random/randomStream';
 import { GROUND_Y } from '../farmGeometry';
 import { isPathClear } from './clearance';

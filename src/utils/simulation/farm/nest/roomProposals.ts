@@ -1,5 +1,5 @@
 import type { FarmNest, NestNode, PathPoint, Room, RoomPurpose } from '../../../../types/farmNest';
-import { lerp, roundTo } from '../../math';
+import { lerp, roundTo } from '../../../math';
 import { nextChance, nextFloat, nextIndex, nextInRange, pickItem } from '../../random/randomStream';
 import { GROUND_Y } from '../farmGeometry';
 import { hasSpaceForRoom, isPathClear, isRoomClearOf, listPointsAround, OBSTACLE_MARGIN_MM } from './clearance';

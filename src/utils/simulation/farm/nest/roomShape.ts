@@ -1,5 +1,5 @@
 import type { FarmNest, Room } from '../../../../types/farmNest';
-import { clamp, lerp } from '../../math';
+import { clamp, lerp } from '../../../math';
 import { hashToFloat, sampleValueNoise } from '../../random/hash';
 
 export const ROOM_GROWTH_STEP_COUNT = 16;

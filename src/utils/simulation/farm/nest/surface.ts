@@ -1,5 +1,5 @@
 import type { FarmNest } from '../../../../types/farmNest';
-import { clamp, lerp } from '../../math';
+import { clamp, lerp } from '../../../math';
 import { sampleValueNoise } from '../../random/hash';
 import { FARM_WIDTH_MM, GROUND_Y } from '../farmGeometry';
 import { logNestChange } from './nestChanges';

@@ -1,11 +1,11 @@
 import type { Ant, LoadKind } from '../../../../types/ant';
 import type { Farm } from '../../../../types/farm';
 import type { DigSite, Room, Tunnel } from '../../../../types/farmNest';
-import { clamp, getDistance, lerp } from '../../math';
+import { clamp, getDistance, lerp } from '../../../math';
 import { nextChance, nextFloat, nextInRange, pickItem } from '../../random/randomStream';
 import { getCrowdingMm2 } from '../digging';
 import { drawDuration, getRouteTo, setDestination, setMouthDestination, startTask, walkOnSurface } from '../movement';
-import { depositSoil, excavate, getActiveTunnel, retireOldQueenRooms } from '../nest/excavation';
+import { depositSoil, excavateSite, getActiveTunnel, retireOldQueenRooms } from '../nest/excavation';
 import { getRoomCeilingY, getRoomFloorY } from '../nest/roomShape';
 import { startPatrol } from './idle';
 
@@ -96,7 +96,7 @@ export function finishBite(farm: Farm, digger: Ant): void {
   const site = nest.digSites.find(({ id }) => id === digger.targetId);
   if (!site) return;
   const loadMm2 = getLoadMm2(farm, digger);
-  const isFinished = excavate(nest, site, loadMm2);
+  const isFinished = excavateSite(nest, site, loadMm2);
   digger.loadSoilMm2 += loadMm2;
   if (isFinished) reportFinishedSite(farm, site);
   if (digger.caste === 'queen' && digger.loadSoilMm2 < loadMm2 * QUEEN_BITES_PER_LOAD && !isFinished) {

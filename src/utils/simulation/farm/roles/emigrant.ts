@@ -1,6 +1,6 @@
 import type { Ant } from '../../../../types/ant';
 import type { Farm } from '../../../../types/farm';
-import { lerp, roundTo } from '../../math';
+import { lerp, roundTo } from '../../../math';
 import { nextInRange } from '../../random/randomStream';
 import { unscheduleItem } from '../../time/timingWheel';
 import { removeWorker, setRole } from '../adults';

@@ -23,8 +23,9 @@ import { returnToEntrance } from './idle';
 /** The scent at which a lone forager is as likely to search as to follow a trail, by nature. */
 const SEARCH_WEIGHTS: Record<AntNature, number> = { bold: 0.3, calm: 0.3, curious: 0.9, steady: 0.1 };
 const FORAGERS_PER_SEARCH_WEIGHT = 4;
-const SEARCH_STEP_MM = 130;
-const KEEP_SEARCHING_CHANCE = 0.7;
+const SEARCH_STEP_MM = { min: 45, max: 140 };
+const SEARCH_SPEED_RATIO = 0.7;
+const KEEP_SEARCHING_CHANCE = 0.6;
 /** A scout smells food from this far. Offered food smells stronger than the dish. */
 const DISH_SMELL_RANGE_MM = 45;
 const OFFERING_SMELL_RANGE_MM = 110;
@@ -76,10 +77,11 @@ function smellFood(farm: Farm, ant: Ant, rangeRatio: number): FoodItem | null {
 
 function startSearch(farm: Farm, ant: Ant): void {
   setRole(farm, ant, 'scout');
-  const x = ant.toX + nextInRange(farm.random, -SEARCH_STEP_MM, SEARCH_STEP_MM);
+  const stepMm = nextInRange(farm.random, SEARCH_STEP_MM.min, SEARCH_STEP_MM.max);
+  const x = ant.toX + (nextChance(farm.random, 0.5) ? stepMm : -stepMm);
   // She turns back at the glass.
   const reflectedX = x < 0 ? -x : x > FARM_WIDTH_MM ? 2 * FARM_WIDTH_MM - x : x;
-  walkOnSurface(farm, ant, 'search', reflectedX, drawDuration(farm, 2, 12), 0.8);
+  walkOnSurface(farm, ant, 'search', reflectedX, drawDuration(farm, 2, 20), SEARCH_SPEED_RATIO);
 }
 
 export function finishLeavingNest(farm: Farm, ant: Ant): void {

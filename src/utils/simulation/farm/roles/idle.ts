@@ -15,7 +15,7 @@ import { createRoute } from '../nest/routePath';
 import { getWanderRoute, WANDER_VARIANT_COUNT } from '../nest/wanderRoutes';
 import { pickSpaciousRoom } from '../roomChoice';
 
-const REST_TICKS = { min: 210, max: 510 };
+const REST_TICKS = { min: 195, max: 475 };
 const CALM_REST_RATIO = 1.3;
 const GROOM_CHANCE = 0.06;
 const MEET_CHANCE = 0.06;
@@ -57,7 +57,7 @@ function wanderToRoom(farm: Farm, ant: Ant, task: AntTask, workTicks: number): v
 }
 
 export function startPatrol(farm: Farm, ant: Ant, task: 'patrol' | 'inspectWalls' = 'patrol'): void {
-  wanderToRoom(farm, ant, task, drawUnhurriedDuration(farm, 30, 140));
+  wanderToRoom(farm, ant, task, drawUnhurriedDuration(farm, 50, 190));
 }
 
 /** The ant must be on the surface. */

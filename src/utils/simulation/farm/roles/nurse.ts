@@ -46,7 +46,7 @@ function startBroodCare(farm: Farm, nurse: Ant, room: Room): void {
   } else {
     const { egg, larva, pupa } = room.broodCounts;
     const isStaying = egg + larva + pupa > 0 && nextChance(farm.random, STAY_WITH_BROOD_CHANCE);
-    walkToRoom(farm, nurse, 'tendBrood', isStaying ? room : broodRoom, drawUnhurriedDuration(farm, 80, 260));
+    walkToRoom(farm, nurse, 'tendBrood', isStaying ? room : broodRoom, drawUnhurriedDuration(farm, 110, 330));
   }
 }
 
@@ -57,7 +57,7 @@ export function startNursing(farm: Farm, nurse: Ant, room: Room): void {
     walkToRoom(farm, nurse, 'attendQueen', getQueenRoom(farm), drawUnhurriedDuration(farm, 120, 320));
   } else if (fungus.length > 0 && draw > 1 - GARDENING_CHANCE) {
     const garden = room.type === 'fungus' ? room : pickSpaciousRoom(farm, fungus);
-    walkToRoom(farm, nurse, 'tendFungus', garden, drawUnhurriedDuration(farm, 80, 260));
+    walkToRoom(farm, nurse, 'tendFungus', garden, drawUnhurriedDuration(farm, 110, 330));
   } else if (farm.brood.length > 0) {
     startBroodCare(farm, nurse, room);
   } else {

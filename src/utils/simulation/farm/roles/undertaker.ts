@@ -1,6 +1,6 @@
 import type { Ant } from '../../../../types/ant';
 import type { Farm } from '../../../../types/farm';
-import { roundTo } from '../../math';
+import { roundTo } from '../../../math';
 import { nextChance, pickItem } from '../../random/randomStream';
 import { TICKS_PER_DAY } from '../../time/calendar';
 import { removeWorker } from '../adults';
