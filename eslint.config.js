@@ -7,7 +7,7 @@ const importZones = [
   { target: './src/hooks', from: './src/components' },
   { target: './src/utils', from: ['./src/components', './src/hooks'] },
   { target: './src/types', from: ['./src/components', './src/hooks', './src/utils'] },
-  { target: './src/utils/simulation', from: './src/utils', except: ['./simulation', './format'] },
+  { target: './src/utils/simulation', from: './src/utils', except: ['./simulation', './format', './math.ts'] },
 ];
 
 const missingOnHermes = [
@@ -70,13 +70,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/utils/simulation/**', 'src/utils/format/**'],
+    files: ['src/utils/simulation/**', 'src/utils/format/**', 'src/utils/math.ts'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', '@shopify/*', 'zustand*'] }],
     },
   },
   {
-    files: ['src/utils/simulation/**'],
+    files: ['src/utils/simulation/**', 'src/utils/math.ts'],
     rules: {
       'no-restricted-properties': ['error', ...missingOnHermes, ...engineDependentMath],
       'no-restricted-globals': ['error', 'crypto', 'WebAssembly', 'Date', 'performance', 'setTimeout'],

@@ -8,9 +8,10 @@ import { parseScenario, serializeScenario } from './scenarioFormat';
 
 const CACHE_DIRECTORY = path.resolve(__dirname, '../.cache/scenarios');
 const SOURCE_DIRECTORIES = [path.resolve(__dirname, '../../src/utils/simulation'), __dirname];
+const MATH_PATH = path.resolve(__dirname, '../../src/utils/math.ts');
 
 function hashSources(): string {
-  const hash = createHash('sha1');
+  const hash = createHash('sha1').update(readFileSync(MATH_PATH));
   for (const directory of SOURCE_DIRECTORIES) {
     const fileNames = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((name) =>
       name.endsWith('.ts'),

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import Joi from 'joi';
 
 import type { Command } from '../../src/types/command';
+import { MANUAL_FOOD_TYPES } from '../../src/utils/simulation/farm/foodItems';
+import { LIGHT_MODES } from '../../src/utils/simulation/farm/habitat';
 
 /** command is applied just after the sample of day. */
 export interface TimedCommand {
@@ -15,12 +17,12 @@ const POINT_FIELDS = { x: Joi.number(), y: Joi.number() };
 
 // The simulation checks the ranges; these schemas check the names and types of the fields.
 const COMMAND_FIELDS: Record<Command['type'], Joi.SchemaMap> = {
-  setLight: { mode: Joi.valid('bright', 'soft', 'off'), color: Joi.string(), brightness: Joi.number() },
+  setLight: { mode: Joi.valid(...LIGHT_MODES), color: Joi.string(), brightness: Joi.number() },
   setMisterAuto: TOGGLE_FIELDS,
   mistFarm: {},
   setHeatMat: { ...TOGGLE_FIELDS, targetC: Joi.number() },
   setAutoFeeder: TOGGLE_FIELDS,
-  addFood: { foodType: Joi.valid('seeds', 'sugar', 'fly', 'cricket') },
+  addFood: { foodType: Joi.valid(...MANUAL_FOOD_TYPES) },
   setPortState: { portState: Joi.valid('decided_contained', 'open') },
   triggerLightning: POINT_FIELDS,
   triggerDownpour: POINT_FIELDS,

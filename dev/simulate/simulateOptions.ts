@@ -2,12 +2,11 @@ import { parseArgs } from 'node:util';
 
 import type { SoilId, Speed } from '../../src/types/colony';
 import type { SpeciesId } from '../../src/types/species';
+import { SOIL_IDS, SPEEDS } from '../../src/utils/simulation/colony/colonyValues';
 import { SPECIES_IDS } from '../../src/utils/simulation/species/speciesCatalog';
 import { validateSeed } from '../../src/utils/validation/colonyForm';
 import { readCommandFile, type TimedCommand } from './commandFile';
 
-const SOIL_IDS: SoilId[] = ['loam', 'sand', 'red_clay', 'chalk', 'peat', 'volcanic'];
-const SPEEDS: Speed[] = [1, 2, 5, 10, 25];
 const PORT_ANSWERS = ['contained', 'open'] as const;
 const MAX_DAY_COUNT = 36_500;
 const OPTION_NAMES = ['species', 'seed', 'days', 'soil', 'port', 'commands', 'reload-interval', 'speed'];

@@ -2,6 +2,7 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { AntModel, AntPlacement, Solid, Vector2 } from '../../src/types/antModel';
 import type { Graphics } from '../../src/types/graphics';
+import { toRadians } from '../../src/utils/math';
 import { type AntStyle, createAntPainter } from '../../src/utils/rendering/ant/antPainter';
 import { getSolidPolygon } from '../../src/utils/rendering/ant/model/outline';
 import { OUTLINES } from '../../src/utils/rendering/ant/model/shapes';
@@ -13,7 +14,6 @@ import {
 } from '../../src/utils/rendering/ant/solidPainter';
 import { type Placement, renderImage, withTransform } from '../../src/utils/rendering/common/canvas';
 import { type DrawingScope, type PaintOptions, withDrawingScope } from '../../src/utils/rendering/common/drawingScope';
-import { toRadians } from '../../src/utils/rendering/common/math';
 
 export interface ArtContext extends DrawingScope {
   canvas: SkCanvas;

@@ -1,6 +1,6 @@
 import type { Rectangle } from '../../src/types/scene';
+import { TAU } from '../../src/utils/math';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
-import { TAU } from '../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { withDrawingScope } from '../../src/utils/rendering/common/drawingScope';
 import type { ArtContext } from './artwork';

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
+import { lerp } from '../../src/utils/math';
 import { renderImage } from '../../src/utils/rendering/common/canvas';
 import {
   type DrawingScope,
@@ -8,7 +9,6 @@ import {
   type Point,
   withDrawingScope,
 } from '../../src/utils/rendering/common/drawingScope';
-import { lerp } from '../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 
 type Fill = string | SkShader;

@@ -4,9 +4,9 @@ import type { Colony, SoilId } from '../../src/types/colony';
 import type { Graphics } from '../../src/types/graphics';
 import { renderImage } from '../../src/utils/rendering/common/canvas';
 import { createFarmRenderer } from '../../src/utils/rendering/farm/createFarmRenderer';
-import { SOIL_PALETTES } from '../../src/utils/rendering/farm/soilPalettes';
 import { createStillFrame } from '../../src/utils/rendering/stillFrame';
 import { advanceColony } from '../../src/utils/simulation/colony/advanceColony';
+import { SOIL_IDS } from '../../src/utils/simulation/colony/colonyValues';
 import { createColony } from '../../src/utils/simulation/colony/createColony';
 import { writeImageAsset } from '../assetFiles';
 
@@ -50,7 +50,7 @@ function renderFoundingQueen(graphics: Graphics): Promise<SkImage> {
 
 /** Writes the soil swatches of the New colony screen and the picture of the empty colony list. */
 export async function writeFarmPictures(graphics: Graphics): Promise<void> {
-  for (const soilId of Object.keys(SOIL_PALETTES) as SoilId[]) {
+  for (const soilId of SOIL_IDS) {
     writeImageAsset(
       graphics,
       `farm/soil-swatch-${soilId}.webp`,

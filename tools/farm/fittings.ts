@@ -1,7 +1,7 @@
 import type { SkShader } from '@shopify/react-native-skia';
 
+import { TAU } from '../../src/utils/math';
 import { withTransform } from '../../src/utils/rendering/common/canvas';
-import { TAU } from '../../src/utils/rendering/common/math';
 import type { ArtContext } from './artContext';
 
 const BRASS_COLORS = ['#5a3a14', '#f8dc94', '#c8923c', '#6c4618', '#a87830'];

@@ -2,8 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createNoise2D } from 'simplex-noise';
 
 import type { Graphics } from '../../src/types/graphics';
+import { clamp, lerp, smoothstep } from '../../src/utils/math';
 import { parseHexColor } from '../../src/utils/rendering/common/color';
-import { clamp, lerp, smoothstep } from '../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { createPixelImage, type Rgba } from './pixelImage';
 

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createNoise4D } from 'simplex-noise';
 
 import type { Graphics } from '../../src/types/graphics';
-import { TAU } from '../../src/utils/rendering/common/math';
+import { TAU } from '../../src/utils/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { NOISE_TILE_MM } from '../../src/utils/rendering/farm/textureLayout';
 import { createPixelImage, type Rgba } from './pixelImage';

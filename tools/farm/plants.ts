@@ -1,7 +1,7 @@
+import { clamp, lerp, TAU } from '../../src/utils/math';
 import { withTransform } from '../../src/utils/rendering/common/canvas';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
 import type { Point } from '../../src/utils/rendering/common/drawingScope';
-import { clamp, lerp, TAU } from '../../src/utils/rendering/common/math';
 import type { ArtContext } from './artContext';
 
 const BLADE_COLORS = ['#2c4418', '#7ca040', '#dce68c'];

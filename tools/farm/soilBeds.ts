@@ -2,8 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createNoise2D } from 'simplex-noise';
 
 import type { Graphics } from '../../src/types/graphics';
+import { lerp, smoothstep } from '../../src/utils/math';
 import { parseHexColor } from '../../src/utils/rendering/common/color';
-import { lerp, smoothstep } from '../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import type { SoilPalette } from '../../src/utils/rendering/farm/soilPalettes';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../../src/utils/simulation/farm/farmGeometry';

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createNoise2D } from 'simplex-noise';
 
 import type { Graphics } from '../../src/types/graphics';
-import { clamp, lerp, smoothstep, TAU } from '../../src/utils/rendering/common/math';
+import { clamp, lerp, smoothstep, TAU } from '../../src/utils/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { createPixelImage, type Rgba } from './pixelImage';
 

@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
+import { lerp, TAU } from '../../src/utils/math';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
-import { lerp, TAU } from '../../src/utils/rendering/common/math';
 import { GRAIN_TILE_MM, GRAIN_TILE_PX, THATCH_TILE_MM } from '../../src/utils/rendering/farm/textureLayout';
 import { renderArt } from './artContext';
 import { createStoneSheet } from './stones';

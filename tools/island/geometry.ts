@@ -1,10 +1,10 @@
 import { createNoise2D } from 'simplex-noise';
 
-import { lerp, TAU } from '../../src/utils/rendering/common/math';
+import { lerp, TAU } from '../../src/utils/math';
+import type { Rgb } from '../../src/utils/rendering/common/color';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 
 export type Point = [x: number, y: number];
-export type Rgb = [red: number, green: number, blue: number];
 /** Returns a uniform value in [min, max); the default range is [0, 1). */
 export type Random = (min?: number, max?: number) => number;
 /** Returns a value in about [-1, 1]. Each channel is an independent pattern. */
@@ -13,8 +13,6 @@ export type FractalNoise = (x: number, y: number, wavelength: number, octaveCoun
 export const ORIGIN: Point = [0, 0];
 /** The direction in which shadows fall, in radians. */
 export const SHADOW_ANGLE = 0.82;
-/** Successive multiples of this angle fill a disc evenly. */
-export const GOLDEN_ANGLE = 2.39996;
 
 export function createRandom(seed: number): Random {
   const getFraction = createArtRandom(seed);
@@ -48,10 +46,6 @@ export function mixPoints(start: Point, end: Point, fraction: number): Point {
 
 export function samplePointInDisc(random: Random, radius: number, center = ORIGIN): Point {
   return offsetPoint(center, random(0, TAU), Math.sqrt(random()) * radius);
-}
-
-export function mixColors(start: Rgb, end: Rgb, fraction: number): Rgb {
-  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction), lerp(start[2], end[2], fraction)];
 }
 
 export function scaleColor([red, green, blue]: Rgb, factor: number): Rgb {

@@ -1,9 +1,10 @@
 import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 
+import { clamp, toDegrees } from '../../src/utils/math';
 import { withTransform } from '../../src/utils/rendering/common/canvas';
+import { formatHexChannel, type Rgb } from '../../src/utils/rendering/common/color';
 import { withDrawingScope, type DrawingScope } from '../../src/utils/rendering/common/drawingScope';
-import { clamp, toDegrees } from '../../src/utils/rendering/common/math';
-import { ORIGIN, type Point, type Rgb } from './geometry';
+import { ORIGIN, type Point } from './geometry';
 
 /** #RRGGBB, #RRGGBBAA or channels in [0, 1]. */
 type Color = string | Rgb;
@@ -94,6 +95,5 @@ function convertToSvgPath(points: string | Point[]): string {
 
 function convertToHex(color: Color): string {
   if (typeof color === 'string') return color;
-  const bytes = color.map((value) => Math.round(clamp(value, 0, 1) * 255));
-  return `#${Buffer.from(bytes).toString('hex')}`;
+  return `#${color.map((channel) => formatHexChannel(clamp(channel, 0, 1))).join('')}`;
 }

@@ -1,7 +1,8 @@
 import { createNoise4D } from 'simplex-noise';
 
-import { clamp, TAU } from '../../src/utils/rendering/common/math';
-import { createRandom, offsetPoint, ORIGIN, samplePointInDisc, type Point, type Random, type Rgb } from './geometry';
+import { clamp, TAU } from '../../src/utils/math';
+import type { Rgb } from '../../src/utils/rendering/common/color';
+import { createRandom, offsetPoint, ORIGIN, samplePointInDisc, type Point, type Random } from './geometry';
 import { createOpaqueBitmap, halveBitmap, type Bitmap } from './relief/bitmap';
 import { addEllipsoid, addSurface, createRelief, type Relief } from './relief/relief';
 import { shadeRelief } from './relief/shading';

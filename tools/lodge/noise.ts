@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
-import { lerp, smoothstep } from '../../src/utils/rendering/common/math';
+import { lerp, smoothstep } from '../../src/utils/math';
 import { hashToFloat } from '../../src/utils/simulation/random/hash';
 import { createPixelImage } from '../farm/pixelImage';
 

@@ -1,8 +1,9 @@
 import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
 
 import type { Rectangle } from '../../src/types/scene';
+import { toDegrees } from '../../src/utils/math';
 import { type Placement, withTransform } from '../../src/utils/rendering/common/canvas';
-import { mixHexColors, parseHexColor } from '../../src/utils/rendering/common/color';
+import { formatHexChannel, mixHexColors, parseHexColor } from '../../src/utils/rendering/common/color';
 import type { DrawingScope, PaintOptions, Point } from '../../src/utils/rendering/common/drawingScope';
 import { createTextPainter } from '../../src/utils/rendering/text/textPainter';
 import type { Materials } from './materials';
@@ -51,15 +52,6 @@ export interface Painter {
   withClip(shape: string | Rectangle, draw: () => void): void;
 }
 
-function addAlpha(color: string, alpha: number): string {
-  return (
-    color +
-    Math.round(alpha * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
-}
-
 /** Multiplies the channels of color by gain. The result must not exceed white. */
 export function scaleColor(color: string, gain: number): string {
   return mixHexColors('#000000', color, Math.min(gain, 1 / Math.max(...parseHexColor(color))));
@@ -86,12 +78,12 @@ export function createPainter(canvas: SkCanvas, scope: DrawingScope, materials: 
       canvas.drawLine(x0, y0, x1, y1, createPaint(fill, { ...options, strokeWidth })),
     drawTaper: ([x, y], [endX, endY], radius, fill) => {
       const length = Math.hypot(endX - x, endY - y);
-      const degrees = (Math.atan2(endY - y, endX - x) * 180) / Math.PI;
+      const degrees = toDegrees(Math.atan2(endY - y, endX - x));
       const outline = `M0 ${-radius}Q${length * 0.6} ${-radius * 1.2} ${length} 0Q${length * 0.6} ${radius * 1.2} 0 ${radius}Z`;
       withTransform(canvas, { x, y, degrees }, () => painter.drawPath(outline, fill));
     },
     drawGlow: (x, y, radius, color, alpha) => {
-      const colors = [1, 0.62, 0.26, 0.07, 0].map((gain) => addAlpha(color, alpha * gain));
+      const colors = [1, 0.62, 0.26, 0.07, 0].map((gain) => color + formatHexChannel(alpha * gain));
       painter.drawCircle(x, y, radius, painter.createRadial(x, y, radius, colors));
     },
     drawLabel: (text, x, baselineY, size, color, family = 'serif') =>

@@ -1,4 +1,4 @@
-import { lerp } from '../../src/utils/rendering/common/math';
+import { lerp } from '../../src/utils/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { DESK_TILE, WALL_TILE } from '../../src/utils/rendering/lodge/artLayout';
 import { type Painter, scaleColor } from './painter';

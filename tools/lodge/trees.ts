@@ -1,6 +1,6 @@
+import { lerp, TAU } from '../../src/utils/math';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
 import type { Point } from '../../src/utils/rendering/common/drawingScope';
-import { lerp, TAU } from '../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import {
   CONIFER_VARIANT_COUNT,

@@ -1,12 +1,12 @@
 import type { Ant, AntPose } from '../../../src/types/ant';
 import type { Colony } from '../../../src/types/colony';
 import type { FarmNest, Room } from '../../../src/types/farmNest';
+import { getDistance } from '../../../src/utils/math';
 import { advanceColony } from '../../../src/utils/simulation/colony/advanceColony';
 import { computeAntPose, createAntPose } from '../../../src/utils/simulation/farm/antPose';
 import { getRoomCeilingY, getRoomFloorY } from '../../../src/utils/simulation/farm/nest/roomShape';
 import { getShortestRoute } from '../../../src/utils/simulation/farm/nest/routes';
 import { getSurfaceY } from '../../../src/utils/simulation/farm/nest/surface';
-import { getDistance } from '../../../src/utils/simulation/math';
 import { TICKS_PER_SECOND } from '../../../src/utils/simulation/time/calendar';
 
 /** Less than the width of the lip that is drawn around every cavity. */

@@ -5,6 +5,7 @@ import { useColonyValue, useRunnerStatus } from '../../hooks/useColonyValue';
 import { useLayout } from '../../hooks/useLayout';
 import type { Speed } from '../../types/colony';
 import { closePanel } from '../../utils/runner/colonyViewStore';
+import { SPEEDS } from '../../utils/simulation/colony/colonyValues';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +16,6 @@ import { hasRoomInHeader, ScentToggleRow } from './ScentToggle';
 
 type SpeedChoice = Speed | 'pause';
 
-const SPEEDS: Speed[] = [1, 2, 5, 10, 25];
 const SEGMENTS: Segment<SpeedChoice>[] = [
   { value: 'pause', label: 'Pause' },
   ...SPEEDS.map((speed) => ({ value: speed, label: `${speed}×` })),

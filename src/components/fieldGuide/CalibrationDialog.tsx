@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { BANK_CARD_SHORT_EDGE_MM, POINTS_PER_MM_RANGE } from '../../utils/fieldGuide/trueSize';
-import { clamp } from '../../utils/rendering/common/math';
+import { clamp } from '../../utils/math';
 import { updateSettings } from '../../utils/settings/settingsStore';
 import { Dialog } from '../layout/Dialog';
 import { AppText } from '../ui/AppText';

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 import type { NumberRange } from '../../types/simulation';
 import type { TextColor } from '../../types/theme';
-import { clamp } from '../../utils/simulation/math';
+import { clamp } from '../../utils/math';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { clamp } from '../../utils/simulation/math';
+import { clamp } from '../../utils/math';
 import { DISABLED_OPACITY } from './Touchable';
 
 interface SliderProps {

@@ -1,5 +1,5 @@
 import type { LoopId, SoundChannel, SoundMix, SoundPlayer } from '../../types/audio';
-import { clamp } from '../rendering/common/math';
+import { clamp } from '../math';
 
 export interface LoopMixer {
   /** Fades the loudest loops towards targetVolumes, and every other loop out. */

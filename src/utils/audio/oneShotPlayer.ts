@@ -1,5 +1,5 @@
 import type { OneShotId, SoundMix, SoundPlayer } from '../../types/audio';
-import { lerp } from '../rendering/common/math';
+import { lerp } from '../math';
 
 export interface OneShotPlayer {
   /** Plays a sound that something on screen causes. It replaces the previous one. */

@@ -1,6 +1,6 @@
 import type { LoopId, SoundMix, SoundPlace, SoundScene } from '../../types/audio';
 import type { Settings } from '../../types/settings';
-import { lerp, smoothstep } from '../rendering/common/math';
+import { lerp, smoothstep } from '../math';
 
 export type SoundSettings = Pick<Settings, 'ambientVolume' | 'radioVolume' | 'isRadioOn' | 'isLoudspeakerOn'>;
 

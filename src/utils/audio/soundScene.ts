@@ -4,7 +4,7 @@ import type { ColonyViewState } from '../../types/colonyView';
 import type { Farm } from '../../types/farm';
 import type { Island } from '../../types/island';
 import type { Biome, IslandPoint, Terrain } from '../../types/terrain';
-import { smoothstep } from '../rendering/common/math';
+import { smoothstep } from '../math';
 import {
   BIOMES,
   getCellCenter,

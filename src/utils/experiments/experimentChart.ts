@@ -1,6 +1,6 @@
 import type { ChartData, ChartSeries } from '../../types/chart';
 import type { ExperimentGroup, ExperimentMetric, ExperimentResult } from '../../types/experiment';
-import { roundTo } from '../simulation/math';
+import { roundTo } from '../math';
 import { GROUP_STYLES, GROUPS } from './experimentGroups';
 import { summarizeGroup } from './experimentStatistics';
 import { formatCondition, METRIC_TEXTS } from './experimentText';

@@ -7,12 +7,12 @@ import type {
   ExperimentProgress,
   ExperimentSeries,
 } from '../../types/experiment';
+import { roundTo } from '../math';
 import { advanceColony } from '../simulation/colony/advanceColony';
 import { applyCommand } from '../simulation/colony/applyCommand';
 import { createColonySnapshot, restoreColony } from '../simulation/colony/colonySnapshot';
 import { reseedColony } from '../simulation/colony/createColony';
 import { getStoreLevels } from '../simulation/farm/stores';
-import { roundTo } from '../simulation/math';
 import { TICKS_PER_DAY } from '../simulation/time/calendar';
 import { countSimulatedDays, toCommand } from './experimentDesign';
 

@@ -1,9 +1,9 @@
 import type { AntNature, AntRole, Caste } from '../../types/ant';
 import type { Colony } from '../../types/colony';
 import type { RecordScope } from '../../types/records';
+import { roundTo } from '../math';
 import { describeAnt } from '../simulation/colony/antQueries';
 import { PLAYER_FACTION_ID } from '../simulation/island/nests';
-import { roundTo } from '../simulation/math';
 import { getDay } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
 

@@ -1,9 +1,9 @@
 import type { Colony } from '../../types/colony';
 import type { OutdoorNest } from '../../types/island';
 import type { RecordScope } from '../../types/records';
+import { roundTo } from '../math';
 import { getFarmPopulation } from '../simulation/farm/population';
 import { FARM_NEST_ID, getNestPopulation } from '../simulation/island/nests';
-import { roundTo } from '../simulation/math';
 import { getDay } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
 

@@ -1,6 +1,6 @@
 import type { FieldNote, WeatherEvent } from '../../types/records';
 import { formatDate } from '../format/formatDate';
-import { roundTo } from '../simulation/math';
+import { roundTo } from '../math';
 import { getDay, TICKS_PER_SECOND } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
 

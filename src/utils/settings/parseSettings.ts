@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import type { Settings } from '../../types/settings';
+import { TRACKS } from '../audio/tracks';
 
 export const DEFAULT_SETTINGS: Settings = {
   look: 'glass',
@@ -21,7 +22,7 @@ const VALUE_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   radioVolume: Joi.number().min(0).max(1),
   isRadioOn: Joi.boolean(),
   isLoudspeakerOn: Joi.boolean(),
-  trackIndex: Joi.number().integer().min(0).max(7),
+  trackIndex: Joi.number().integer().min(0).less(TRACKS.length),
   shownHintIds: Joi.array().items(Joi.string()),
   pointsPerMm: Joi.number().min(1).max(20).allow(null),
 };

@@ -1,5 +1,6 @@
 import type { SkyMode } from '../../types/settings';
 import type { SkyState } from '../../types/sky';
+import { clamp } from '../math';
 
 const SLOW_DAY_MS = 12 * 60 * 1000;
 const TIME_LAPSE_DAY_MS = SLOW_DAY_MS / 25;
@@ -29,7 +30,7 @@ function getDayFraction(mode: SkyMode, nowMs: number): number {
 export function getSkyState(mode: SkyMode, nowMs: number): SkyState {
   const dayFraction = getDayFraction(mode, nowMs);
   const sunElevation = (SUN_ARC_OFFSET - Math.cos(dayFraction * 2 * Math.PI)) / (1 + SUN_ARC_OFFSET);
-  const transition = Math.max(-1, Math.min(1, sunElevation / TWILIGHT_ELEVATION));
+  const transition = clamp(sunElevation / TWILIGHT_ELEVATION, -1, 1);
   return {
     dayFraction,
     sunElevation,

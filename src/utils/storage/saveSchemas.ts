@@ -1,6 +1,8 @@
 import Joi from 'joi';
 
 import type { ColonySnapshot } from '../../types/colonySnapshot';
+import { COLONY_PHASES, PORT_STATES, SOIL_IDS, SPEEDS } from '../simulation/colony/colonyValues';
+import { LIGHT_MODES } from '../simulation/farm/habitat';
 import { SPECIES_IDS } from '../simulation/species/speciesCatalog';
 
 const VALIDATION_OPTIONS: Joi.ValidationOptions = { allowUnknown: true, convert: false, presence: 'required' };
@@ -13,19 +15,19 @@ const HEADER_SCHEMA = Joi.object({
   id: Joi.string(),
   name: Joi.string(),
   speciesId: Joi.valid(...SPECIES_IDS),
-  soilId: Joi.valid('loam', 'sand', 'red_clay', 'chalk', 'peat', 'volcanic'),
+  soilId: Joi.valid(...SOIL_IDS),
   seed: Joi.string().pattern(/^-?\d{1,19}$/),
   createdAt: Joi.string(),
   tick: COUNT,
-  speed: Joi.valid(1, 2, 5, 10, 25),
-  portState: Joi.valid('closed', 'decided_contained', 'open'),
-  phase: Joi.valid('founding', 'growing', 'full', 'expanding'),
+  speed: Joi.valid(...SPEEDS),
+  portState: Joi.valid(...PORT_STATES),
+  phase: Joi.valid(...COLONY_PHASES),
   population: COUNT,
 });
 
 const SNAPSHOT_SCHEMA = Joi.object({
   habitat: Joi.object({
-    lightMode: Joi.valid('bright', 'soft', 'off'),
+    lightMode: Joi.valid(...LIGHT_MODES),
     lightColor: Joi.string(),
     brightness: AMOUNT,
     misterAuto: Joi.boolean(),

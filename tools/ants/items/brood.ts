@@ -22,7 +22,7 @@ export const PALE_STYLE = {
   rimIntensity: 0.4,
   hairColor: '#FFF6E0',
 };
-export const GOLDEN_ANGLE = 2.4;
+export const SPIRAL_STEP_ANGLE = 2.4;
 
 const LARVA_OUTLINE = createSplineOutline(
   '0 0.05, 0.05 0.62, 0.25 1, 0.55 0.98, 0.8 0.6, 0.96 -0.05, 1 -0.6, 0.94 -0.88, 0.84 -0.6, 0.68 -0.45, 0.45 -0.68, 0.2 -0.78, 0.05 -0.5',
@@ -49,7 +49,7 @@ export function drawEggClump(context: ArtContext): void {
   const count = 22;
   const eggs = Array.from({ length: count }, (_, index) => {
     const radius = 7.4 * Math.sqrt(count - index - 0.8);
-    const angle = index * GOLDEN_ANGLE;
+    const angle = index * SPIRAL_STEP_ANGLE;
     return createEgg(
       [Math.cos(angle) * radius, Math.sin(angle) * radius * 0.85, random() * 180, 21, 6.5],
       0.66 + (0.3 * index) / count,

@@ -3,7 +3,7 @@ import { OUTLINES } from '../../../src/utils/rendering/ant/model/shapes';
 import { createWingPainter } from '../../../src/utils/rendering/ant/wingPainter';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { type ArtContext, createSegment, createSolid, drawSolids } from '../artwork';
-import { GOLDEN_ANGLE } from './brood';
+import { SPIRAL_STEP_ANGLE } from './brood';
 import { CAPSULE_OUTLINE, GRAIN_OUTLINE } from './outlines';
 
 const CRUMB_COUNT = 26;
@@ -13,7 +13,7 @@ function drawCrumbClump(context: ArtContext, colors: string[], outline: Outline,
   const random = createArtRandom(9);
   const crumbs = Array.from({ length: CRUMB_COUNT }, (_, index) => {
     const radius = 1.8 * Math.sqrt(CRUMB_COUNT - 1 - index);
-    const angle = index * GOLDEN_ANGLE;
+    const angle = index * SPIRAL_STEP_ANGLE;
     return createSolid(
       [
         Math.cos(angle) * radius,

@@ -1,5 +1,5 @@
+import { TAU } from '../../../src/utils/math';
 import { formatHair } from '../../../src/utils/rendering/ant/hairs';
-import { TAU } from '../../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { compileShader } from '../../../src/utils/rendering/common/shader';
 import { type ArtContext, drawSvgPath } from '../artwork';

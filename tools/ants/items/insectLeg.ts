@@ -1,7 +1,7 @@
 import type { Solid, Vector2 } from '../../../src/types/antModel';
+import { lerp } from '../../../src/utils/math';
 import { parsePoints } from '../../../src/utils/rendering/ant/model/outline';
 import { OUTLINES } from '../../../src/utils/rendering/ant/model/shapes';
-import { lerp } from '../../../src/utils/rendering/common/math';
 import { createSegment, type SolidOptions } from '../artwork';
 
 const TARSOMERE_SPANS = parsePoints('-0.03 0.42, 0.39 0.64, 0.61 0.82, 0.79 1');

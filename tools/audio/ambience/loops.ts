@@ -1,5 +1,5 @@
 import type { LoopId } from '../../../src/types/audio';
-import { lerp, smoothstep, TAU } from '../../../src/utils/rendering/common/math';
+import { lerp, smoothstep, TAU } from '../../../src/utils/math';
 import {
   addReverb,
   addSound,

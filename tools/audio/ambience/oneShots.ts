@@ -1,5 +1,5 @@
 import type { OneShotId } from '../../../src/types/audio';
-import { lerp, smoothstep } from '../../../src/utils/rendering/common/math';
+import { lerp, smoothstep } from '../../../src/utils/math';
 import {
   addReverb,
   addSound,

@@ -1,4 +1,4 @@
-import { lerp, smoothstep } from '../../../src/utils/rendering/common/math';
+import { lerp, smoothstep } from '../../../src/utils/math';
 
 // Every operation treats a signal as circular, so a loop built from them has no seam.
 

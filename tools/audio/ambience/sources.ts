@@ -1,4 +1,4 @@
-import { lerp, smoothstep, TAU } from '../../../src/utils/rendering/common/math';
+import { lerp, smoothstep, TAU } from '../../../src/utils/math';
 import {
   addSound,
   createNoise,

@@ -1,4 +1,4 @@
-import { clamp, smoothstep } from '../../../src/utils/rendering/common/math';
+import { clamp, smoothstep } from '../../../src/utils/math';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { arrangeSection, type WrittenNote } from './arrangement';
 import type { Instrument, Score, Section } from './score';

@@ -1,5 +1,6 @@
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
-import { createFractalNoise, mixColors, offsetPoint, scaleColor, type Point, type Random } from '../geometry';
+import { smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors } from '../../../src/utils/rendering/common/color';
+import { createFractalNoise, offsetPoint, scaleColor, type Point, type Random } from '../geometry';
 import { blurField, type Bitmap } from '../relief/bitmap';
 import { addEllipsoid, type Relief } from '../relief/relief';
 

@@ -1,5 +1,6 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
-import { offsetPoint, ORIGIN, scaleColor, type Point, type Random, type Rgb } from '../geometry';
+import { TAU } from '../../../src/utils/math';
+import type { Rgb } from '../../../src/utils/rendering/common/color';
+import { offsetPoint, ORIGIN, scaleColor, type Point, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import { paintAntGlyph } from './markers';
 

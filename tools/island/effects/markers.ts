@@ -1,4 +1,4 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
+import { TAU } from '../../../src/utils/math';
 import { PLAYER_COLORS, RIVAL_COLORS, type TeamColors } from '../../../src/utils/rendering/island/mapColors';
 import { ORIGIN } from '../geometry';
 import type { Painter } from '../painter';

@@ -1,9 +1,8 @@
-import { parseHexColor } from '../../../src/utils/rendering/common/color';
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
+import { smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
 import {
   createFractalNoise,
   createRandom,
-  mixColors,
   offsetPoint,
   ORIGIN,
   pickItem,
@@ -12,7 +11,6 @@ import {
   varyColor,
   type Point,
   type Random,
-  type Rgb,
 } from '../geometry';
 import type { Painter } from '../painter';
 import { halveBitmap, type Bitmap } from '../relief/bitmap';

@@ -1,14 +1,6 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
-import {
-  mixColors,
-  offsetPoint,
-  samplePointInDisc,
-  scaleColor,
-  SHADOW_ANGLE,
-  type Point,
-  type Random,
-  type Rgb,
-} from '../geometry';
+import { TAU } from '../../../src/utils/math';
+import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
+import { offsetPoint, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Point, type Random } from '../geometry';
 import type { Painter } from '../painter';
 
 const BLADE_COUNT = 34;

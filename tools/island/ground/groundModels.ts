@@ -1,4 +1,4 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
+import { TAU } from '../../../src/utils/math';
 import { GROUND_SPRITES, type GroundSpriteName } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import type { SpriteModel } from '../bakeAtlas';
 import { fadeBitmapEdge } from '../relief/bitmap';

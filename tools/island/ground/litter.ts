@@ -1,15 +1,6 @@
-import { parseHexColor } from '../../../src/utils/rendering/common/color';
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
-import {
-  createFractalNoise,
-  mixColors,
-  offsetPoint,
-  ORIGIN,
-  scaleColor,
-  type Point,
-  type Random,
-  type Rgb,
-} from '../geometry';
+import { smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
+import { createFractalNoise, offsetPoint, ORIGIN, scaleColor, type Point, type Random } from '../geometry';
 import { addSurface, type Relief } from '../relief/relief';
 
 // Lighting is baked, so each heading is a separate variant.

@@ -1,14 +1,6 @@
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
-import {
-  createFractalNoise,
-  GOLDEN_ANGLE,
-  mixColors,
-  offsetPoint,
-  ORIGIN,
-  samplePointInDisc,
-  varyColor,
-  type Random,
-} from '../geometry';
+import { GOLDEN_ANGLE, smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors } from '../../../src/utils/rendering/common/color';
+import { createFractalNoise, offsetPoint, ORIGIN, samplePointInDisc, varyColor, type Random } from '../geometry';
 import { addEllipsoid, addStroke, addSurface, type Relief } from '../relief/relief';
 
 const sampleNoise = createFractalNoise(22);

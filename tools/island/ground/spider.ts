@@ -1,4 +1,4 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
+import { TAU } from '../../../src/utils/math';
 import { createRandom, mixPoints, offsetPoint, type Point, type Random } from '../geometry';
 import type { Painter } from '../painter';
 

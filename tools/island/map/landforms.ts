@@ -1,7 +1,7 @@
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
+import { smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
 import {
   createFractalNoise,
-  mixColors,
   offsetPoint,
   ORIGIN,
   pickItem,
@@ -10,7 +10,6 @@ import {
   SHADOW_ANGLE,
   varyColor,
   type Random,
-  type Rgb,
 } from '../geometry';
 import type { Painter } from '../painter';
 import { addEllipsoid, addStroke, addSurface, type Relief } from '../relief/relief';

@@ -1,21 +1,11 @@
-import { parseHexColor } from '../../../src/utils/rendering/common/color';
-import { TAU } from '../../../src/utils/rendering/common/math';
+import { TAU } from '../../../src/utils/math';
+import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
 import {
   LODGE_DECK,
   LODGE_PORCH_WINDOWS,
   LODGE_WALL_WINDOWS,
 } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
-import {
-  mixColors,
-  offsetPoint,
-  ORIGIN,
-  samplePointInDisc,
-  scaleColor,
-  SHADOW_ANGLE,
-  type Point,
-  type Random,
-  type Rgb,
-} from '../geometry';
+import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Point, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import { paintBarrel, paintPlanks, paintWindow, SHADOW_COLOR, TRIM_COLOR } from './buildingParts';
 

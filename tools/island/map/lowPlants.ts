@@ -1,14 +1,6 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
-import {
-  GOLDEN_ANGLE,
-  offsetPoint,
-  ORIGIN,
-  samplePointInDisc,
-  scaleColor,
-  varyColor,
-  type Random,
-  type Rgb,
-} from '../geometry';
+import { GOLDEN_ANGLE, TAU } from '../../../src/utils/math';
+import type { Rgb } from '../../../src/utils/rendering/common/color';
+import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, varyColor, type Random } from '../geometry';
 import { addEllipsoid, addStroke, addSurface, type Relief } from '../relief/relief';
 
 interface Tuft {

@@ -1,7 +1,7 @@
-import { parseHexColor } from '../../../src/utils/rendering/common/color';
+import { mixColors, parseHexColor } from '../../../src/utils/rendering/common/color';
 import { BUILDING_FRAMES, type MapSpriteName } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import type { SpriteModel } from '../bakeAtlas';
-import { mixColors, scaleColor, type Random } from '../geometry';
+import { scaleColor, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import type { Shading } from '../relief/shading';
 import type { FoliagePalette } from './foliagePalettes';

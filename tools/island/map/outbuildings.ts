@@ -1,4 +1,4 @@
-import { lerp } from '../../../src/utils/rendering/common/math';
+import { lerp } from '../../../src/utils/math';
 import { STATION_WINDOW } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import type { Point, Random } from '../geometry';
 import type { Box, Painter } from '../painter';

@@ -1,16 +1,6 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
-import {
-  GOLDEN_ANGLE,
-  mixColors,
-  offsetPoint,
-  ORIGIN,
-  samplePointInDisc,
-  scaleColor,
-  varyColor,
-  type Point,
-  type Random,
-  type Rgb,
-} from '../geometry';
+import { GOLDEN_ANGLE, TAU } from '../../../src/utils/math';
+import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
+import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, varyColor, type Point, type Random } from '../geometry';
 import { addEllipsoid, addStroke, type Relief } from '../relief/relief';
 
 const INNER_BOUGH_COUNT = 2;

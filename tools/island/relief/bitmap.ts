@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../../src/types/graphics';
-import { clamp, smoothstep } from '../../../src/utils/rendering/common/math';
-import type { Rgb } from '../geometry';
+import { clamp, smoothstep } from '../../../src/utils/math';
+import type { Rgb } from '../../../src/utils/rendering/common/color';
 
 /** A square of premultiplied RGBA values in [0, 1]. */
 export interface Bitmap {

@@ -1,5 +1,6 @@
-import { lerp } from '../../../src/utils/rendering/common/math';
-import { mixColors, offsetPoint, type Point, type Rgb } from '../geometry';
+import { lerp } from '../../../src/utils/math';
+import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
+import { offsetPoint, type Point } from '../geometry';
 
 /** A colored height field that spans -1 to 1 on x and y; heights use the same unit. */
 export interface Relief {

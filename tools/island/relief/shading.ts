@@ -1,4 +1,4 @@
-import { clamp, lerp } from '../../../src/utils/rendering/common/math';
+import { clamp, lerp } from '../../../src/utils/math';
 import { SHADOW_EXTENT } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
 import { blurField, type Bitmap } from './bitmap';
 import type { Relief } from './relief';

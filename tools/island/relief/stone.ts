@@ -1,5 +1,6 @@
-import { smoothstep, TAU } from '../../../src/utils/rendering/common/math';
-import { createFractalNoise, mixColors, scaleColor, type Point, type Random, type Rgb } from '../geometry';
+import { smoothstep, TAU } from '../../../src/utils/math';
+import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
+import { createFractalNoise, scaleColor, type Point, type Random } from '../geometry';
 import { addSurface, type Relief } from './relief';
 
 const SIDE_COUNT = 7;

@@ -1,4 +1,4 @@
-import { TAU } from '../../../src/utils/rendering/common/math';
+import { TAU } from '../../../src/utils/math';
 import { BRASS_COLORS, type Painter } from '../painter';
 import { drawKnob } from './details';
 

@@ -1,5 +1,5 @@
+import { lerp } from '../../../src/utils/math';
 import type { Point } from '../../../src/utils/rendering/common/drawingScope';
-import { lerp } from '../../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { BRASS_COLORS, formatPolyline, type Painter } from '../painter';
 import { drawAnt, drawKnob, drawSeeds } from './details';

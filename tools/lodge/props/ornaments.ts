@@ -1,5 +1,5 @@
+import { lerp } from '../../../src/utils/math';
 import { mixHexColors } from '../../../src/utils/rendering/common/color';
-import { lerp } from '../../../src/utils/rendering/common/math';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { type Painter, scaleColor } from '../painter';
 import { drawAnt } from './details';

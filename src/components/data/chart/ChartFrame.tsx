@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 import type { ChartData, ChartGeometry } from '../../../types/chart';
 import { findNearestDayIndex } from '../../../utils/charts/chartGeometry';
 import { describeChartDay } from '../../../utils/charts/chartText';
-import { clamp, lerp } from '../../../utils/simulation/math';
+import { clamp, lerp } from '../../../utils/math';
 import { Column, Row } from '../../ui/Stack';
 import { ChartCursor } from './ChartCursor';
 import { AxisText, DayLabels, SeasonLabels, ValueLabels } from './ChartLabels';

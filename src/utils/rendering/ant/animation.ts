@@ -1,6 +1,6 @@
 import type { AntPose } from '../../../types/antModel';
 import type { AntForm, AntView } from '../../../types/antSprite';
-import { TAU } from '../common/math';
+import { TAU } from '../../math';
 
 /** The duration of one cycle of a standing ant's antennae. */
 export const IDLE_CYCLE_SECONDS = 1.1;

@@ -1,8 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { AntModel, AntPlacement } from '../../../types/antModel';
+import { toDegrees } from '../../math';
 import type { DrawingScope } from '../common/drawingScope';
-import { toDegrees } from '../common/math';
 import { createShadowPainter, type ShadowStyle } from './shadowPainter';
 import { createSolidPainter, getShadowOffset, type SolidStyle } from './solidPainter';
 import { createWingPainter } from './wingPainter';

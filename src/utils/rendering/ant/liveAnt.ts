@@ -11,6 +11,9 @@ import { getAntAnatomy } from './model/anatomy';
 import { buildAntModel } from './model/antModel';
 import { createSpriteBatch } from './spriteBatch';
 
+/** A shorter ant is drawn as a sprite. */
+export const LIVE_ANT_MIN_LENGTH_PX = 170;
+
 const POSES_PER_CYCLE = 24;
 /** Enough for a followed ant and the queen, each in both views. */
 const MAX_CACHED_FIGURE_COUNT = 4;

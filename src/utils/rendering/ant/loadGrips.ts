@@ -1,5 +1,5 @@
 import type { AntView, ItemKind } from '../../../types/antSprite';
-import { toRadians } from '../common/math';
+import { toRadians } from '../../math';
 
 /** How a load is held: its offset from the mandibles and its length, in body lengths, and its rotation. */
 interface Grip {

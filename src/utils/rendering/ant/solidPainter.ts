@@ -1,8 +1,8 @@
 import type { SkCanvas, SkPaint, SkPath, SkRect } from '@shopify/react-native-skia';
 
 import type { Solid, Vector2 } from '../../../types/antModel';
+import { TAU } from '../../math';
 import type { DrawingScope } from '../common/drawingScope';
-import { TAU } from '../common/math';
 import { type ChitinLighting, createChitinPaint } from './chitinPaint';
 import { getDetailLayers, type HairStyle } from './hairs';
 

@@ -1,18 +1,26 @@
-import { lerp } from './math';
+import { lerp } from '../../math';
 
-/** Returns the red, green and blue channels (0 to 1) of a #RRGGBB or #RRGGBBAA color. */
-export function parseHexColor(hex: string): [red: number, green: number, blue: number] {
+/** Channels from 0 to 1. */
+export type Rgb = [red: number, green: number, blue: number];
+
+/** Parses #RRGGBB or #RRGGBBAA, and ignores the alpha. */
+export function parseHexColor(hex: string): Rgb {
   const value = parseInt(hex.slice(1, 7), 16);
   return [(value >> 16) / 255, ((value >> 8) & 255) / 255, (value & 255) / 255];
 }
 
+export function mixColors(start: Readonly<Rgb>, end: Readonly<Rgb>, fraction: number): Rgb {
+  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction), lerp(start[2], end[2], fraction)];
+}
+
+/** Returns two hexadecimal digits for a channel from 0 to 1. */
+export function formatHexChannel(channel: number): string {
+  return Math.round(channel * 255)
+    .toString(16)
+    .padStart(2, '0');
+}
+
 /** Returns the #RRGGBB color at fraction (0 to 1) of the way from startHex to endHex. */
 export function mixHexColors(startHex: string, endHex: string, fraction: number): string {
-  const [startRed, startGreen, startBlue] = parseHexColor(startHex);
-  const [endRed, endGreen, endBlue] = parseHexColor(endHex);
-  const mixChannel = (start: number, end: number): string =>
-    Math.round(lerp(start, end, fraction) * 255)
-      .toString(16)
-      .padStart(2, '0');
-  return `#${mixChannel(startRed, endRed)}${mixChannel(startGreen, endGreen)}${mixChannel(startBlue, endBlue)}`;
+  return `#${mixColors(parseHexColor(startHex), parseHexColor(endHex), fraction).map(formatHexChannel).join('')}`;
 }

@@ -9,7 +9,7 @@ import { hasWings, isCallow } from '../../simulation/farm/adults';
 import { computeAntPose, createAntPose } from '../../simulation/farm/antPose';
 import { getSpecies } from '../../simulation/species/speciesCatalog';
 import { getMajorMinLengthMm } from '../ant/antForm';
-import { createLiveAntRenderer } from '../ant/liveAnt';
+import { createLiveAntRenderer, LIVE_ANT_MIN_LENGTH_PX } from '../ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../ant/spriteBatch';
 import { createSelectionRingPainter, FAST_GAIT_LENGTHS_PER_SECOND, setAntAnimation } from '../common/antMarks';
 import type { DrawingScope } from '../common/drawingScope';
@@ -33,7 +33,6 @@ const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
 /** One worker in this many walks in front of the piles. */
 const FRONT_ANT_INTERVAL = 4;
 const CULLING_MARGIN_MM = 12;
-const LIVE_ANT_MIN_LENGTH_PX = 170;
 const CLOSE_UP_MAGNIFICATION = 0.9;
 const CLOSE_UP_REACH_MM = 20;
 /** From this speed on, a faint streak joins each ant to her previous position. */

@@ -2,7 +2,7 @@ import type { Ant } from '../../../types/ant';
 import type { Farm } from '../../../types/farm';
 import type { SceneFrame } from '../../../types/scene';
 import type { Species } from '../../../types/species';
-import { clamp } from '../common/math';
+import { clamp } from '../../math';
 import { getDrawnLengthMm } from './antSize';
 import { claimCell, createStandingGrid, NO_CELL, releaseCell, type StandingGrid } from './standingGrid';
 

@@ -4,11 +4,11 @@ import type { AntSprites } from '../../../types/antSprite';
 import type { Farm } from '../../../types/farm';
 import type { FarmLayer } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
+import { clamp, lerp, TAU } from '../../math';
 import { DAMP_PATCH, FARM_WIDTH_MM } from '../../simulation/farm/farmGeometry';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
 import { hashToFloat } from '../../simulation/random/hash';
 import { createSpriteBatch } from '../ant/spriteBatch';
-import { clamp, lerp, TAU } from '../common/math';
 import { createPictureCache } from './pictureCache';
 import type { SceneryPainter } from './sceneryPainter';
 

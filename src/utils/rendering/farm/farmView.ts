@@ -1,9 +1,9 @@
 import type { Farm } from '../../../types/farm';
 import type { FarmView } from '../../../types/farmRendering';
 import type { Rectangle, SceneFrame } from '../../../types/scene';
+import { clamp, lerp, smoothstep } from '../../math';
 import { computeAntPose, createAntPose } from '../../simulation/farm/antPose';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../../simulation/farm/farmGeometry';
-import { clamp, lerp, smoothstep } from '../common/math';
 
 export const GLASS_RECT: Rectangle = { x: 0, y: 0, width: FARM_WIDTH_MM, height: FARM_HEIGHT_MM };
 

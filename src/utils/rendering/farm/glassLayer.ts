@@ -1,9 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { FarmLayer } from '../../../types/farmRendering';
+import { lerp, smoothstep } from '../../math';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM, PORT_X, PORT_Y } from '../../simulation/farm/farmGeometry';
 import type { DrawingScope } from '../common/drawingScope';
-import { lerp, smoothstep } from '../common/math';
 import { createArtRandom } from '../common/random';
 import { getLampLight } from './lampLight';
 import { createPictureCache } from './pictureCache';

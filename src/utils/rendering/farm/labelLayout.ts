@@ -1,5 +1,5 @@
 import type { Rectangle } from '../../../types/scene';
-import { clamp } from '../common/math';
+import { clamp } from '../../math';
 
 export interface LabelRequest {
   roomId: number;

@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Habitat } from '../../../types/farm';
+import { lerp, smoothstep } from '../../math';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../../simulation/farm/farmGeometry';
 import { DEFAULT_LIGHT_COLOR } from '../../simulation/farm/habitat';
 import { mixHexColors, parseHexColor } from '../common/color';
 import type { DrawingScope } from '../common/drawingScope';
-import { lerp, smoothstep } from '../common/math';
 import { GLASS_RECT } from './farmView';
 import { getLampLight, type LightSettings } from './lampLight';
 import type { SceneryPainter } from './sceneryPainter';

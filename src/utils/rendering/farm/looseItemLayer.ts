@@ -3,12 +3,12 @@ import type { Farm, FoodItem } from '../../../types/farm';
 import type { FarmNest } from '../../../types/farmNest';
 import type { FarmLayer } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
+import { clamp, lerp } from '../../math';
 import { hasWings } from '../../simulation/farm/adults';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
 import { hashToFloat } from '../../simulation/random/hash';
 import { TICKS_PER_DAY } from '../../simulation/time/calendar';
 import { createSpriteBatch } from '../ant/spriteBatch';
-import { clamp, lerp } from '../common/math';
 import { getDrawnLengthMm } from './antSize';
 
 const DROP_DURATION_TICKS = 6;

@@ -1,6 +1,6 @@
 import type { Rectangle } from '../../../types/scene';
+import { clamp } from '../../math';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../../simulation/farm/farmGeometry';
-import { clamp } from '../common/math';
 
 /** How far a change spreads through the mask's wide blur. */
 export const BLUR_REACH_MM = 10;

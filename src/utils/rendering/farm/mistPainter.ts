@@ -2,10 +2,10 @@ import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
 
 import type { Habitat } from '../../../types/farm';
 import type { FarmView } from '../../../types/farmRendering';
+import { smoothstep } from '../../math';
 import { MISTER_X } from '../../simulation/farm/farmGeometry';
 import { hashToFloat } from '../../simulation/random/hash';
 import type { DrawingScope } from '../common/drawingScope';
-import { smoothstep } from '../common/math';
 import type { SceneryPainter } from './sceneryPainter';
 
 /** Returns true while the mister is spraying. */

@@ -1,10 +1,10 @@
 import type { ItemKind } from '../../../types/antSprite';
 import type { Room } from '../../../types/farmNest';
 import type { Species } from '../../../types/species';
+import { lerp } from '../../math';
 import { getRoomCeilingY, getRoomFloorY } from '../../simulation/farm/nest/roomShape';
 import { getRoomPurpose } from '../../simulation/farm/nest/roomLabel';
 import { hashToFloat } from '../../simulation/random/hash';
-import { lerp } from '../common/math';
 import { getDrawnLengthMm } from './antSize';
 
 /** A heap of one kind of thing on a room's floor, in the shape of half an ellipse. */

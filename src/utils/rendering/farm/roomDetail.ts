@@ -1,9 +1,9 @@
 import type { Room } from '../../../types/farmNest';
 import { formatQuantity } from '../../format/formatCount';
+import { BROOD_STAGES } from '../../simulation/farm/brood';
 import { getRoomPurpose } from '../../simulation/farm/nest/roomLabel';
 
 const BROOD_NOUNS = { egg: ['egg', 'eggs'], larva: ['larva', 'larvae'], pupa: ['pupa', 'pupae'] } as const;
-const BROOD_STAGES = ['egg', 'larva', 'pupa'] as const;
 
 function formatMass(massUg: number): string {
   const massMg = Math.max(1, Math.round(massUg / 1000));

@@ -3,9 +3,9 @@ import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
 import type { Farm } from '../../../types/farm';
 import type { FarmLayer } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
+import { clamp, lerp } from '../../math';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
 import { withDrawingScope } from '../common/drawingScope';
-import { clamp, lerp } from '../common/math';
 import { advanceFade } from './farmView';
 import { createPictureCache } from './pictureCache';
 

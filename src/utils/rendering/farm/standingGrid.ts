@@ -1,5 +1,5 @@
+import { clamp } from '../../math';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../../simulation/farm/farmGeometry';
-import { clamp } from '../common/math';
 
 /** Records where drawn ants stand or are about to stand, so that no two are drawn on top of each other. */
 export interface StandingGrid {

@@ -1,10 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { FarmNest } from '../../../types/farmNest';
+import { lerp, smoothstep } from '../../math';
 import { FARM_WIDTH_MM } from '../../simulation/farm/farmGeometry';
 import { getGroundY, getSurfaceY } from '../../simulation/farm/nest/surface';
 import { hashToFloat } from '../../simulation/random/hash';
-import { lerp, smoothstep } from '../common/math';
 import type { SceneryName } from './sceneryLayout';
 import type { SceneryPainter } from './sceneryPainter';
 

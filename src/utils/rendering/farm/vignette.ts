@@ -1,8 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { FarmView } from '../../../types/farmRendering';
+import { lerp, smoothstep } from '../../math';
 import type { DrawingScope } from '../common/drawingScope';
-import { lerp, smoothstep } from '../common/math';
 
 /** Draws in screen points. */
 type VignettePainter = (canvas: SkCanvas, view: FarmView) => void;

@@ -1,6 +1,6 @@
 import type { ZoomRange } from '../../../types/islandMap';
+import { clamp, lerp, smoothstep } from '../../math';
 import { MILLIMETERS_PER_METER } from '../../simulation/island/geometry';
-import { clamp, lerp, smoothstep } from '../common/math';
 
 // Every scale is in points per metre: about 2 shows the whole island and 18,000 shows one ant.
 

@@ -1,5 +1,5 @@
+import { lerp } from '../../math';
 import { hashString, sampleValueNoise } from '../../simulation/random/hash';
-import { lerp } from '../common/math';
 import { createArtRandom } from '../common/random';
 
 /** The width of the window's view in view units. */

@@ -1,9 +1,9 @@
 import type { SkCanvas, SkPaint, SkShader } from '@shopify/react-native-skia';
 
+import { lerp } from '../../math';
 import { sampleValueNoise } from '../../simulation/random/hash';
 import { mixHexColors, parseHexColor } from '../common/color';
 import type { DrawingScope, Point } from '../common/drawingScope';
-import { lerp } from '../common/math';
 import { createArtRandom } from '../common/random';
 import { compileShader } from '../common/shader';
 import { CONIFER_VARIANT_COUNT, type FoliageId, getTreeCell, TREE_VARIANT_COUNT } from './artLayout';

@@ -1,10 +1,8 @@
 import type { Habitat } from '../../../types/farm';
 import type { SkyState } from '../../../types/sky';
-import { parseHexColor } from '../common/color';
-import { lerp } from '../common/math';
+import { lerp } from '../../math';
+import { mixColors, parseHexColor, type Rgb } from '../common/color';
 import { getLampLight } from '../farm/lampLight';
-
-export type Rgb = [red: number, green: number, blue: number];
 
 /** A color at each time of day, and under full cloud by day. */
 export interface SkyColors {
@@ -47,10 +45,6 @@ const SUNBEAM_COLORS = createSkyColors('#181510', '#2c160a', '#03060e', '#000000
 const SHELF_COLORS = createSkyColors('#f4f0ea', '#e4b496', '#62688c', '#ccccd0');
 const DESK_COLORS = createSkyColors('#d0cac0', '#b8947c', '#605c68', '#b0aeac');
 
-function mixRgb(start: Rgb, end: Rgb, fraction: number): Rgb {
-  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction), lerp(start[2], end[2], fraction)];
-}
-
 function addLight(base: Rgb, light: Rgb, gain: number): Rgb {
   const addChannel = (channel: number): number => 1 - (1 - base[channel]) * (1 - Math.min(1, light[channel] * gain));
   return [addChannel(0), addChannel(1), addChannel(2)];
@@ -58,9 +52,9 @@ function addLight(base: Rgb, light: Rgb, gain: number): Rgb {
 
 /** overcast is 0 under a clear sky and 1 in a storm. */
 export function getSkyColor(colors: SkyColors, sky: SkyState, overcast: number): Rgb {
-  const nightColor = mixRgb(colors.night, [0, 0, 0], overcast * 0.2);
-  const color = mixRgb(nightColor, mixRgb(colors.day, colors.overcast, overcast), sky.daylight);
-  return mixRgb(color, colors.twilight, sky.twilight * MAX_TWILIGHT_RATIO * (1 - overcast * 0.8));
+  const nightColor = mixColors(colors.night, [0, 0, 0], overcast * 0.2);
+  const color = mixColors(nightColor, mixColors(colors.day, colors.overcast, overcast), sky.daylight);
+  return mixColors(color, colors.twilight, sky.twilight * MAX_TWILIGHT_RATIO * (1 - overcast * 0.8));
 }
 
 export function computeRoomLight(sky: SkyState, overcast: number, habitat: Habitat): RoomLight {

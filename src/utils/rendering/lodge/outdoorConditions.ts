@@ -1,9 +1,9 @@
 import type { Colony } from '../../../types/colony';
 import type { IslandWeather } from '../../../types/island';
 import type { SkyState } from '../../../types/sky';
+import { smoothstep } from '../../math';
 import { getIslandWeather } from '../../simulation/island/weather';
 import { getDay, getSeason } from '../../simulation/time/calendar';
-import { smoothstep } from '../common/math';
 import type { FoliageId } from './artLayout';
 
 export interface OutdoorConditions {

@@ -1,10 +1,11 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { LodgeLayout } from '../../../types/lodge';
+import type { Rgb } from '../common/color';
 import type { DrawingScope } from '../common/drawingScope';
 import { compileShader } from '../common/shader';
 import { DESK_TILE, WALL_TILE } from './artLayout';
-import type { Rgb, RoomLight } from './lighting';
+import type { RoomLight } from './lighting';
 import { createImageShader, type LodgeImages } from './lodgeImages';
 import { ROOM_SHADER } from './roomShader';
 

@@ -1,4 +1,4 @@
-import { lerp, smoothstep } from '../common/math';
+import { lerp, smoothstep } from '../../math';
 import { createSkyColors, getSkyColor } from './lighting';
 import type { OutdoorConditions } from './outdoorConditions';
 

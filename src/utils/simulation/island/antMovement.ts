@@ -1,7 +1,7 @@
 import type { AntNature } from '../../../types/ant';
 import type { Island, IslandActivity, IslandAnt, Trail } from '../../../types/island';
 import type { IslandPoint } from '../../../types/terrain';
-import { getDistance } from '../math';
+import { getDistance } from '../../math';
 import { MAX_DELAY_TICKS, scheduleItem } from '../time/timingWheel';
 import { roundToMillimeter } from './geometry';
 import { getPathPoint } from './trailPath';

@@ -3,7 +3,7 @@ import type { BurningCell, Island } from '../../../types/island';
 import type { WeatherEvent } from '../../../types/records';
 import type { Biome, IslandPoint } from '../../../types/terrain';
 import { formatCount, formatQuantity } from '../../format/formatCount';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextChance, nextInRange, pickItem } from '../random/randomStream';
 import { addFieldNote, addWeatherEvent } from '../records/colonyRecords';
 import { getPointDistance, roundToMillimeter } from './geometry';

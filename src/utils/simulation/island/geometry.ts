@@ -1,6 +1,6 @@
 import type { RandomStream } from '../../../types/simulation';
 import type { IslandBounds, IslandPoint } from '../../../types/terrain';
-import { getDistance, lerp } from '../math';
+import { getDistance, lerp } from '../../math';
 import { nextInRange } from '../random/randomStream';
 
 // Directions are unit vectors instead of angles, because engines round trigonometric functions differently.

@@ -1,6 +1,6 @@
 import type { Colony } from '../../../types/colony';
 import type { Island } from '../../../types/island';
-import { clamp, getDistance } from '../math';
+import { clamp, getDistance } from '../../math';
 import { TICKS_PER_DAY } from '../time/calendar';
 import { MAX_BYTE, sampleLayer } from './terrain/terrainGrid';
 import { getIslandWeather } from './weather';

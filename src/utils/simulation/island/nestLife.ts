@@ -1,6 +1,6 @@
 import type { Colony } from '../../../types/colony';
 import type { Island, OutdoorNest } from '../../../types/island';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextIndex } from '../random/randomStream';
 import { getSpecies } from '../species/speciesCatalog';
 import { getDay, TICKS_PER_DAY } from '../time/calendar';

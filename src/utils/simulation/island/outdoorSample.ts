@@ -2,7 +2,7 @@ import type { AntRole } from '../../../types/ant';
 import type { Colony } from '../../../types/colony';
 import type { Island, OutdoorCounters, OutdoorNest } from '../../../types/island';
 import type { StatSample } from '../../../types/records';
-import { roundTo } from '../math';
+import { roundTo } from '../../math';
 import { ACTIVITY_ROLES } from './ants';
 import { getGroundMoisturePct } from './groundMoisture';
 import { getNestBroodCount, getTubeMouth, listFactionNests, PLAYER_FACTION_ID } from './nests';

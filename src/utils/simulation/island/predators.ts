@@ -1,7 +1,7 @@
 import type { Colony } from '../../../types/colony';
 import type { Island, IslandAnt, OutdoorNest, Predator, PredatorKind } from '../../../types/island';
 import type { IslandPoint } from '../../../types/terrain';
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { nextChance, nextIndex, nextInRange, pickItem } from '../random/randomStream';
 import { markReported } from '../records/colonyRecords';
 import { TICKS_PER_DAY } from '../time/calendar';

@@ -31,7 +31,12 @@ export function getObstacleClearanceM(terrain: Terrain, { x, y }: IslandPoint): 
 }
 
 /** Returns the direction that best trades progress along preferred against the obstacles ahead. */
-function steer(terrain: Terrain, point: IslandPoint, direction: IslandPoint, preferred: IslandPoint): IslandPoint {
+function chooseDirection(
+  terrain: Terrain,
+  point: IslandPoint,
+  direction: IslandPoint,
+  preferred: IslandPoint,
+): IslandPoint {
   const isOpenGround = getObstacleClearanceM(terrain, point) > LOOK_AHEAD_M + STEERING_CLEARANCE_M;
   let bestDirection = direction;
   let bestScore = -Infinity;
@@ -66,7 +71,7 @@ export function findRoute(
     if (points.length > maxStepCount) return null;
     const meander = sampleValueNoise((points.length * STEP_M) / MEANDER_WAVELENGTH_M, meanderSeed);
     const preferred = turnDirection(getDirection(point, end), meander * MEANDER_TURN * Math.min(1, remainingM / 6));
-    direction = steer(terrain, point, direction, preferred);
+    direction = chooseDirection(terrain, point, direction, preferred);
     point = offsetPoint(point, direction, STEP_M);
     if (getObstacleClearanceM(terrain, point) < MIN_CLEARANCE_M) return null;
     points.push(point);

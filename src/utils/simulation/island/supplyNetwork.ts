@@ -57,7 +57,7 @@ function tryRelinkNest(island: Island): void {
 }
 
 /** Moves workers towards equal crowding, and food towards equal stores per worker. */
-function exchange(island: Island, first: OutdoorNest, second: OutdoorNest): void {
+function exchangeSupplies(island: Island, first: OutdoorNest, second: OutdoorNest): void {
   const firstWorkerCount = getNestWorkerCount(first);
   const totalWorkerCount = firstWorkerCount + getNestWorkerCount(second);
   if (totalWorkerCount === 0) return;
@@ -94,7 +94,7 @@ export function updateSupplyNetwork(colony: Colony, island: Island): void {
     trySendCarriers(colony, island, link, end, start);
     if (!start) continue;
     trySendCarriers(colony, island, link, start, end);
-    exchange(island, start, end);
+    exchangeSupplies(island, start, end);
   }
   if (isAnyNestCutOff && nextChance(island.random, DAILY_RELINK_PROBABILITY)) tryRelinkNest(island);
 }

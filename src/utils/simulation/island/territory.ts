@@ -1,5 +1,5 @@
 import type { Island, OutdoorNest } from '../../../types/island';
-import { getDistance, roundTo } from '../math';
+import { getDistance, roundTo } from '../../math';
 import { getPointDistance } from './geometry';
 import { getNestWorkerCount } from './nests';
 import { getCellIndex, isDryCell } from './terrain/terrainGrid';

@@ -1,7 +1,7 @@
 import type { Colony } from '../../../types/colony';
 import type { IslandWeather, WeatherCondition } from '../../../types/island';
 import type { Season } from '../../../types/simulation';
-import { clamp, lerp } from '../math';
+import { clamp, lerp } from '../../math';
 import { hashString, hashToFloat } from '../random/hash';
 import { DAYS_PER_YEAR, getCalendarDate, getDay, getSeason, getSeasonalWarmth, TICKS_PER_DAY } from '../time/calendar';
 

@@ -1,11 +1,11 @@
 import type { AntSprite, AntSprites } from '../../../../src/types/antSprite';
 import type { Graphics } from '../../../../src/types/graphics';
+import { TAU } from '../../../../src/utils/math';
 import { loadAntSprites } from '../../../../src/utils/rendering/ant/antSprites';
 import { CHITIN_SHADER } from '../../../../src/utils/rendering/ant/chitinShader';
 import { createLiveAntRenderer } from '../../../../src/utils/rendering/ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../../../../src/utils/rendering/ant/spriteBatch';
 import { recordPicture, renderImage } from '../../../../src/utils/rendering/common/canvas';
-import { TAU } from '../../../../src/utils/rendering/common/math';
 import { compileShader } from '../../../../src/utils/rendering/common/shader';
 import { ALPHA_OFFSET, BYTES_PER_PIXEL, readImagePixels } from '../../../../tools/ants/transparentImage';
 import { createNodeGraphics } from '../../../../tools/nodeGraphics';

@@ -1,5 +1,5 @@
 import type { AntAnatomy, AntPart, Vector3 } from '../../../../types/antModel';
-import { TAU } from '../../common/math';
+import { TAU } from '../../../math';
 import { addPlateSteps } from './outline';
 import { createPart, type Rig } from './rig';
 import { OUTLINES } from './shapes';

@@ -1,5 +1,5 @@
 import type { Outline, Solid, Vector2 } from '../../../../types/antModel';
-import { clamp, lerp } from '../../common/math';
+import { clamp, lerp } from '../../../math';
 
 const PROFILE_SAMPLE_COUNT = 24;
 const VALUES_PER_PROFILE_SAMPLE = 4;
@@ -95,7 +95,7 @@ export function interpolateProfile({ profile }: Outline, x: number): Span {
 }
 
 /** Returns a function that calls compute on its first call only. */
-function memoize<Value>(compute: () => Value): () => Value {
+function memoizeResult<Value>(compute: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= compute());
 }
@@ -108,8 +108,8 @@ export function createOutline(
   computePoints: () => readonly Vector2[],
   computeHull?: () => readonly Vector2[],
 ): Outline {
-  const getPoints = memoize(computePoints);
-  const getProfile = memoize(() => computeProfile((computeHull ?? getPoints)()));
+  const getPoints = memoizeResult(computePoints);
+  const getProfile = memoizeResult(() => computeProfile((computeHull ?? getPoints)()));
   return {
     get points() {
       return getPoints();

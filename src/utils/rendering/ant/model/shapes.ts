@@ -1,5 +1,5 @@
 import type { HeadShape, Outline, ThoraxShape, Vector2 } from '../../../../types/antModel';
-import { TAU } from '../../common/math';
+import { TAU } from '../../../math';
 import { createOutline, createSplineOutline, createSymmetricOutline, parsePoints } from './outline';
 
 const ELLIPSE_POINT_COUNT = 64;

@@ -1,5 +1,5 @@
 import type { AntPart, ColorPatch, Material, Vector3, Wing } from '../../../../types/antModel';
-import { lerp } from '../../common/math';
+import { lerp } from '../../../math';
 import { createPart, projectPoint, type Rig } from './rig';
 import { OUTLINES, THORAX_SIDE_OUTLINES, THORAX_TOP_OUTLINES } from './shapes';
 import { addScaled, getDirection } from './vector';

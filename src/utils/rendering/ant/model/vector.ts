@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../../../types/antModel';
-import { toRadians } from '../../common/math';
+import { toRadians } from '../../../math';
 
 /** Returns origin + offset * factor. */
 export function addScaled(origin: Vector3, offset: Vector3, factor = 1): Vector3 {

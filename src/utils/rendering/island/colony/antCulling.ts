@@ -1,8 +1,8 @@
 import type { IslandAnt } from '../../../../types/island';
 import type { MapView } from '../../../../types/islandMap';
 import type { SceneFrame } from '../../../../types/scene';
+import { getDistance } from '../../../math';
 import { getSegmentProgress } from '../../../simulation/island/antMovement';
-import { getDistance } from '../../../simulation/math';
 import { getEnlargement } from '../zoomLevels';
 
 const SWAY_MARGIN_M = 0.04;

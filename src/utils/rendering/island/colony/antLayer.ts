@@ -2,23 +2,22 @@ import type { AntSprite } from '../../../../types/antSprite';
 import type { IslandAnt } from '../../../../types/island';
 import type { MapScene } from '../../../../types/islandMap';
 import type { SpeciesId } from '../../../../types/species';
+import { lerp, smoothstep } from '../../../math';
 import { findBest, MILLIMETERS_PER_METER } from '../../../simulation/island/geometry';
 import { computeIslandAntPose, createIslandAntPose } from '../../../simulation/island/islandAntPose';
 import { findIslandAnt, LOAD_ITEM_KINDS } from '../../../simulation/island/islandQueries';
 import { PLAYER_FACTION_ID } from '../../../simulation/island/nests';
 import { getMajorMinLengthMm } from '../../ant/antForm';
 import { loadAntSprites, loadRivalSprites } from '../../ant/antSprites';
-import { createLiveAntRenderer } from '../../ant/liveAnt';
+import { createLiveAntRenderer, LIVE_ANT_MIN_LENGTH_PX } from '../../ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../../ant/spriteBatch';
 import { createSelectionRingPainter, setAntAnimation } from '../../common/antMarks';
 import type { DrawingScope } from '../../common/drawingScope';
-import { lerp, smoothstep } from '../../common/math';
 import { ANT_MIN_SCALE, getEnlargement, TYPICAL_ANT_LENGTH_MM } from '../zoomLevels';
 import { listAntsInView } from './antCulling';
 import { addFoodSprites } from './foodSprites';
 
 const FULL_OPACITY_SCALE = 14;
-const LIVE_ANT_MIN_LENGTH_PX = 170;
 /** Small species are drawn this much closer to the typical length. */
 const SMALL_ANT_BOOST = 0.6;
 /** While Ant cam shows her this long, she is the only subject and needs no ring. */

@@ -1,13 +1,12 @@
 import type { ItemKind, SpriteBatch } from '../../../../types/antSprite';
 import type { FoodSourceKind } from '../../../../types/island';
 import type { MapScene } from '../../../../types/islandMap';
+import { GOLDEN_ANGLE, TAU } from '../../../math';
 import { hashToFloat } from '../../../simulation/random/hash';
-import { TAU } from '../../common/math';
 import { isInView, projectX, projectY } from '../mapView';
 import { getEnlargement } from '../zoomLevels';
 
 const MIN_SCALE = 70;
-const GOLDEN_ANGLE = 2.39996;
 
 /** A full source is a pile of maxCount items, of which the outermost go first. */
 const FOOD_PILES: Record<FoodSourceKind, { kind: ItemKind; maxCount: number; lengthM: number }> = {

@@ -1,8 +1,8 @@
 import type { OutdoorNest } from '../../../../types/island';
 import type { AtlasFrame, MapScene } from '../../../../types/islandMap';
+import { lerp, smoothstep } from '../../../math';
 import { getNestPopulation, getTubeMouth } from '../../../simulation/island/nests';
 import type { DrawingScope } from '../../common/drawingScope';
-import { lerp, smoothstep } from '../../common/math';
 import { isInView, projectX, projectY } from '../mapView';
 import type { LiveSprites } from '../sprites/liveSprites';
 import { PLAYER_COLORS, RIVAL_COLORS } from '../mapColors';

@@ -2,9 +2,9 @@ import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { Trail } from '../../../../types/island';
 import type { MapScene } from '../../../../types/islandMap';
+import { lerp, smoothstep } from '../../../math';
 import { PLAYER_FACTION_ID } from '../../../simulation/island/nests';
 import type { DrawingScope } from '../../common/drawingScope';
-import { lerp, smoothstep } from '../../common/math';
 import { PLAYER_COLORS, RIVAL_COLORS, type TeamColors } from '../mapColors';
 import { getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';
 import { getPathUnitsPerPoint, type PathPainter, type Stroke } from './pathPainter';

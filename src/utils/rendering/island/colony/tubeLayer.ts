@@ -1,10 +1,10 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { MapScene } from '../../../../types/islandMap';
+import { lerp, toDegrees } from '../../../math';
 import { getPathPoint } from '../../../simulation/island/trailPath';
 import { withTransform } from '../../common/canvas';
 import type { DrawingScope } from '../../common/drawingScope';
-import { lerp, toDegrees } from '../../common/math';
 import { projectX, projectY } from '../mapView';
 import { getEnlargement, getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';
 import type { PathPainter, Stroke } from './pathPainter';

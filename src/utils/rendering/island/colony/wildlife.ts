@@ -1,9 +1,9 @@
 import type { Predator } from '../../../../types/island';
 import type { MapScene } from '../../../../types/islandMap';
+import { clamp, lerp, smoothstep, TAU } from '../../../math';
 import { getPredatorPoint } from '../../../simulation/island/predators';
 import { hashToFloat } from '../../../simulation/random/hash';
 import { TICKS_PER_SECOND } from '../../../simulation/time/calendar';
-import { clamp, lerp, smoothstep, TAU } from '../../common/math';
 import { isInView, projectX, projectY } from '../mapView';
 import { selectVariant } from '../sprites/atlas';
 import type { LiveSprites } from '../sprites/liveSprites';

@@ -1,4 +1,4 @@
-import { lerp, smoothstep } from '../../common/math';
+import { lerp, smoothstep } from '../../../math';
 import { NO_TINT } from '../sprites/atlasBatch';
 import type { GroundSpriteName } from '../sprites/spriteCatalog';
 import { ZOOM_RANGES } from '../zoomLevels';

@@ -1,4 +1,4 @@
-import { clamp, lerp, smoothstep } from '../../common/math';
+import { clamp, lerp, smoothstep } from '../../../math';
 import type { MapSpriteName } from '../sprites/spriteCatalog';
 import { ZOOM_RANGES } from '../zoomLevels';
 import type { Placement, ScatterLayer, ScatterLevel } from './scatterLevel';

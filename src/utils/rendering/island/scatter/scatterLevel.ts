@@ -2,9 +2,9 @@ import type { SkColor } from '@shopify/react-native-skia';
 
 import type { ScatterSprite, ZoomRange } from '../../../../types/islandMap';
 import type { Biome, IslandBounds } from '../../../../types/terrain';
+import { clamp } from '../../../math';
 import { getCellIndex, MAX_BYTE } from '../../../simulation/island/terrain/terrainGrid';
 import { hashToFloat } from '../../../simulation/random/hash';
-import { clamp } from '../../common/math';
 import type { Site, SiteSampler } from './site';
 
 /** Cells whose coast byte is below this lie more than about 1 m out to sea. */

@@ -2,8 +2,8 @@ import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
 
 import type { LandConditions, MapView } from '../../../../types/islandMap';
 import type { Season } from '../../../../types/simulation';
+import { lerp, smoothstep } from '../../../math';
 import { parseHexColor } from '../../common/color';
-import { lerp, smoothstep } from '../../common/math';
 import { getTileTransform } from '../mapView';
 import { SOIL_SHADER } from '../shaders/soilShader';
 import { TERRAIN_SHADER } from '../shaders/terrainShader';

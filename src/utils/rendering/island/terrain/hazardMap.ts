@@ -1,8 +1,8 @@
 import type { Island } from '../../../../types/island';
+import { clamp, lerp, smoothstep } from '../../../math';
 import { REGROWTH_TICKS } from '../../../simulation/island/hazards';
 import { getCellIndex, MAX_BYTE } from '../../../simulation/island/terrain/terrainGrid';
 import { getDay } from '../../../simulation/time/calendar';
-import { clamp, lerp, smoothstep } from '../../common/math';
 
 const CHANNEL_COUNT = 4;
 const [SCAR_CHANNEL, FLAME_CHANNEL, FLOOD_CHANNEL] = [0, 1, 2];

@@ -1,9 +1,9 @@
 import type { MapScene } from '../../../../types/islandMap';
 import type { IslandPoint } from '../../../../types/terrain';
+import { lerp, smoothstep } from '../../../math';
 import { getBounds } from '../../../simulation/island/geometry';
 import { getCellCenter } from '../../../simulation/island/terrain/terrainGrid';
 import { hashToFloat } from '../../../simulation/random/hash';
-import { lerp, smoothstep } from '../../common/math';
 import { isInView, getTileTransform, projectBounds, projectX, projectY } from '../mapView';
 import { FIRE_SHADER, FLOOD_SHADER } from '../shaders/overlayShaders';
 import { selectVariant } from '../sprites/atlas';

@@ -1,8 +1,8 @@
 import type { MapScene } from '../../../../types/islandMap';
 import type { IslandPoint } from '../../../../types/terrain';
+import { lerp, smoothstep } from '../../../math';
 import { MAX_BYTE, sampleLayer } from '../../../simulation/island/terrain/terrainGrid';
 import type { DrawingScope } from '../../common/drawingScope';
-import { lerp, smoothstep } from '../../common/math';
 import { enterMeterSpace, getTileTransform, projectX, projectY } from '../mapView';
 import { LIGHTING_SHADER, STORM_CLOUD_SHADER } from '../shaders/overlayShaders';
 import type { LiveSprites } from '../sprites/liveSprites';

@@ -1,7 +1,7 @@
 import type { AtlasFrame, MapScene, SeasonBlend } from '../../../../types/islandMap';
 import type { Season } from '../../../../types/simulation';
+import { lerp, smoothstep } from '../../../math';
 import { hashToFloat } from '../../../simulation/random/hash';
-import { lerp, smoothstep } from '../../common/math';
 import { wrapValue } from '../mapView';
 import type { LiveSprites } from '../sprites/liveSprites';
 import type { EffectSpriteName } from '../sprites/spriteCatalog';

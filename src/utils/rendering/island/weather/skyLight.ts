@@ -1,22 +1,17 @@
 import type { IslandWeather } from '../../../../types/island';
 import type { SkyState } from '../../../../types/sky';
-import { lerp, smoothstep } from '../../common/math';
-
-type Light = [red: number, green: number, blue: number];
+import { smoothstep } from '../../../math';
+import { mixColors, type Rgb } from '../../common/color';
 
 /** Night stays bright enough to watch the ants. */
-const MOONLIGHT: Light = [0.4, 0.48, 0.74];
-const DAYLIGHT: Light = [1, 1, 1];
-const TWILIGHT: Light = [0.98, 0.7, 0.58];
-const OVERCAST_LIGHT: Light = [0.84, 0.87, 0.94];
-const STORM_LIGHT: Light = [0.5, 0.5, 0.7];
-const DROUGHT_LIGHT: Light = [1, 0.95, 0.82];
+const MOONLIGHT: Rgb = [0.4, 0.48, 0.74];
+const DAYLIGHT: Rgb = [1, 1, 1];
+const TWILIGHT: Rgb = [0.98, 0.7, 0.58];
+const OVERCAST_LIGHT: Rgb = [0.84, 0.87, 0.94];
+const STORM_LIGHT: Rgb = [0.5, 0.5, 0.7];
+const DROUGHT_LIGHT: Rgb = [1, 0.95, 0.82];
 /** The Scent view dims the land, so that the trails glow. */
-const SCENT_LIGHT: Light = [0.42, 0.46, 0.6];
-
-function mixLights(start: Light, end: Light, fraction: number): Light {
-  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction), lerp(start[2], end[2], fraction)];
-}
+const SCENT_LIGHT: Rgb = [0.42, 0.46, 0.6];
 
 /** Returns the factor for each color channel. Of the sky, the weather and the Scent view, the darkest wins. */
 export function getSkyLight(
@@ -24,10 +19,10 @@ export function getSkyLight(
   { cloudCover, storm, drought }: Pick<IslandWeather, 'cloudCover' | 'storm' | 'drought'>,
   isScentVisible: boolean,
 ): number[] {
-  const timeLight = mixLights(mixLights(MOONLIGHT, DAYLIGHT, daylight), TWILIGHT, twilight * 0.6);
-  const fairLight = mixLights(DAYLIGHT, DROUGHT_LIGHT, drought);
-  const weatherLight = mixLights(
-    mixLights(fairLight, OVERCAST_LIGHT, smoothstep(0.6, 0.85, cloudCover)),
+  const timeLight = mixColors(mixColors(MOONLIGHT, DAYLIGHT, daylight), TWILIGHT, twilight * 0.6);
+  const fairLight = mixColors(DAYLIGHT, DROUGHT_LIGHT, drought);
+  const weatherLight = mixColors(
+    mixColors(fairLight, OVERCAST_LIGHT, smoothstep(0.6, 0.85, cloudCover)),
     STORM_LIGHT,
     storm,
   );

@@ -1,7 +1,7 @@
 import type { MapScene } from '../../../../types/islandMap';
+import { lerp, smoothstep, TAU } from '../../../math';
 import { TERRAIN_SPAN_M } from '../../../simulation/island/terrain/terrainGrid';
 import { hashToFloat } from '../../../simulation/random/hash';
-import { lerp, smoothstep, TAU } from '../../common/math';
 import { isInView, projectX, projectY, wrapValue } from '../mapView';
 import type { LiveSprites } from '../sprites/liveSprites';
 import { getZoomOpacity, ZOOM_RANGES } from '../zoomLevels';

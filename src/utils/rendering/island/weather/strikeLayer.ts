@@ -1,8 +1,8 @@
 import type { MapScene } from '../../../../types/islandMap';
 import type { IslandPoint } from '../../../../types/terrain';
+import { clamp, lerp, smoothstep } from '../../../math';
 import { withTransform } from '../../common/canvas';
 import type { DrawingScope } from '../../common/drawingScope';
-import { clamp, lerp, smoothstep } from '../../common/math';
 import { createArtRandom } from '../../common/random';
 import { isInView, projectX, projectY } from '../mapView';
 import type { LiveSprites } from '../sprites/liveSprites';

@@ -1,6 +1,6 @@
 import type { WeatherEvent } from '../../../../types/records';
 import type { SceneFrame } from '../../../../types/scene';
-import { clamp } from '../../common/math';
+import { clamp } from '../../../math';
 
 /** Strikes are shown in real time, so that they can be seen at any speed and while paused. */
 export const STRIKE_DURATION_S = 4;

@@ -23,7 +23,7 @@ function listMouthLinks(island: Island): Trail[] {
   return island.trails.filter((trail) => trail.fromNestId === FARM_NEST_ID && isLinkInUse(trail) && !trail.isBlocked);
 }
 
-function wander(colony: Colony, island: Island, ant: IslandAnt): void {
+function wanderNearMouth(colony: Colony, island: Island, ant: IslandAnt): void {
   const target = nextPointNear(island.random, getTubeMouth(island), WANDER_RANGE_M.min, WANDER_RANGE_M.max);
   walkTo(ant, 'searching', target, colony.tick + nextIndex(island.random, 20));
 }
@@ -49,7 +49,7 @@ export function visitMouth(colony: Colony, island: Island, ant: IslandAnt): void
   if (!isDormant && links.length === 0) {
     const expedition = findMouthExpedition(island) ?? tryStartMouthExpedition(colony, island);
     if (expedition) return joinExpedition(island, ant, expedition, colony.tick);
-    return wander(colony, island, ant);
+    return wanderNearMouth(colony, island, ant);
   }
   if (!isDormant && nextChance(random, isEmigrant ? ONWARD_PROBABILITY.emigrant : ONWARD_PROBABILITY.resident)) {
     const link = pickItem(random, links);
@@ -57,7 +57,7 @@ export function visitMouth(colony: Colony, island: Island, ant: IslandAnt): void
     ant.load = isEmigrant ? null : 'brood';
     return walkTrailOut(ant, 'carrying', link, colony.tick);
   }
-  if (!nextChance(random, TUBE_TRIP_PROBABILITY)) return wander(colony, island, ant);
+  if (!nextChance(random, TUBE_TRIP_PROBABILITY)) return wanderNearMouth(colony, island, ant);
   ant.load = isDormant ? null : pickCarrierLoad(island, colony.speciesId);
   walkTrailBack(ant, 'tubeInbound', getTube(island), colony.tick);
 }
@@ -67,7 +67,7 @@ export function continueWandering(colony: Colony, island: Island, ant: IslandAnt
   if (isRecalled || nextChance(island.random, WANDER_RETURN_PROBABILITY)) {
     walkTo(ant, 'returningHome', getTubeMouth(island), colony.tick);
   } else {
-    wander(colony, island, ant);
+    wanderNearMouth(colony, island, ant);
   }
 }
 

@@ -1,8 +1,8 @@
 import type { AntNature } from '../../../../types/ant';
 import type { Colony } from '../../../../types/colony';
 import type { FoodSource, Island, IslandAnt, OutdoorNest } from '../../../../types/island';
+import { getDistance } from '../../../math';
 import { MICROGRAMS_PER_GRAM } from '../../farm/stores';
-import { getDistance } from '../../math';
 import { nextChance, nextFloat, nextIndex, nextInRange } from '../../random/randomStream';
 import { markReported } from '../../records/colonyRecords';
 import { walkTo, walkTrailBack, walkTrailSection } from '../antMovement';

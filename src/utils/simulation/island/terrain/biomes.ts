@@ -1,9 +1,9 @@
 import type { RandomStream } from '../../../../types/simulation';
 import type { Biome, IslandPoint } from '../../../../types/terrain';
-import { getDistance } from '../../math';
+import { getDistance, smoothstep } from '../../../math';
 import { nextChance, nextFloat, nextInRange, pickItem } from '../../random/randomStream';
 import { findBest, getPerpendicular, getPointDistance, offsetPoint } from '../geometry';
-import { computeField, createField, sampleField, smoothstep, type Disc, type Field, type SlicedTask } from './field';
+import { computeField, createField, sampleField, type Disc, type Field, type SlicedTask } from './field';
 import { getArmTip, type IslandPlan } from './islandPlan';
 import type { GenerationContext, Mainland, Outline } from './outline';
 import { BIOMES } from './terrainGrid';

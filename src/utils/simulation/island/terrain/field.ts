@@ -109,9 +109,3 @@ export function getSmoothMaximum(first: number, second: number, radius: number):
   const overlap = radius - (first > second ? first - second : second - first);
   return overlap > 0 ? larger + (overlap * overlap) / (4 * radius) : larger;
 }
-
-/** Rises from 0 at start to 1 at end. start may be greater than end. */
-export function smoothstep(start: number, end: number, value: number): number {
-  const ratio = (value - start) / (end - start);
-  return ratio <= 0 ? 0 : ratio >= 1 ? 1 : ratio * ratio * (3 - 2 * ratio);
-}

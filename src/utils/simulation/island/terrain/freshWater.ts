@@ -1,5 +1,5 @@
 import type { IslandPoint } from '../../../../types/terrain';
-import { getDistance } from '../../math';
+import { getDistance, smoothstep } from '../../../math';
 import {
   findBest,
   getDirection,
@@ -17,7 +17,6 @@ import {
   computeField,
   getSmoothMaximum,
   sampleField,
-  smoothstep,
   type Disc,
   type Field,
   type SlicedTask,

@@ -1,6 +1,6 @@
 import type { RandomStream } from '../../../../types/simulation';
 import type { IslandPlanId, IslandPoint } from '../../../../types/terrain';
-import { clamp } from '../../math';
+import { clamp } from '../../../math';
 import { nextChance, nextInRange, pickItem } from '../../random/randomStream';
 import { normalizeVector, offsetPoint, turnDirection } from '../geometry';
 import type { Disc } from './field';

@@ -1,6 +1,6 @@
 import type { RandomStream } from '../../../../types/simulation';
 import type { IslandPoint } from '../../../../types/terrain';
-import { getDistance, lerp } from '../../math';
+import { getDistance, lerp, smoothstep } from '../../../math';
 import { nextChance, nextInRange, pickItem } from '../../random/randomStream';
 import { getPerpendicular, getPointDistance, offsetPoint, turnDirection } from '../geometry';
 import {
@@ -8,7 +8,6 @@ import {
   computeField,
   getSmoothMaximum,
   sampleField,
-  smoothstep,
   type Disc,
   type Field,
   type SlicedTask,

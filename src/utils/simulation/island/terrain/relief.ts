@@ -1,7 +1,7 @@
 import type { TerrainLayers } from '../../../../types/terrain';
-import { clamp, getDistance } from '../../math';
+import { clamp, getDistance, smoothstep } from '../../../math';
 import type { BiomeMap } from './biomes';
-import { blurField, computeField, computeLayer, sampleField, smoothstep, type Field, type SlicedTask } from './field';
+import { blurField, computeField, computeLayer, sampleField, type Field, type SlicedTask } from './field';
 import type { GenerationContext, Mainland } from './outline';
 import { ELEVATION_STEP_M, MAX_BYTE } from './terrainGrid';
 
