@@ -7,6 +7,8 @@ import type { Graphics } from '../src/types/graphics';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../assets');
 const DEFAULT_QUALITY = 90;
+/** WebP is lossless at this quality. */
+export const LOSSLESS_QUALITY = 100;
 
 /** relativePath is relative to assets/. */
 export function writeAsset(relativePath: string, content: Uint8Array | string): void {
@@ -15,7 +17,7 @@ export function writeAsset(relativePath: string, content: Uint8Array | string): 
   writeFileSync(filePath, content);
 }
 
-/** The extension of relativePath selects the format. WebP is lossless at quality 100. */
+/** The extension of relativePath selects the format. */
 export function writeImageAsset(
   graphics: Graphics,
   relativePath: string,

@@ -3,8 +3,7 @@ import { createNodeGraphics } from './nodeGraphics';
 
 type AssetGenerator = (graphics: Graphics) => Promise<void>;
 
-// Each area is loaded when its turn comes, because an area may import the files that an earlier one writes.
-/* eslint-disable @typescript-eslint/no-require-imports */
+/* eslint-disable @typescript-eslint/no-require-imports -- an area may import the files that an earlier one writes */
 const GENERATOR_LOADERS: Record<string, () => AssetGenerator> = {
   ants: () => require('./ants/generateAntsAssets').generateAntsAssets,
   farm: () => require('./farm/generateFarmAssets').generateFarmAssets,
@@ -12,6 +11,7 @@ const GENERATOR_LOADERS: Record<string, () => AssetGenerator> = {
   island: () => require('./island/generateIslandAssets').generateIslandAssets,
   audio: () => require('./audio/generateAudioAssets').generateAudioAssets,
 };
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 async function generateAssets(requestedAreas: string[]): Promise<void> {
   const knownAreas = Object.keys(GENERATOR_LOADERS);

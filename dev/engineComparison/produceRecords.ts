@@ -4,15 +4,15 @@ import { formatDailyRecordsCsv } from '../../src/utils/export/dailyRecordsCsv';
 import { advanceColony } from '../../src/utils/simulation/colony/advanceColony';
 import { applyCommand } from '../../src/utils/simulation/colony/applyCommand';
 import { isPortDecisionDue } from '../../src/utils/simulation/colony/colonyStatus';
-import { createColony } from '../../src/utils/simulation/colony/createColony';
 import { TICKS_PER_DAY } from '../../src/utils/simulation/time/calendar';
 import { parseColony, serializeColony } from '../../src/utils/storage/serializedColony';
 import { parseTerrain, serializeTerrain } from '../../src/utils/storage/terrainTable';
+import { createTestColony } from '../testColonies';
 
 const RELOAD_INTERVAL_DAYS = 97;
 const INTERVENTION_INTERVAL_DAYS = 45;
 
-function reloadColony(colony: Colony): Colony {
+function reloadThroughSaveFormat(colony: Colony): Colony {
   const { pendingSamples, pendingNotes, pendingWeatherEvents } = colony.records;
   const reloaded = parseColony(
     serializeColony(colony),
@@ -33,19 +33,12 @@ function applyInterventions(colony: Colony): void {
 
 /** Runs a colony with commands, reloads and an open port, and returns its CSV, notes, weather events and final save. */
 export function produceRecords(speciesId: SpeciesId, seed: string, dayCount: number): string {
-  let colony = createColony({
-    id: 'comparison',
-    name: '蚁群 🐜',
-    speciesId,
-    soilId: 'loam',
-    seed,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  });
+  let colony = createTestColony({ name: '蚁群 🐜', speciesId, seed });
   for (let day = 1; day <= dayCount; day++) {
     advanceColony(colony, TICKS_PER_DAY);
     if (isPortDecisionDue(colony)) applyCommand(colony, { type: 'setPortState', portState: 'open' });
     if (day % INTERVENTION_INTERVAL_DAYS === 0) applyInterventions(colony);
-    if (day % RELOAD_INTERVAL_DAYS === 0) colony = reloadColony(colony);
+    if (day % RELOAD_INTERVAL_DAYS === 0) colony = reloadThroughSaveFormat(colony);
   }
   const { pendingSamples, pendingNotes, pendingWeatherEvents } = colony.records;
   const jsonRecords = [...pendingNotes, ...pendingWeatherEvents, serializeColony(colony)];

@@ -3,7 +3,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '../types/camera';
+import type { Point } from '../types/geometry';
 import { panCamera, zoomCamera } from '../utils/rendering/camera/cameraMath';
 import { stopFollowing } from '../utils/runner/colonyViewStore';
 import type { SceneCamera } from './useSceneCamera';

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import type { CameraController, Point } from '../types/camera';
+import type { CameraController } from '../types/camera';
+import type { Point } from '../types/geometry';
 import { stopFollowing } from '../utils/runner/colonyViewStore';
 import type { CameraDirector } from '../utils/scene/cameraDirector';
 import type { DrawnAntFinder } from '../utils/scene/scenePresenter';

@@ -1,8 +1,7 @@
 import type { AntView } from './antSprite';
+import type { Vector2 } from './geometry';
 
 export type AntPartName = 'head' | 'antenna' | 'mandible' | 'thorax' | 'petiole' | 'gaster' | 'leg';
-
-export type Vector2 = readonly [x: number, y: number];
 
 /** Skeleton space: x forward, y to the ant's right, z up, with the ground at z = 0. A worker is about 100 long. */
 export type Vector3 = readonly [x: number, y: number, z: number];

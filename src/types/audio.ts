@@ -71,8 +71,8 @@ export interface SoundPlayer {
   createChannel(listener: SoundChannelListener): SoundChannel;
 }
 
-/** The place that the camera is looking at, in the terms that decide what is heard. */
-export type SoundPlace =
+/** The location that the camera is looking at, in the terms that decide what is heard. */
+export type ListenerLocation =
   | {
       kind: 'lodge';
       viewWidthMm: number;
@@ -91,7 +91,7 @@ export type SoundPlace =
     };
 
 export interface SoundScene {
-  place: SoundPlace;
+  location: ListenerLocation;
   season: Season;
   /** These three run from 0 to 1. */
   daylight: number;

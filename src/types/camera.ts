@@ -2,11 +2,6 @@ import type { SkPicture } from '@shopify/react-native-skia';
 
 import type { Camera, Rectangle } from './scene';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 /** The scene's size and its visible parts, in points. */
 export interface SceneArea {
   widthPt: number;

@@ -2,27 +2,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 
+import { createTestColony } from '../../dev/testColonies';
 import { App } from '../../src/components/App';
 import type { Colony } from '../../src/types/colony';
 import type { Services } from '../../src/types/services';
 import { openColony } from '../../src/utils/runner/openColony';
-import { createColony } from '../../src/utils/simulation/colony/createColony';
 import { createFakeServices } from '../fakes/services';
 import { renderWithProviders } from '../renderWithProviders';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-
-export function createTestColony(overrides: Partial<Parameters<typeof createColony>[0]> = {}): Colony {
-  return createColony({
-    id: 'colony-1',
-    name: 'Clover Hill',
-    speciesId: 'black_garden',
-    soilId: 'loam',
-    seed: '1',
-    createdAt: '2027-01-01T00:00:00.000Z',
-    ...overrides,
-  });
-}
 
 export async function createServicesWithColonies(...colonies: Colony[]) {
   const services = await createFakeServices();

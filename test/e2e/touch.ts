@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-type Point = { x: number; y: number };
+import type { Point } from '../../src/types/geometry';
 
 /** Moves one touch point per entry of paths from its start to its end, through the Chrome DevTools Protocol. */
 export async function dispatchTouchGesture(page: Page, paths: [start: Point, end: Point][], stepCount = 10) {

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import type { AntModel, AntPlacement, Solid, Vector2 } from '../../src/types/antModel';
+import type { AntModel, AntPlacement, Solid } from '../../src/types/antModel';
+import type { Vector2 } from '../../src/types/geometry';
 import type { Graphics } from '../../src/types/graphics';
 import { toRadians } from '../../src/utils/math';
 import { type AntStyle, createAntPainter } from '../../src/utils/rendering/ant/antPainter';

@@ -2,8 +2,9 @@ import type { SkImage, SkRect } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
 import { renderImage } from '../../src/utils/rendering/common/canvas';
+import { BYTES_PER_PIXEL } from '../pixelImage';
 import { type Artwork, renderArtwork } from './artwork';
-import { ALPHA_OFFSET, BYTES_PER_PIXEL, readImagePixels } from './transparentImage';
+import { ALPHA_OFFSET, readImagePixels } from './transparentImage';
 
 /** Pixels with a lower alpha (0 to 255) are trimmed from the edges. */
 const MIN_VISIBLE_ALPHA = 5;

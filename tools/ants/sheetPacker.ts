@@ -9,7 +9,7 @@ const GAP_PX = 1;
 /** Some phones draw nothing from a larger texture. */
 const MAX_SHEET_SIZE_PX = 4096;
 
-function placeInRows(bitmaps: Bitmap[], sheetWidthPx: number): FrameRecord[] {
+function packFramesInRows(bitmaps: Bitmap[], sheetWidthPx: number): FrameRecord[] {
   const frames: FrameRecord[] = [];
   const getHeight = (index: number): number => bitmaps[index].visibleBounds.height;
   let [x, y, rowBottom] = [0, 0, 0];
@@ -32,7 +32,7 @@ export function packSheet(
   bitmaps: Bitmap[],
   widthPx: number,
 ): { image: SkImage; frames: FrameRecord[] } {
-  const frames = placeInRows(bitmaps, widthPx);
+  const frames = packFramesInRows(bitmaps, widthPx);
   const heightPx = Math.max(...frames.map(([, y, , height]) => y + height));
   if (heightPx > MAX_SHEET_SIZE_PX) throw new RangeError(`Sheet heightPx ${heightPx} exceeds ${MAX_SHEET_SIZE_PX}`);
   const image = renderImage(graphics, widthPx, heightPx, (canvas) =>

@@ -2,8 +2,8 @@ import type { ImageInfo, SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
 import { writeImageAsset } from '../assetFiles';
+import { BYTES_PER_PIXEL, createImageFromBytes } from '../pixelImage';
 
-export const BYTES_PER_PIXEL = 4;
 export const ALPHA_OFFSET = 3;
 
 export interface Compression {
@@ -35,17 +35,11 @@ export function writeTransparentImage(
   image: SkImage,
   { quality, alphaStep }: Compression,
 ): void {
-  const { Skia } = graphics;
   const pixels = readImagePixels(graphics, image);
   for (let index = ALPHA_OFFSET; index < pixels.length; index += BYTES_PER_PIXEL) {
     pixels[index] = Math.round(pixels[index] / alphaStep) * alphaStep;
   }
-  const quantizedImage = Skia.Image.MakeImage(
-    getImageInfo(graphics, image),
-    Skia.Data.fromBytes(pixels),
-    image.width() * BYTES_PER_PIXEL,
-  );
-  if (quantizedImage === null) throw new Error(`Cannot create the image for relativePath ${relativePath}`);
+  const quantizedImage = createImageFromBytes(graphics, getImageInfo(graphics, image), pixels);
   writeImageAsset(graphics, relativePath, quantizedImage, quality);
   quantizedImage.dispose();
   image.dispose();

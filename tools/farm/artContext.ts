@@ -1,14 +1,10 @@
 import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
+import type { Vector2 } from '../../src/types/geometry';
 import type { Graphics } from '../../src/types/graphics';
 import { lerp } from '../../src/utils/math';
 import { renderImage } from '../../src/utils/rendering/common/canvas';
-import {
-  type DrawingScope,
-  type PaintOptions,
-  type Point,
-  withDrawingScope,
-} from '../../src/utils/rendering/common/drawingScope';
+import { type DrawingScope, type PaintOptions, withDrawingScope } from '../../src/utils/rendering/common/drawingScope';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 
 type Fill = string | SkShader;
@@ -22,15 +18,15 @@ export interface ArtContext {
   nextNormal(): number;
   pickItem<Item>(items: readonly Item[]): Item;
   drawPath(svg: string, fill: Fill, options?: PaintOptions): void;
-  drawOval(center: Point, radiusX: number, radiusY: number, fill: Fill, options?: PaintOptions): void;
-  drawLine(start: Point, end: Point, strokeWidth: number, fill: Fill): void;
+  drawOval(center: Vector2, radiusX: number, radiusY: number, fill: Fill, options?: PaintOptions): void;
+  drawLine(start: Vector2, end: Vector2, strokeWidth: number, fill: Fill): void;
   /** Fills a polyline whose half-width falls from startRadius to endRadius. */
-  drawTaperedLine(points: Point[], startRadius: number, endRadius: number, fill: Fill): void;
+  drawTaperedLine(points: Vector2[], startRadius: number, endRadius: number, fill: Fill): void;
 }
 
-function getTaperedOutline(points: Point[], startRadius: number, endRadius: number): Point[] {
+function getTaperedOutline(points: Vector2[], startRadius: number, endRadius: number): Vector2[] {
   const lastIndex = points.length - 1;
-  const offsetPoints = (side: number): Point[] =>
+  const offsetPoints = (side: number): Vector2[] =>
     points.map(([x, y], index) => {
       const [before, after] = [points[Math.max(0, index - 1)], points[Math.min(lastIndex, index + 1)]];
       const angle = Math.atan2(after[1] - before[1], after[0] - before[0]);

@@ -8,7 +8,7 @@ import {
   PEBBLE_CELL_PX,
   PEBBLE_COLUMN_COUNT,
 } from '../../src/utils/rendering/farm/textureLayout';
-import { writeImageAsset } from '../assetFiles';
+import { LOSSLESS_QUALITY, writeImageAsset } from '../assetFiles';
 import { createBackdrop } from './atmosphere';
 import { createLogImage } from './log';
 import { createNoiseTile } from './noiseTile';
@@ -16,8 +16,6 @@ import { createScenerySheet } from './scenerySheet';
 import { createSoilBeds } from './soilBeds';
 import { createStoneSheet } from './stones';
 import { createGrainTile, createThatchTile } from './tiles';
-
-const LOSSLESS_QUALITY = 100;
 
 const LOOSE_GRAIN_STYLE = {
   columnCount: LOOSE_GRAIN_COLUMN_COUNT,

@@ -3,8 +3,7 @@ import { writeFarmTextures } from './farmTextures';
 
 export async function generateFarmAssets(graphics: Graphics): Promise<void> {
   writeFarmTextures(graphics);
-  // The farm renderer imports the textures, so it can be loaded only once they exist.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it imports the textures, which must exist first
   const { writeFarmPictures }: typeof import('./farmPictures') = require('./farmPictures');
   await writeFarmPictures(graphics);
 }

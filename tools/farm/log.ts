@@ -5,7 +5,7 @@ import type { Graphics } from '../../src/types/graphics';
 import { clamp, lerp, smoothstep } from '../../src/utils/math';
 import { parseHexColor } from '../../src/utils/rendering/common/color';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
-import { createPixelImage, type Rgba } from './pixelImage';
+import { createPixelImage, type Rgba } from '../pixelImage';
 
 /** Nominal size; the image is stretched over the simulation's log. */
 const LENGTH_MM = 300;

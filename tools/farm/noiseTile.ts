@@ -5,7 +5,7 @@ import type { Graphics } from '../../src/types/graphics';
 import { TAU } from '../../src/utils/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import { NOISE_TILE_MM } from '../../src/utils/rendering/farm/textureLayout';
-import { createPixelImage, type Rgba } from './pixelImage';
+import { createPixelImage, type Rgba } from '../pixelImage';
 
 const TILE_PX = 256;
 

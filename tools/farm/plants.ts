@@ -1,7 +1,7 @@
+import type { Vector2 } from '../../src/types/geometry';
 import { clamp, lerp, TAU } from '../../src/utils/math';
 import { withTransform } from '../../src/utils/rendering/common/canvas';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
-import type { Point } from '../../src/utils/rendering/common/drawingScope';
 import type { ArtContext } from './artContext';
 
 const BLADE_COLORS = ['#2c4418', '#7ca040', '#dce68c'];
@@ -10,7 +10,7 @@ const STEM_POINT_COUNT = 17;
 const ROOT_STEP_MM = 1.2;
 
 /** Returns a stem that rises from base and bends by lean; droop lowers its tip. */
-export function getStemPoints([baseX, baseY]: Point, length: number, lean: number, droop = 0): Point[] {
+export function getStemPoints([baseX, baseY]: Vector2, length: number, lean: number, droop = 0): Vector2[] {
   return Array.from({ length: STEM_POINT_COUNT }, (_, index) => {
     const fraction = index / (STEM_POINT_COUNT - 1);
     return [baseX + lean * fraction ** 2.4, baseY - length * fraction + droop * fraction ** 5];
@@ -93,7 +93,7 @@ export function drawMossCushion(art: ArtContext, halfWidth: number, height: numb
 }
 
 interface RootBranch {
-  start: Point;
+  start: Vector2;
   angle: number;
   length: number;
   radius: number;
@@ -101,7 +101,7 @@ interface RootBranch {
 }
 
 function drawRootBranch(art: ArtContext, { start, angle, length, radius, level }: RootBranch): void {
-  const points: Point[] = [start];
+  const points: Vector2[] = [start];
   let [x, y] = start;
   let heading = angle;
   let curvature = 0;
@@ -122,7 +122,7 @@ function drawRootBranch(art: ArtContext, { start, angle, length, radius, level }
       });
     }
   }
-  const shadowPoints = points.map(([pointX, pointY]): Point => [pointX + 0.15, pointY + 0.3]);
+  const shadowPoints = points.map(([pointX, pointY]): Vector2 => [pointX + 0.15, pointY + 0.3]);
   art.drawTaperedLine(shadowPoints, radius * 1.4, 0.08, '#1a0c0470');
   art.drawTaperedLine(points, radius, 0.05, level === 0 ? '#cdb080d8' : '#cdb080a8');
 }

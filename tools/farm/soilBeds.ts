@@ -7,7 +7,7 @@ import { parseHexColor } from '../../src/utils/rendering/common/color';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import type { SoilPalette } from '../../src/utils/rendering/farm/soilPalettes';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../../src/utils/simulation/farm/farmGeometry';
-import { createPixelImage, type Rgba } from './pixelImage';
+import { createPixelImage, type Rgba } from '../pixelImage';
 
 const PIXELS_PER_MM = 2;
 

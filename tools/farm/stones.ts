@@ -4,7 +4,7 @@ import { createNoise2D } from 'simplex-noise';
 import type { Graphics } from '../../src/types/graphics';
 import { clamp, lerp, smoothstep, TAU } from '../../src/utils/math';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
-import { createPixelImage, type Rgba } from './pixelImage';
+import { createPixelImage, type Rgba } from '../pixelImage';
 
 export interface StoneSheetStyle {
   columnCount: number;

@@ -1,16 +1,16 @@
 import { createNoise2D } from 'simplex-noise';
 
+import type { Vector2 } from '../../src/types/geometry';
 import { lerp, TAU } from '../../src/utils/math';
 import type { Rgb } from '../../src/utils/rendering/common/color';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 
-export type Point = [x: number, y: number];
 /** Returns a uniform value in [min, max); the default range is [0, 1). */
 export type Random = (min?: number, max?: number) => number;
 /** Returns a value in about [-1, 1]. Each channel is an independent pattern. */
 export type FractalNoise = (x: number, y: number, wavelength: number, octaveCount?: number, channel?: number) => number;
 
-export const ORIGIN: Point = [0, 0];
+export const ORIGIN: Vector2 = [0, 0];
 /** The direction in which shadows fall, in radians. */
 export const SHADOW_ANGLE = 0.82;
 
@@ -36,15 +36,11 @@ export function pickItem<Item>(random: Random, items: Item[]): Item {
   return items[Math.floor(random(0, items.length))];
 }
 
-export function offsetPoint([x, y]: Point, angle: number, distance: number): Point {
+export function offsetPoint([x, y]: Vector2, angle: number, distance: number): Vector2 {
   return [x + Math.cos(angle) * distance, y + Math.sin(angle) * distance];
 }
 
-export function mixPoints(start: Point, end: Point, fraction: number): Point {
-  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction)];
-}
-
-export function samplePointInDisc(random: Random, radius: number, center = ORIGIN): Point {
+export function samplePointInDisc(random: Random, radius: number, center = ORIGIN): Vector2 {
   return offsetPoint(center, random(0, TAU), Math.sqrt(random()) * radius);
 }
 

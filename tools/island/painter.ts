@@ -1,10 +1,11 @@
 import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 
+import type { Vector2 } from '../../src/types/geometry';
 import { clamp, toDegrees } from '../../src/utils/math';
 import { withTransform } from '../../src/utils/rendering/common/canvas';
 import { formatHexChannel, type Rgb } from '../../src/utils/rendering/common/color';
 import { withDrawingScope, type DrawingScope } from '../../src/utils/rendering/common/drawingScope';
-import { ORIGIN, type Point } from './geometry';
+import { ORIGIN } from './geometry';
 
 /** #RRGGBB, #RRGGBBAA or channels in [0, 1]. */
 type Color = string | Rgb;
@@ -28,11 +29,11 @@ export class Painter {
   ) {}
 
   /** points is an array, or an SVG list such as '0,0 1,2'. */
-  drawPolygon(points: string | Point[], style: Style): void {
+  drawPolygon(points: string | Vector2[], style: Style): void {
     this.drawPath(`${convertToSvgPath(points)}Z`, style);
   }
 
-  drawPolyline(points: string | Point[], style: Style): void {
+  drawPolyline(points: string | Vector2[], style: Style): void {
     this.drawPath(convertToSvgPath(points), style);
   }
 
@@ -40,11 +41,11 @@ export class Painter {
     this.drawWithStyle(style, (paint) => this.canvas.drawPath(this.scope.parsePath(svgPath), paint));
   }
 
-  drawCircle(center: Point, radius: number, style: Style): void {
+  drawCircle(center: Vector2, radius: number, style: Style): void {
     this.drawEllipse(center, radius, radius, style);
   }
 
-  drawEllipse([x, y]: Point, radiusX: number, radiusY: number, style: Style): void {
+  drawEllipse([x, y]: Vector2, radiusX: number, radiusY: number, style: Style): void {
     const rect = { x: x - radiusX, y: y - radiusY, width: radiusX * 2, height: radiusY * 2 };
     this.drawWithStyle(style, (paint) => this.canvas.drawOval(rect, paint));
   }
@@ -71,11 +72,11 @@ export class Painter {
     this.canvas.restore();
   }
 
-  createLinearGradient(start: Point, end: Point, colors: Color[]): SkShader {
+  createLinearGradient(start: Vector2, end: Vector2, colors: Color[]): SkShader {
     return this.scope.createLinearGradient(start, end, colors.map(convertToHex));
   }
 
-  createRadialGradient(center: Point, radius: number, colors: Color[]): SkShader {
+  createRadialGradient(center: Vector2, radius: number, colors: Color[]): SkShader {
     return this.scope.createRadialGradient(center, radius, colors.map(convertToHex));
   }
 
@@ -89,7 +90,7 @@ export class Painter {
   }
 }
 
-function convertToSvgPath(points: string | Point[]): string {
+function convertToSvgPath(points: string | Vector2[]): string {
   return `M${typeof points === 'string' ? points : points.map(([x, y]) => `${x.toFixed(5)},${y.toFixed(5)}`).join(' ')}`;
 }
 

@@ -1,8 +1,9 @@
 import { createNoise4D } from 'simplex-noise';
 
+import type { Vector2 } from '../../src/types/geometry';
 import { clamp, TAU } from '../../src/utils/math';
 import type { Rgb } from '../../src/utils/rendering/common/color';
-import { createRandom, offsetPoint, ORIGIN, samplePointInDisc, type Point, type Random } from './geometry';
+import { createRandom, offsetPoint, ORIGIN, samplePointInDisc, type Random } from './geometry';
 import { createOpaqueBitmap, halveBitmap, type Bitmap } from './relief/bitmap';
 import { addEllipsoid, addSurface, createRelief, type Relief } from './relief/relief';
 import { shadeRelief } from './relief/shading';
@@ -29,7 +30,7 @@ export function bakeNoiseTile(): Bitmap {
   });
 }
 
-function addGrassClump(relief: Relief, random: Random, center: Point): void {
+function addGrassClump(relief: Relief, random: Random, center: Vector2): void {
   const brightness = random(0.42, 0.58);
   for (let blade = 0; blade < 6; blade++) {
     const angle = -1.1 + random(-0.75, 0.75);
@@ -47,7 +48,7 @@ function addGrassClump(relief: Relief, random: Random, center: Point): void {
 function bakeScatteredRelief(
   random: Random,
   itemCount: number,
-  addItem: (relief: Relief, center: Point) => void,
+  addItem: (relief: Relief, center: Vector2) => void,
 ): Bitmap {
   const relief = createRelief(DETAIL_SIZE_PX * 2, true);
   addSurface(relief, ORIGIN, 1, 0, () => [0.001, createGray(0.42)]);
@@ -64,7 +65,7 @@ function bakeScatteredRelief(
 }
 
 /** Returns 1 on the edges of a repeating Voronoi pattern and 0 inside its cells. */
-function getCellEdge(sites: Point[], u: number, v: number): number {
+function getCellEdge(sites: Vector2[], u: number, v: number): number {
   const wrapIndex = (index: number): number => (index + CELLS_PER_SIDE) % CELLS_PER_SIDE;
   const distances = Array.from({ length: 9 }, (_, neighbor) => {
     const column = Math.floor(u) + (neighbor % 3) - 1;
@@ -87,7 +88,7 @@ export function bakeDetailTile(): Bitmap {
       z: 0.002,
     }),
   );
-  const sites = Array.from({ length: CELLS_PER_SIDE ** 2 }, (): Point => [random(), random()]);
+  const sites = Array.from({ length: CELLS_PER_SIDE ** 2 }, (): Vector2 => [random(), random()]);
   const cellsPerPixel = CELLS_PER_SIDE / DETAIL_SIZE_PX;
   return createOpaqueBitmap(DETAIL_SIZE_PX, (column, row) => {
     const greenIndex = (row * DETAIL_SIZE_PX + column) * 4 + 1;

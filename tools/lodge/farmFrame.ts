@@ -7,36 +7,38 @@ const INDICATOR_X = READOUT_RECT.x + 5;
 const INDICATOR_Y = READOUT_RECT.y + READOUT_RECT.height / 2;
 
 function drawPost(painter: Painter, partId: 'leftPost' | 'rightPost'): void {
-  const { drawBox, drawCircle, drawLine, createVertical, createHorizontal, createWood } = painter;
+  const { drawBox, drawCircle, drawLine, createVerticalGradient, createHorizontalGradient, createWoodShader } = painter;
   const { x, y, width, height } = FRAME_RECTS[partId];
   const [innerX, outerX] = partId === 'leftPost' ? [x + width, x] : [x, x + width];
-  drawBox(x, y, width, height, 0, createWood('#4a2610', '#a06834', 14 + x, true));
+  drawBox(x, y, width, height, 0, createWoodShader('#4a2610', '#a06834', 14 + x, true));
   drawBox(
     x,
     y,
     width,
     height,
     0,
-    createHorizontal(innerX, outerX, ['#ffd89080', '#00000000', '#00000090'], [0, 0.25, 1]),
+    createHorizontalGradient(innerX, outerX, ['#ffd89080', '#00000000', '#00000090'], [0, 0.25, 1]),
   );
-  drawBox(x, y, width, height, 0, createVertical(0, 400, ['#ffd08030', '#00000000', '#00000060'], [0, 0.3, 1]));
+  drawBox(x, y, width, height, 0, createVerticalGradient(0, 400, ['#ffd08030', '#00000000', '#00000060'], [0, 0.3, 1]));
   for (const screwY of [14, 200, 386]) {
-    drawCircle(x + 3.5, screwY, 1.7, createVertical(screwY - 2, screwY + 2, ['#fff0c0', '#7c5420']));
+    drawCircle(x + 3.5, screwY, 1.7, createVerticalGradient(screwY - 2, screwY + 2, ['#fff0c0', '#7c5420']));
     drawLine(x + 2.5, screwY + 0.5, x + 4.5, screwY - 0.5, 0.35, '#3a240c');
   }
 }
 
-function drawNamePlate({ drawBox, drawCircle, createLinear }: Painter): void {
+function drawNamePlate({ drawBox, drawCircle, createLinearGradient }: Painter): void {
   const { x, y, width, height } = NAME_PLATE_RECT;
   drawBox(x, y + 0.6, width, height + 0.4, 1.4, '#00000090', { blur: 0.8 });
-  drawBox(x, y, width, height, 1.4, createLinear(130, 396, 152, 428, ['#fbe4a4', '#dcb060', '#b08034']));
+  drawBox(x, y, width, height, 1.4, createLinearGradient(130, 396, 152, 428, ['#fbe4a4', '#dcb060', '#b08034']));
   for (const rivetX of [x + 3.4, x + width - 3.4]) drawCircle(rivetX, y + height / 2, 0.85, '#5a3a14');
 }
 
-function drawReadout({ drawBox, drawCircle, createVertical }: Painter): void {
+function drawReadout({ drawBox, drawCircle, createVerticalGradient }: Painter): void {
   const { x, y, width, height } = READOUT_RECT;
   drawBox(x, y, width, height, 2.4, '#140c08');
-  drawBox(x, y, width, height, 2.4, createVertical(y, y + height, ['#5a3a14', '#e0b468']), { strokeWidth: 0.6 });
+  drawBox(x, y, width, height, 2.4, createVerticalGradient(y, y + height, ['#5a3a14', '#e0b468']), {
+    strokeWidth: 0.6,
+  });
   drawCircle(INDICATOR_X, INDICATOR_Y, 1.1, '#4a2c1c');
 }
 
@@ -45,20 +47,20 @@ function drawHeatMatWires({ drawLine }: Painter, color: string): void {
 }
 
 function drawPlinth(painter: Painter): void {
-  const { drawPath, drawBox, createVertical, createWood } = painter;
+  const { drawPath, drawBox, createVerticalGradient, createWoodShader } = painter;
   const shadeColors = ['#ffd890a0', '#ffd89010', '#00000020', '#00000090'];
   drawPath('M-16 418h332l4 10h-340Z', '#000000e0', { blur: 1.2 });
   drawPath('M-13 412h326l7 14h-340Z', '#1c1614');
   drawBox(-20, 425.5, 340, 2.6, 1.3, '#0c0908');
   drawHeatMatWires(painter, '#54443c70');
-  drawBox(-11, 400, 322, 19, 2, createWood('#40200c', '#94582a', 17));
-  drawBox(-11, 400, 322, 19, 2, createVertical(400, 419, shadeColors, [0, 0.13, 0.5, 0.95]));
+  drawBox(-11, 400, 322, 19, 2, createWoodShader('#40200c', '#94582a', 17));
+  drawBox(-11, 400, 322, 19, 2, createVerticalGradient(400, 419, shadeColors, [0, 0.13, 0.5, 0.95]));
   drawNamePlate(painter);
   drawReadout(painter);
 }
 
 function drawHeatMatGlow(painter: Painter): void {
-  const { drawBox, drawGlow, drawCircle, createHorizontal } = painter;
+  const { drawBox, drawGlow, drawCircle, createHorizontalGradient } = painter;
   drawBox(-10, 419, 320, 2.6, 1.3, '#ff6a20', { blur: 2, alpha: 0.8 });
   drawBox(
     -9,
@@ -66,24 +68,25 @@ function drawHeatMatGlow(painter: Painter): void {
     318,
     1,
     0.5,
-    createHorizontal(-9, 309, ['#ff803000', '#ffb060', '#ffb060', '#ff803000'], [0, 0.1, 0.9, 1]),
+    createHorizontalGradient(-9, 309, ['#ff803000', '#ffb060', '#ffb060', '#ff803000'], [0, 0.1, 0.9, 1]),
   );
   drawHeatMatWires(painter, '#e8702c70');
   drawGlow(INDICATOR_X, INDICATOR_Y, 4, '#ff6a20', 0.9);
   drawCircle(INDICATOR_X, INDICATOR_Y, 1.1, '#ffb070');
 }
 
-function drawLampBar({ drawBox, createVertical }: Painter): void {
+function drawLampBar({ drawBox, createVerticalGradient }: Painter): void {
   drawBox(
     -10,
     -12,
     320,
     12,
     0,
-    createVertical(-12, 0, ['#6c5c44', '#2c241c', '#14100c', '#3c2c18'], [0, 0.16, 0.7, 1]),
+    createVerticalGradient(-12, 0, ['#6c5c44', '#2c241c', '#14100c', '#3c2c18'], [0, 0.16, 0.7, 1]),
   );
   drawBox(5, -2.7, 290, 2.6, 1.3, '#5c564c');
-  for (const capX of [-10.5, 298.5]) drawBox(capX, -12.4, 12, 12.4, 2.4, createVertical(-12.4, 0, BRASS_COLORS));
+  for (const capX of [-10.5, 298.5])
+    drawBox(capX, -12.4, 12, 12.4, 2.4, createVerticalGradient(-12.4, 0, BRASS_COLORS));
 }
 
 /** White, so that the renderer can give it the lamp's color. */

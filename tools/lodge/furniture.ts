@@ -10,19 +10,19 @@ type FurnitureDrawings = Record<keyof LodgeLayout['furnitureRects'], (painter: P
 
 /** y is the line on which objects stand. */
 function drawShelf(painter: Painter, x: number, y: number, width: number): void {
-  const { drawPath, drawBox, createVertical, createHorizontal, createWood } = painter;
+  const { drawPath, drawBox, createVerticalGradient, createHorizontalGradient, createWoodShader } = painter;
   drawBox(x + 3, y + 7, width - 6, 11, 0, '#000000b0', { blur: 4 });
   for (const bracketX of [x + 24, x + width - 30]) {
     drawPath(
       `M${bracketX} ${y + 7}h6v17q0 6 -3 9q-3 -3 -3 -9Z`,
-      createHorizontal(bracketX, bracketX + 6, ['#5c3a1c', '#1c1008']),
+      createHorizontalGradient(bracketX, bracketX + 6, ['#5c3a1c', '#1c1008']),
     );
   }
   drawPath(
     `M${x + 4} ${y - 4.4}h${width - 8}l4 7h${-width}Z`,
-    createVertical(y - 4.4, y + 2.6, ['#5c4028', '#b08858']),
+    createVerticalGradient(y - 4.4, y + 2.6, ['#5c4028', '#b08858']),
   );
-  drawBox(x, y + 2.6, width, 6.8, 1, createWood('#2c180c', '#6c4422', 12));
+  drawBox(x, y + 2.6, width, 6.8, 1, createWoodShader('#2c180c', '#6c4422', 12));
   drawBox(x, y + 2.5, width, 0.55, 0, '#ffe0b080');
 }
 

@@ -13,7 +13,7 @@ import {
   WALL_TILE,
 } from '../../src/utils/rendering/lodge/artLayout';
 import { LODGE_LAYOUTS } from '../../src/utils/rendering/lodge/lodgeLayout';
-import { writeImageAsset } from '../assetFiles';
+import { LOSSLESS_QUALITY, writeImageAsset } from '../assetFiles';
 import { FRAME_DRAWINGS } from './farmFrame';
 import { FURNITURE_DRAWINGS } from './furniture';
 import { loadMaterials } from './materials';
@@ -31,7 +31,6 @@ const SURFACE_PIXELS_PER_MM = 4;
 const FRAME_PIXELS_PER_MM = 8;
 const EMISSIVE_PIXELS_PER_UNIT = 8;
 const CLOUD_NOISE_PX = 256;
-const LOSSLESS_QUALITY = 100;
 
 function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
   return Object.keys(record) as Key[];

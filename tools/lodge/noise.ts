@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '../../src/types/graphics';
 import { lerp, smoothstep } from '../../src/utils/math';
 import { hashToFloat } from '../../src/utils/simulation/random/hash';
-import { createPixelImage } from '../farm/pixelImage';
+import { createPixelImage } from '../pixelImage';
 
 const OCTAVE_COUNT = 5;
 const BASE_CELL_COUNT = 8;

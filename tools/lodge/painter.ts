@@ -1,10 +1,11 @@
 import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
 
+import type { Vector2 } from '../../src/types/geometry';
 import type { Rectangle } from '../../src/types/scene';
 import { toDegrees } from '../../src/utils/math';
 import { type Placement, withTransform } from '../../src/utils/rendering/common/canvas';
 import { formatHexChannel, mixHexColors, parseHexColor } from '../../src/utils/rendering/common/color';
-import type { DrawingScope, PaintOptions, Point } from '../../src/utils/rendering/common/drawingScope';
+import type { DrawingScope, PaintOptions } from '../../src/utils/rendering/common/drawingScope';
 import { createTextPainter } from '../../src/utils/rendering/text/textPainter';
 import type { Materials } from './materials';
 
@@ -39,15 +40,15 @@ export interface Painter {
     options?: PaintOptions,
   ): void;
   /** Fills a shape that narrows from startRadius at start to a point at end. */
-  drawTaper(start: Point, end: Point, startRadius: number, fill: Fill): void;
+  drawTaper(start: Vector2, end: Vector2, startRadius: number, fill: Fill): void;
   drawGlow(x: number, y: number, radius: number, color: string, alpha: number): void;
   /** x is the center of the text. */
   drawLabel(text: string, x: number, baselineY: number, size: number, color: string, family?: 'serif' | 'sans'): void;
-  createLinear(x0: number, y0: number, x1: number, y1: number, colors: string[], stops?: number[]): SkShader;
-  createVertical(y0: number, y1: number, colors: string[], stops?: number[]): SkShader;
-  createHorizontal(x0: number, x1: number, colors: string[], stops?: number[]): SkShader;
-  createRadial(x: number, y: number, radius: number, colors: string[], stops?: number[]): SkShader;
-  createWood(darkColor: string, lightColor: string, seed: number, isVertical?: boolean): SkShader;
+  createLinearGradient(x0: number, y0: number, x1: number, y1: number, colors: string[], stops?: number[]): SkShader;
+  createVerticalGradient(y0: number, y1: number, colors: string[], stops?: number[]): SkShader;
+  createHorizontalGradient(x0: number, x1: number, colors: string[], stops?: number[]): SkShader;
+  createRadialGradient(x: number, y: number, radius: number, colors: string[], stops?: number[]): SkShader;
+  createWoodShader(darkColor: string, lightColor: string, seed: number, isVertical?: boolean): SkShader;
   withPlacement(placement: Placement, draw: () => void): void;
   withClip(shape: string | Rectangle, draw: () => void): void;
 }
@@ -57,7 +58,7 @@ export function scaleColor(color: string, gain: number): string {
   return mixHexColors('#000000', color, Math.min(gain, 1 / Math.max(...parseHexColor(color))));
 }
 
-export function formatPolyline(points: Point[]): string {
+export function formatPolyline(points: Vector2[]): string {
   return `M${points.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
 }
 
@@ -84,17 +85,18 @@ export function createPainter(canvas: SkCanvas, scope: DrawingScope, materials: 
     },
     drawGlow: (x, y, radius, color, alpha) => {
       const colors = [1, 0.62, 0.26, 0.07, 0].map((gain) => color + formatHexChannel(alpha * gain));
-      painter.drawCircle(x, y, radius, painter.createRadial(x, y, radius, colors));
+      painter.drawCircle(x, y, radius, painter.createRadialGradient(x, y, radius, colors));
     },
     drawLabel: (text, x, baselineY, size, color, family = 'serif') =>
       scope
         .track(createTextPainter(scope.graphics, materials.typefaces[family], size))
         .drawText(canvas, text, x, baselineY, createPaint(color), 0.5),
-    createLinear: (x0, y0, x1, y1, colors, stops) => scope.createLinearGradient([x0, y0], [x1, y1], colors, stops),
-    createVertical: (y0, y1, colors, stops) => scope.createLinearGradient([0, y0], [0, y1], colors, stops),
-    createHorizontal: (x0, x1, colors, stops) => scope.createLinearGradient([x0, 0], [x1, 0], colors, stops),
-    createRadial: (x, y, radius, colors, stops) => scope.createRadialGradient([x, y], radius, colors, stops),
-    createWood: (darkColor, lightColor, seed, isVertical = false) =>
+    createLinearGradient: (x0, y0, x1, y1, colors, stops) =>
+      scope.createLinearGradient([x0, y0], [x1, y1], colors, stops),
+    createVerticalGradient: (y0, y1, colors, stops) => scope.createLinearGradient([0, y0], [0, y1], colors, stops),
+    createHorizontalGradient: (x0, x1, colors, stops) => scope.createLinearGradient([x0, 0], [x1, 0], colors, stops),
+    createRadialGradient: (x, y, radius, colors, stops) => scope.createRadialGradient([x, y], radius, colors, stops),
+    createWoodShader: (darkColor, lightColor, seed, isVertical = false) =>
       scope.track(
         materials.woodEffect.makeShaderWithChildren(
           [...parseHexColor(darkColor), ...parseHexColor(lightColor), seed, Number(isVertical)],

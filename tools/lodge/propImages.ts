@@ -29,8 +29,8 @@ export function drawShadedProp(painter: Painter, prop: LodgeProp): void {
   painter.withPlacement(prop, () => {
     draw(painter);
     for (const gradient of [
-      painter.createVertical(-66, 2, ['#ffffff', '#ece4d8']),
-      painter.createHorizontal(-farSideX, farSideX, sideColors),
+      painter.createVerticalGradient(-66, 2, ['#ffffff', '#ece4d8']),
+      painter.createHorizontalGradient(-farSideX, farSideX, sideColors),
     ]) {
       painter.drawBox(-90, -120, 180, 130, 0, gradient, { blendMode: 'Modulate' });
     }
@@ -46,7 +46,7 @@ export function drawPropShadows(painter: Painter, layout: LodgeLayout, surface: 
     painter.withPlacement(prop, () => {
       if (isDesk) {
         const castShadow = `M${baseX - baseRadius} -3h${baseRadius * 2}l${castX} 20h${-baseRadius * 2}Z`;
-        painter.drawPath(castShadow, painter.createVertical(-3, 19, ['#080402b0', '#08040200']), { blur: 2.6 });
+        painter.drawPath(castShadow, painter.createVerticalGradient(-3, 19, ['#080402b0', '#08040200']), { blur: 2.6 });
       } else {
         painter.drawBox(-baseRadius, -44, baseRadius * 2, 42, 12, '#00000050', { blur: 6 });
       }

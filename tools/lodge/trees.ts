@@ -1,6 +1,6 @@
+import type { Vector2 } from '../../src/types/geometry';
 import { lerp, TAU } from '../../src/utils/math';
 import { mixHexColors } from '../../src/utils/rendering/common/color';
-import type { Point } from '../../src/utils/rendering/common/drawingScope';
 import { createArtRandom } from '../../src/utils/rendering/common/random';
 import {
   CONIFER_VARIANT_COUNT,
@@ -41,22 +41,22 @@ function drawConifer(painter: Painter, variant: number, isSnowy: boolean): void 
     const halfWidth = (29 - variant * 4) * (1 - tier / (CONIFER_TIER_COUNT + 0.6));
     const baseY = -9 - tier * 10;
     const apexY = Math.max(-98, baseY - 27);
-    const fringe = Array.from({ length: 15 }, (_, index): Point => {
+    const fringe = Array.from({ length: 15 }, (_, index): Vector2 => {
       const ratio = index / 7 - 1;
       return [ratio * halfWidth, baseY + (1 - ratio * ratio) * 3 - (index % 2) * lerp(1.5, 4, random())];
     });
     const outline = `${formatPolyline(fringe)}Q${halfWidth * 0.3} ${baseY - 9} 0 ${apexY}Q${-halfWidth * 0.3} ${baseY - 9} ${-halfWidth} ${baseY}Z`;
     painter.drawPath(
       outline,
-      painter.createHorizontal(-halfWidth, halfWidth, ['#16301f', '#1f4028', '#4c7440'], [0, 0.4, 1]),
+      painter.createHorizontalGradient(-halfWidth, halfWidth, ['#16301f', '#1f4028', '#4c7440'], [0, 0.4, 1]),
     );
     const topColors = isSnowy ? [SNOW_COLOR, `${SNOW_COLOR}00`] : ['#0c1c12a0', '#0c1c1200'];
-    painter.drawPath(outline, painter.createVertical(baseY - 8, baseY - 1, topColors));
+    painter.drawPath(outline, painter.createVerticalGradient(baseY - 8, baseY - 1, topColors));
   }
 }
 
-function drawBranch(painter: Painter, random: () => number, [x, y]: Point, angle: number, length: number): void {
-  const end: Point = [x + Math.sin(angle) * length, y - Math.cos(angle) * length];
+function drawBranch(painter: Painter, random: () => number, [x, y]: Vector2, angle: number, length: number): void {
+  const end: Vector2 = [x + Math.sin(angle) * length, y - Math.cos(angle) * length];
   painter.drawLine(x, y, end[0], end[1], length * length * 0.007 + 0.35, length > 9 ? BARK_COLOR : '#5c4838');
   if (length < 5) return;
   for (const turn of [-0.62, 0.05, 0.6]) {

@@ -5,13 +5,16 @@ import { type Painter, scaleColor } from './painter';
 const CURTAIN_STRIPE_COUNT = 120;
 const GLAZING_BAR_MM = 3.2;
 
-function drawCasing({ drawPath, drawBox, createWood, createVertical, withClip }: Painter, glass: Rectangle): void {
+function drawCasing(
+  { drawPath, drawBox, createWoodShader, createVerticalGradient, withClip }: Painter,
+  glass: Rectangle,
+): void {
   const { x, y, width, height } = glass;
   const outsideGlass = `M${x - 40} ${y - 40}h${width + 80}v${height + 80}h${-width - 80}ZM${x} ${y}v${height}h${width}v${-height}Z`;
   withClip(outsideGlass, () => {
     drawBox(x - 9, y - 7, width + 18, height + 16, 2, '#000000b0', { blur: 4 });
-    drawBox(x - 8, y - 8, width + 16, height + 16, 1.5, createWood('#2c190c', '#64401f', 9, true));
-    drawBox(x - 2.5, y - 2.5, width + 5, height + 5, 0, createVertical(y, y + height, ['#3c2814', '#c8a878']));
+    drawBox(x - 8, y - 8, width + 16, height + 16, 1.5, createWoodShader('#2c190c', '#64401f', 9, true));
+    drawBox(x - 2.5, y - 2.5, width + 5, height + 5, 0, createVerticalGradient(y, y + height, ['#3c2814', '#c8a878']));
   });
   withClip(glass, () => {
     drawPath(`M${x + width * 0.3} ${y}h${width * 0.2}l${-height * 0.5} ${height}h${-width * 0.2}Z`, '#ffffff0c');
@@ -32,7 +35,11 @@ function drawGlazingBars({ drawBox }: Painter, { x, y, width, height }: Rectangl
 }
 
 /** direction is 1 for the left curtain and -1 for the right one. */
-function drawCurtain({ drawPath, createVertical, withClip }: Painter, glass: Rectangle, direction: number): void {
+function drawCurtain(
+  { drawPath, createVerticalGradient, withClip }: Painter,
+  glass: Rectangle,
+  direction: number,
+): void {
   const width = glass.width * 0.17;
   const [topY, tieY, bottomY] = [glass.y - 10, glass.y + glass.height * 0.62, glass.y + glass.height + 2];
   const anchorX = glass.x + glass.width / 2 - (direction * (glass.width + width)) / 2;
@@ -52,7 +59,7 @@ function drawCurtain({ drawPath, createVertical, withClip }: Painter, glass: Rec
         ratio ** 2.2,
       );
       const shades = [0.55, 1, 0.62, 0.85].map((gain) => scaleColor(color, gain));
-      drawPath(formatFold(ratio), createVertical(topY, bottomY, shades, [0, 0.35, 0.66, 1]), {
+      drawPath(formatFold(ratio), createVerticalGradient(topY, bottomY, shades, [0, 0.35, 0.66, 1]), {
         strokeWidth: width * 0.028,
       });
     }
@@ -64,7 +71,7 @@ function drawCurtain({ drawPath, createVertical, withClip }: Painter, glass: Rec
 /** Draws everything in front of and around the view, and leaves glass transparent. */
 export function drawWindowFrame(painter: Painter, glass: Rectangle): void {
   const [rodY, rodOverhang] = [glass.y - 10, glass.width * 0.12];
-  const brass = painter.createVertical(rodY - 2, rodY + 2, ['#c89848', '#2c1c0c']);
+  const brass = painter.createVerticalGradient(rodY - 2, rodY + 2, ['#c89848', '#2c1c0c']);
   const rodEnds = [glass.x - rodOverhang, glass.x + glass.width + rodOverhang];
   drawCasing(painter, glass);
   drawGlazingBars(painter, glass);

@@ -9,7 +9,7 @@ import { getForagerCount } from '../../../src/utils/simulation/farm/population';
 import { getStoredUg } from '../../../src/utils/simulation/farm/stores';
 import { TICKS_PER_DAY } from '../../../src/utils/simulation/time/calendar';
 import { unscheduleItem } from '../../../src/utils/simulation/time/timingWheel';
-import { advanceDays, advanceUntil, releaseColony } from './colonies';
+import { advanceDays, advanceUntil, releaseColony } from '../../testColonies';
 
 /** Returns the days from the first egg to the first worker, or null if none emerges within maxDays of the release. */
 export function measureFirstBroodDays(speciesId: SpeciesId, targetC: number, maxDays: number): number | null {

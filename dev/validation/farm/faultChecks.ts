@@ -1,8 +1,8 @@
 import type { Colony } from '../../../src/types/colony';
 import type { SpeciesId } from '../../../src/types/species';
 import { TICKS_PER_DAY } from '../../../src/utils/simulation/time/calendar';
+import { advanceDays, releaseColony, reloadColony } from '../../testColonies';
 import type { ValidationCheck } from '../validationCheck';
-import { advanceDays, releaseColony, reloadColony } from './colonies';
 import { measureLargestStoreRiseUg, measureStaleTrailTraffic } from './colonyMeasurements';
 import { listHomingTimeRatios, listUnsupportedPoses, measureLongestStallSeconds } from './movementMeasurements';
 import { copyGrowingColony, getUntouchedRun, measureEverySpecies } from './referenceRuns';

@@ -3,8 +3,8 @@ import type { SpeciesId } from '../../../src/types/species';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../../../src/utils/simulation/farm/farmGeometry';
 import { SPECIES_IDS } from '../../../src/utils/simulation/species/speciesCatalog';
 import { DAYS_PER_YEAR, getDay, TICKS_PER_SECOND } from '../../../src/utils/simulation/time/calendar';
+import { advanceUntil, growColony, listFarmSamples, releaseColony } from '../../testColonies';
 import type { ValidationCheck } from '../validationCheck';
-import { advanceUntil, growColony, listFarmSamples, releaseColony } from './colonies';
 import { listNextMomentKinds } from './colonyMeasurements';
 import { getUntouchedRun, measureEverySpecies, RUN_YEAR_COUNT, SEEDS } from './referenceRuns';
 

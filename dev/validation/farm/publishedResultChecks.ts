@@ -1,7 +1,7 @@
 import type { Colony } from '../../../src/types/colony';
 import { SPECIES_IDS } from '../../../src/utils/simulation/species/speciesCatalog';
+import { listFarmSamples } from '../../testColonies';
 import type { ValidationCheck, ValidationResult } from '../validationCheck';
-import { listFarmSamples } from './colonies';
 import {
   measureAreaLinearity,
   measureDiggingAfterGrowthStops,

@@ -2,8 +2,8 @@ import type { Colony } from '../../../src/types/colony';
 import type { SpeciesId } from '../../../src/types/species';
 import { SPECIES_IDS } from '../../../src/utils/simulation/species/speciesCatalog';
 import { DAYS_PER_YEAR } from '../../../src/utils/simulation/time/calendar';
+import { advanceDays, growColony, releaseColony, reloadColony } from '../../testColonies';
 import type { ValidationResult } from '../validationCheck';
-import { advanceDays, growColony, releaseColony, reloadColony } from './colonies';
 
 export const SEEDS = ['1', '2', '9007199254740993'];
 export const RUN_YEAR_COUNT = 5;

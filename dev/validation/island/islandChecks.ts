@@ -5,7 +5,7 @@ import { getOutdoorPopulation } from '../../../src/utils/simulation/island/outdo
 import { generateTerrain } from '../../../src/utils/simulation/island/terrain/generateTerrain';
 import { BIOMES, getCellBiome, isDryCell } from '../../../src/utils/simulation/island/terrain/terrainGrid';
 import { SPECIES_IDS } from '../../../src/utils/simulation/species/speciesCatalog';
-import { releaseColony } from '../farm/colonies';
+import { type OpenColony, releaseColony } from '../../testColonies';
 import { measureEverySpecies, SEEDS } from '../farm/referenceRuns';
 import type { ValidationCheck, ValidationResult } from '../validationCheck';
 import {
@@ -17,7 +17,7 @@ import {
   measureMinNestSpacingM,
   measureStaleTrafficDropPct,
 } from './islandMeasurements';
-import { advanceYear, copySettledColony, countPlayerNests, getOpeningRun, type OpenColony } from './islandRuns';
+import { advanceYear, copySettledColony, countPlayerNests, getOpeningRun } from './islandRuns';
 
 const TERRAIN_SEED_COUNT = 100;
 /** About 150 m². */

@@ -12,8 +12,7 @@ import {
   isDryCell,
   isDryLand,
 } from '../../../src/utils/simulation/island/terrain/terrainGrid';
-import { advanceDays, reloadColony } from '../farm/colonies';
-import type { OpenColony } from './islandRuns';
+import { advanceDays, type OpenColony, reloadColony } from '../../testColonies';
 
 export function countUnreachableNests(island: Island): number {
   const reachable = findReachableCells(island.terrain, getTubeMouth(island));

@@ -11,9 +11,7 @@ import {
   TICKS_PER_DAY,
   TICKS_PER_SECOND,
 } from '../../../src/utils/simulation/time/calendar';
-import { advanceDays, advanceUntil, releaseColony, reloadColony } from '../farm/colonies';
-
-export type OpenColony = Colony & { island: Island };
+import { advanceDays, advanceUntil, type OpenColony, releaseColony, reloadColony } from '../../testColonies';
 
 export interface OpeningRun {
   firstTubeAntSeconds: number;
@@ -52,7 +50,7 @@ function runOpening(speciesId: SpeciesId, seed: string): OpeningRun {
     firstTubeAntSeconds: tubeTicks / TICKS_PER_SECOND,
     firstNestSeconds: nestTicks / TICKS_PER_SECOND,
     twoYearNestCount,
-    colony: reloadColony(colony) as OpenColony,
+    colony: reloadColony(colony),
   };
 }
 
@@ -65,7 +63,7 @@ export function getOpeningRun(speciesId: SpeciesId, seed: string): OpeningRun {
 
 /** Returns a new copy of a colony in the third summer of its open port. */
 export function copySettledColony(speciesId: SpeciesId, seed: string): OpenColony {
-  return reloadColony(getOpeningRun(speciesId, seed).colony) as OpenColony;
+  return reloadColony(getOpeningRun(speciesId, seed).colony);
 }
 
 /** Advances a year and drops its samples, which a run of decades would otherwise accumulate. */

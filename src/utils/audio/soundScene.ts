@@ -1,10 +1,11 @@
-import type { SoundPlace, SoundScene } from '../../types/audio';
+import type { ListenerLocation, SoundScene } from '../../types/audio';
 import type { Colony } from '../../types/colony';
 import type { ColonyViewState } from '../../types/colonyView';
 import type { Farm } from '../../types/farm';
 import type { Island } from '../../types/island';
 import type { Biome, IslandPoint, Terrain } from '../../types/terrain';
 import { smoothstep } from '../math';
+import { getPointDistance } from '../simulation/island/geometry';
 import {
   BIOMES,
   getCellCenter,
@@ -23,21 +24,17 @@ const SURF_RANGE_M = 28;
 const WHOLE_ISLAND_VIEW_WIDTH_M = 260;
 const WHOLE_ISLAND_SHORE_PROXIMITY = 0.55;
 
-function getDistanceM(first: IslandPoint, second: IslandPoint): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 function getBiomeShares(terrain: Terrain, { x, y }: IslandPoint): Record<Biome, number> {
   const entries = BIOMES.map((biome) => [biome, sampleLayer(terrain, terrain[biome], x, y) / MAX_BYTE]);
   return Object.fromEntries(entries);
 }
 
-function describeOutdoorPlace(
+function describeOutdoorLocation(
   kind: 'island' | 'nest',
   island: Island,
   point: IslandPoint,
   viewWidthM: number,
-): SoundPlace {
+): ListenerLocation {
   const { terrain, burningCells } = island;
   return {
     kind,
@@ -47,14 +44,15 @@ function describeOutdoorPlace(
       smoothstep(SURF_RANGE_M, WHOLE_ISLAND_VIEW_WIDTH_M, viewWidthM) * WHOLE_ISLAND_SHORE_PROXIMITY,
     ),
     fireDistanceM: burningCells.reduce(
-      (minDistanceM, { cellIndex }) => Math.min(minDistanceM, getDistanceM(point, getCellCenter(terrain, cellIndex))),
+      (minDistanceM, { cellIndex }) =>
+        Math.min(minDistanceM, getPointDistance(point, getCellCenter(terrain, cellIndex))),
       Infinity,
     ),
-    stationDistanceM: getDistanceM(point, terrain.landmarks.station),
+    stationDistanceM: getPointDistance(point, terrain.landmarks.station),
   };
 }
 
-function describeLodgePlace(farm: Farm, center: IslandPoint, viewWidthMm: number): SoundPlace {
+function describeLodgeLocation(farm: Farm, center: IslandPoint, viewWidthMm: number): ListenerLocation {
   let nearbyAntCount = 0;
   if (viewWidthMm < MAX_ANT_VIEW_WIDTH_MM) {
     // An ant is counted where her current segment ends, which is precise enough for a volume.
@@ -65,17 +63,26 @@ function describeLodgePlace(farm: Farm, center: IslandPoint, viewWidthMm: number
   return { kind: 'lodge', viewWidthMm, nearbyAntCount };
 }
 
-function describePlace({ farm, island }: Colony, { sceneId, nestId, camera, sceneWidthPt }: SoundView): SoundPlace {
+function describeListenerLocation(
+  { farm, island }: Colony,
+  { sceneId, nestId, camera, sceneWidthPt }: SoundView,
+): ListenerLocation {
   const center = { x: camera?.centerX ?? 0, y: camera?.centerY ?? 0 };
   const viewWidth = camera ? sceneWidthPt / camera.scale : Infinity;
-  if (sceneId === 'farm' || island === null) return describeLodgePlace(farm, center, viewWidth);
+  if (sceneId === 'farm' || island === null) return describeLodgeLocation(farm, center, viewWidth);
   const nest = sceneId === 'nest' ? island.nests.find(({ id }) => id === nestId) : undefined;
   return nest
-    ? describeOutdoorPlace('nest', island, nest, 0)
-    : describeOutdoorPlace('island', island, center, viewWidth);
+    ? describeOutdoorLocation('nest', island, nest, 0)
+    : describeOutdoorLocation('island', island, center, viewWidth);
 }
 
 export function describeSoundScene(colony: Colony, view: SoundView, daylight: number): SoundScene {
   const { rain, storm } = getIslandWeather(colony);
-  return { place: describePlace(colony, view), season: getSeason(getDay(colony.tick)), daylight, rain, storm };
+  return {
+    location: describeListenerLocation(colony, view),
+    season: getSeason(getDay(colony.tick)),
+    daylight,
+    rain,
+    storm,
+  };
 }

@@ -36,13 +36,13 @@ export function startSoundscape(
   function playEffects(scene: SoundScene, mix: SoundMix, ambientVolume: number): void {
     const lightningId = getLatestLightningId(colony);
     if (lightningId !== undefined && lightningId !== heardLightningId) {
-      oneShots.playEffect(scene.place.kind === 'island' ? 'thunderNear' : 'thunderFar', mix.oneShotVolume);
+      oneShots.playEffect(scene.location.kind === 'island' ? 'thunderNear' : 'thunderFar', mix.oneShotVolume);
       heardLightningId = lightningId;
     }
     const { lastMistTick } = colony.farm.habitat;
     const minIntervalMs = MIN_MISTER_INTERVAL_MS * (colony.isPaused ? 1 : colony.speed);
     const isMisterDue = lastMistTick !== heardMistTick && clock.getMonotonicMs() - lastMisterSoundMs >= minIntervalMs;
-    if (isMisterDue && scene.place.kind === 'lodge') {
+    if (isMisterDue && scene.location.kind === 'lodge') {
       oneShots.playEffect('mister', ambientVolume * MISTER_GAIN);
       lastMisterSoundMs = clock.getMonotonicMs();
     }

@@ -44,7 +44,7 @@ export function countSimulatedDays(design: Pick<ExperimentDesign, 'durationDays'
   return 2 * design.replicateCount * design.durationDays;
 }
 
-export function toCommand(condition: ExperimentCondition): Command {
+export function createConditionCommand(condition: ExperimentCondition): Command {
   switch (condition.factor) {
     case 'heat':
       return { type: 'setHeatMat', enabled: condition.enabled, targetC: condition.targetC };

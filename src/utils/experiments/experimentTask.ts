@@ -14,7 +14,7 @@ import { createColonySnapshot, restoreColony } from '../simulation/colony/colony
 import { reseedColony } from '../simulation/colony/createColony';
 import { getStoreLevels } from '../simulation/farm/stores';
 import { TICKS_PER_DAY } from '../simulation/time/calendar';
-import { countSimulatedDays, toCommand } from './experimentDesign';
+import { countSimulatedDays, createConditionCommand } from './experimentDesign';
 
 /** Yields after each short slice of work, and returns one pair of series per replicate. */
 export type ExperimentTask = Generator<ExperimentProgress, ExperimentPair[], void>;
@@ -43,7 +43,7 @@ function* runCopy(
   condition: ExperimentCondition,
   durationDays: number,
 ): Generator<number, ExperimentSeries> {
-  const result = applyCommand(copy, toCommand(condition));
+  const result = applyCommand(copy, createConditionCommand(condition));
   if (!result.isAccepted) throw new Error(`The ${condition.factor} condition was rejected: ${result.message}`);
   const series: ExperimentSeries = { workers: [], brood: [], births: [], foodG: [] };
   // The copy can start in the middle of a day, whose earlier births do not belong to the experiment.

@@ -55,7 +55,10 @@ export async function runExperiment(
 }
 
 /** Returns the time spent in the treatment's slices. The control before it is a warm-up, and copying is left out. */
-function* timeTreatment({ clock }: ExperimentServices, task: ExperimentTask): Generator<ExperimentProgress, number> {
+function* measureTreatmentMs(
+  { clock }: ExperimentServices,
+  task: ExperimentTask,
+): Generator<ExperimentProgress, number> {
   let workMs = 0;
   for (let slice = task.next(); !slice.done;) {
     const isTimed = slice.value.group === 'treatment';
@@ -75,6 +78,8 @@ export async function measureMsPerDay(
 ): Promise<number | null> {
   const { mister } = getColonyConditions(colony);
   const design = { control: mister, treatment: mister, durationDays: PROBE_DAYS, replicateCount: 1 };
-  const workMs = await runInFrames(services, timeTreatment(services, createExperimentTask(colony, design)), { signal });
+  const workMs = await runInFrames(services, measureTreatmentMs(services, createExperimentTask(colony, design)), {
+    signal,
+  });
   return workMs === null ? null : (workMs / PROBE_DAYS) * (FRAME_MS / FRAME_BUDGET_MS);
 }

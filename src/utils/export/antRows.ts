@@ -7,7 +7,7 @@ import { PLAYER_FACTION_ID } from '../simulation/island/nests';
 import { getDay } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
 
-interface AntRow {
+interface AntCsvRow {
   id: number;
   day: number;
   scope: 'farm' | 'outdoor';
@@ -19,7 +19,7 @@ interface AntRow {
   activity: string | null;
 }
 
-export const ANT_COLUMNS: CsvColumn<AntRow>[] = [
+export const ANT_COLUMNS: CsvColumn<AntCsvRow>[] = [
   { name: 'id', getValue: (ant) => ant.id },
   { name: 'day', getValue: (ant) => ant.day },
   { name: 'scope', getValue: (ant) => ant.scope },
@@ -43,9 +43,9 @@ export function countAntRows(colony: Colony, scope: RecordScope): number {
 }
 
 /** Lists the player's individually simulated ants and brood by id. Ants inside outdoor nests are only counted. */
-export function listAntRows(colony: Colony, scope: RecordScope): AntRow[] {
+export function listAntRows(colony: Colony, scope: RecordScope): AntCsvRow[] {
   const day = getDay(colony.tick);
-  const rows: AntRow[] = [];
+  const rows: AntCsvRow[] = [];
   for (const id of listAdultIds(colony, scope)) {
     const profile = describeAnt(colony, id);
     if (!profile) continue;

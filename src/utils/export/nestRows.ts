@@ -7,7 +7,7 @@ import { FARM_NEST_ID, getNestPopulation } from '../simulation/island/nests';
 import { getDay } from '../simulation/time/calendar';
 import type { CsvColumn } from './csv';
 
-interface NestRow extends Pick<OutdoorNest, 'id' | 'speciesId' | 'x' | 'y' | 'foundedTick'> {
+interface NestCsvRow extends Pick<OutdoorNest, 'id' | 'speciesId' | 'x' | 'y' | 'foundedTick'> {
   day: number;
   kind: OutdoorNest['kind'] | 'farm';
   biome: OutdoorNest['biome'] | 'farm';
@@ -15,7 +15,7 @@ interface NestRow extends Pick<OutdoorNest, 'id' | 'speciesId' | 'x' | 'y' | 'fo
   territoryM2: number | null;
 }
 
-export const NEST_COLUMNS: CsvColumn<NestRow>[] = [
+export const NEST_COLUMNS: CsvColumn<NestCsvRow>[] = [
   { name: 'id', getValue: (nest) => nest.id },
   { name: 'day', getValue: (nest) => nest.day },
   { name: 'kind', getValue: (nest) => nest.kind },
@@ -29,9 +29,9 @@ export const NEST_COLUMNS: CsvColumn<NestRow>[] = [
 ];
 
 /** The farm is at the island's origin. Rival nests are listed with the outdoor ones. */
-export function listNestRows({ farm, island, speciesId, tick }: Colony, scope: RecordScope): NestRow[] {
+export function listNestRows({ farm, island, speciesId, tick }: Colony, scope: RecordScope): NestCsvRow[] {
   const day = getDay(tick);
-  const farmRow: NestRow = {
+  const farmRow: NestCsvRow = {
     id: FARM_NEST_ID,
     day,
     kind: 'farm',

@@ -50,7 +50,7 @@ const DEVELOPMENT_CHAPTER: Chapter = {
     },
     {
       heading: 'Warmth sets the pace',
-      text: 'The same journey takes 71 days at 20.5 °C, but only 36 at 27 °C. At 17 °C the larvae stop developing, and no workers emerge at all. Nurses make use of this by carrying the brood to wherever the temperature suits it. One carpenter ant picks a spot near 31 °C at midday, and a cooler one after dark.',
+      text: 'The same journey takes 71 days at 20.5 °C, but only 36 at 27 °C. At 17 °C the larvae stop developing, and no workers emerge at all. Nurses make use of this by carrying the brood to wherever the temperature suits it. One kind of carpenter ant picks a spot near 31 °C at midday, and a cooler one after dark.',
     },
     {
       heading: 'Wrapped or bare',

@@ -1,4 +1,5 @@
-import type { Point, SceneArea } from '../../types/camera';
+import type { SceneArea } from '../../types/camera';
+import type { Point } from '../../types/geometry';
 import type { SimulationRunner } from '../../types/runner';
 import type { Camera, SceneLocation } from '../../types/scene';
 import { convertWorldToScreen } from '../rendering/camera/cameraMath';

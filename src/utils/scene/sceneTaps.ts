@@ -1,4 +1,5 @@
-import type { CameraLimits, Point } from '../../types/camera';
+import type { CameraLimits } from '../../types/camera';
+import type { Point } from '../../types/geometry';
 import type { Island } from '../../types/island';
 import type { SimulationRunner } from '../../types/runner';
 import type { Camera } from '../../types/scene';

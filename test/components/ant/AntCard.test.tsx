@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { AntCard } from '../../../src/components/ant/AntCard';
 import { colonyViewStore, selectAnt } from '../../../src/utils/runner/colonyViewStore';
-import { createTestColony, pressControl, renderWithColony } from '../appHarness';
+import { pressControl, renderWithColony } from '../appHarness';
 
 async function renderQueenCard(): Promise<number> {
   const { colony } = await renderWithColony(<AntCard />, createTestColony({ speciesId: 'harvester' }));

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { ColonyWarning } from '../../../src/components/colony/ColonyWarning';
 import { colonyViewStore } from '../../../src/utils/runner/colonyViewStore';
 import { getFoodWarning } from '../../../src/utils/simulation/farm/stores';
-import { createTestColony, pressControl, renderWithColony } from '../appHarness';
+import { pressControl, renderWithColony } from '../appHarness';
 
 jest.mock('../../../src/utils/simulation/farm/stores', () => ({
   ...jest.requireActual('../../../src/utils/simulation/farm/stores'),

@@ -1,18 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { advanceDays, releaseColony } from '../../../dev/testColonies';
 import { ExperimentScreen } from '../../../src/components/experiments/ExperimentScreen';
 import type { ScreenProps } from '../../../src/types/navigation';
 import * as experimentTask from '../../../src/utils/experiments/experimentTask';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
 import { createFakeServices } from '../../fakes/services';
-import { advanceDays, releaseQueen } from '../../fixtures/islandColony';
+import { ISLAND_SEED } from '../../fixtures/islandColony';
 import { renderWithProviders } from '../../renderWithProviders';
 
 const COLONY_ID = 'colony-1';
 
 async function renderScreen(colonyId = COLONY_ID) {
   const services = await createFakeServices();
-  const colony = releaseQueen('fire');
+  const colony = releaseColony('fire', ISLAND_SEED);
   advanceDays(colony, 5);
   await services.saveStore.saveColony(colony);
   const props = { navigation: { goBack: jest.fn() }, route: { params: { colonyId } } };

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { FeedSheet } from '../../../src/components/feed/FeedSheet';
 import { colonyViewStore } from '../../../src/utils/runner/colonyViewStore';
 import { MAX_UNEATEN_FOOD_COUNT } from '../../../src/utils/simulation/farm/foodItems';
-import { createTestColony, pressControl, renderWithColony } from '../appHarness';
+import { pressControl, renderWithColony } from '../appHarness';
 
 const SHEET = <FeedSheet onClose={jest.fn()} />;
 

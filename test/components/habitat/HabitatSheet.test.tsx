@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { HabitatSheet } from '../../../src/components/habitat/HabitatSheet';
-import { createTestColony, pressControl, renderWithColony } from '../appHarness';
+import { pressControl, renderWithColony } from '../appHarness';
 
 function renderSheet(colony = createTestColony(), onShowPortDecision = jest.fn()) {
   return renderWithColony(<HabitatSheet onClose={jest.fn()} onShowPortDecision={onShowPortDecision} />, colony);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { PortDecision } from '../../../src/components/port/PortDecision';
-import { createTestColony, pressControl, renderWithColony } from '../appHarness';
+import { pressControl, renderWithColony } from '../appHarness';
 
 jest.mock('../../../src/components/island/IslandPicture');
 

@@ -1,5 +1,5 @@
-import type { SoundPlace, SoundScene } from '../../../src/types/audio';
-import { computeSoundMix, getLoudspeakerGain, type SoundSettings } from '../../../src/utils/audio/soundMix';
+import type { ListenerLocation, SoundScene } from '../../../src/types/audio';
+import { computeSoundMix, getLoudspeakerGain, type VolumeSettings } from '../../../src/utils/audio/soundMix';
 
 const NO_LAND = { woodland: 0, meadow: 0, heath: 0, dunes: 0, wetland: 0 };
 const LODGE = { kind: 'lodge', viewWidthMm: 354, nearbyAntCount: 0 } as const;
@@ -11,9 +11,9 @@ const MEADOW = {
   stationDistanceM: 40,
 } as const;
 
-function getMix(place: SoundPlace, scene: Partial<SoundScene> = {}, settings: Partial<SoundSettings> = {}) {
+function getMix(location: ListenerLocation, scene: Partial<SoundScene> = {}, settings: Partial<VolumeSettings> = {}) {
   return computeSoundMix(
-    { place, season: 'summer', daylight: 1, rain: 0, storm: 0, ...scene },
+    { location, season: 'summer', daylight: 1, rain: 0, storm: 0, ...scene },
     { ambientVolume: 1, radioVolume: 1, isRadioOn: true, isLoudspeakerOn: true, ...settings },
   );
 }

@@ -2,7 +2,7 @@ import type { StatSample } from '../../../src/types/records';
 import { CHART_DEFINITIONS, POPULATION_CHART } from '../../../src/utils/charts/chartDefinitions';
 import { createSampleChart, loadChartSamples } from '../../../src/utils/charts/sampleChart';
 import { createRecordReader, type RecordReader } from '../../../src/utils/storage/recordReader';
-import { createSample, createTestColony, openTestStore } from '../storage/storeFixtures';
+import { createSample, createAgedColony, openTestStore } from '../storage/storeFixtures';
 
 const [, JOBS_CHART, DEATHS_CHART, , CLIMATE_CHART, ECOLOGY_CHART] = CHART_DEFINITIONS.farm;
 
@@ -18,7 +18,7 @@ describe('loadChartSamples with 50 years of records', () => {
 
   beforeAll(async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony();
+    const colony = createAgedColony();
     const template = createSample(0);
     colony.records.pendingSamples = Array.from({ length: LAST_DAY + 1 }, (_value, day) => ({
       ...template,

@@ -1,3 +1,4 @@
+import { releaseColony } from '../../../dev/testColonies';
 import type { Colony } from '../../../src/types/colony';
 import type { ExperimentCondition, ExperimentPair } from '../../../src/types/experiment';
 import { createExperimentTask } from '../../../src/utils/experiments/experimentTask';
@@ -7,12 +8,12 @@ import { applyCommand } from '../../../src/utils/simulation/colony/applyCommand'
 import { createColonySnapshot } from '../../../src/utils/simulation/colony/colonySnapshot';
 import { createFakeAppState } from '../../../dev/fakes/appState';
 import { createFakeClock } from '../../../dev/fakes/clock';
-import { createEmptyIsland, releaseQueen } from '../../fixtures/islandColony';
+import { createEmptyIsland, ISLAND_SEED } from '../../fixtures/islandColony';
 
 const AT_27_C: ExperimentCondition = { factor: 'heat', enabled: true, targetC: 27 };
 const AT_20_C: ExperimentCondition = { factor: 'heat', enabled: true, targetC: 20 };
 
-const colony = releaseQueen('black_garden');
+const colony = releaseColony('black_garden', ISLAND_SEED);
 applyCommand(colony, { type: 'setHeatMat', enabled: true, targetC: 27 });
 // The experiments start in the middle of day 60.
 advanceColony(colony, 60 * 107 + 50);

@@ -1,3 +1,4 @@
+import { advanceDays } from '../../../dev/testColonies';
 import type { RangePreset } from '../../../src/types/chart';
 import type { Colony } from '../../../src/types/colony';
 import type { RecordScope } from '../../../src/types/records';
@@ -6,7 +7,7 @@ import { createSampleChart, loadChartSamples } from '../../../src/utils/charts/s
 import { encodeExport } from '../../../src/utils/export/encodeExport';
 import { createExportContext, EXPORT_TABLE_IDS, EXPORT_TABLES } from '../../../src/utils/export/exportTables';
 import { createRecordReader, type RecordReader } from '../../../src/utils/storage/recordReader';
-import { advanceDays, createIslandColony, openTestStore } from '../storage/storeFixtures';
+import { createIslandColony, openTestStore } from '../storage/storeFixtures';
 import { parseCsv, unzipFiles } from './exportFixtures';
 
 const SCOPES: RecordScope[] = ['farm', 'outdoor', 'all'];

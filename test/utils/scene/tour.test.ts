@@ -1,10 +1,11 @@
+import { advanceDays } from '../../../dev/testColonies';
 import { convertScreenToWorld } from '../../../src/utils/rendering/camera/cameraMath';
 import { colonyViewStore, resetColonyView } from '../../../src/utils/runner/colonyViewStore';
 import { createSceneArea } from '../../../src/utils/scene/sceneLimits';
 import { chooseTourSubject, startTour } from '../../../src/utils/scene/tour';
 import { createTestDirector } from '../../fakes/camera';
 import { createReleasedColony, startTestRunner } from '../../fakes/runner';
-import { advanceDays, createEmptyIsland, findBiomeSite, placeNest } from '../../fixtures/islandColony';
+import { createEmptyIsland, findBiomeSite, placeNest } from '../../fixtures/islandColony';
 
 const FULL_SCREEN_AREA = createSceneArea({ width: 390, height: 844 }, { top: 0, bottom: 0, left: 0, right: 0 }, 0);
 const SCENE_BOUNDS = {

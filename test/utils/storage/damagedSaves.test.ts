@@ -1,4 +1,4 @@
-import { ALL_DAYS, createIslandColony, createTestColony, openTestStore } from './storeFixtures';
+import { ALL_DAYS, createIslandColony, createAgedColony, openTestStore } from './storeFixtures';
 
 const IS_DAMAGED_COLONY = "colony_id = 'colony-1'";
 
@@ -26,7 +26,7 @@ let intactFileBytes: Uint8Array;
 beforeAll(async () => {
   const { store, database } = await openTestStore();
   await store.saveColony(createIslandColony());
-  await store.saveColony(createTestColony(1, { id: 'colony-2', name: 'Intact' }));
+  await store.saveColony(createAgedColony(1, { id: 'colony-2', name: 'Intact' }));
   intactFileBytes = database.exportBytes();
 });
 

@@ -1,11 +1,11 @@
+import { advanceDays } from '../../../dev/testColonies';
 import type { FieldNoteQuery } from '../../../src/types/recordStore';
 import { createRecordReader } from '../../../src/utils/storage/recordReader';
 import {
-  advanceDays,
   ALL_DAYS,
   createIslandColony,
   createNote,
-  createTestColony,
+  createAgedColony,
   openTestStore,
   setPendingNotes,
 } from './storeFixtures';
@@ -13,7 +13,7 @@ import {
 describe('samples', () => {
   it('continue from the saved ones into the pending ones', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(2);
+    const colony = createAgedColony(2);
     await store.saveColony(colony);
     advanceDays(colony, 2);
 
@@ -24,7 +24,7 @@ describe('samples', () => {
 
   it('are counted once when a save commits while the query waits', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(2);
+    const colony = createAgedColony(2);
 
     const [, count] = await Promise.all([
       store.saveColony(colony),
@@ -67,7 +67,7 @@ describe.each(['pending', 'saved'])('%s field notes', (state) => {
 
   it.each(cases)('are listed %s', async (_description, query, expectedIds) => {
     const { store } = await openTestStore();
-    const colony = createTestColony(3);
+    const colony = createAgedColony(3);
     setPendingNotes(colony, [
       createNote(1, 0),
       createNote(2, 1, { category: 'food' }),

@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { advanceDays } from '../../../dev/testColonies';
 import { getPopulation } from '../../../src/utils/simulation/colony/colonyStatus';
-import { advanceDays, ALL_DAYS, openTestStore } from './storeFixtures';
+import { ALL_DAYS, openTestStore } from './storeFixtures';
 
 const FILE_BYTES = gunzipSync(readFileSync(join(__dirname, '../../fixtures/save-1.0.0.db.gz')));
 

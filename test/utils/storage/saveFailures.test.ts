@@ -1,17 +1,11 @@
 import { openSqlJsDatabase } from '../../../dev/sqlJsDatabase';
+import { advanceDays } from '../../../dev/testColonies';
 import type { Farm } from '../../../src/types/farm';
 import type { SqlDatabase } from '../../../src/types/sqlDatabase';
 import { applyCommand } from '../../../src/utils/simulation/colony/applyCommand';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
 import { createSqliteSaveStore } from '../../../src/utils/storage/sqliteSaveStore';
-import {
-  advanceDays,
-  ALL_DAYS,
-  createIslandColony,
-  createTestColony,
-  dumpDatabase,
-  openTestStore,
-} from './storeFixtures';
+import { ALL_DAYS, createIslandColony, createAgedColony, dumpDatabase, openTestStore } from './storeFixtures';
 
 /** Wraps database so that the statement with the index passed to failAt rejects without running. */
 function createFailingDatabase(database: SqlDatabase) {
@@ -37,7 +31,7 @@ describe('a failure at any statement of a save', () => {
     const database = await openSqlJsDatabase();
     const { failingDatabase, failAt } = createFailingDatabase(database);
     const store = createSqliteSaveStore(async () => failingDatabase);
-    await store.saveColony(createTestColony(45));
+    await store.saveColony(createAgedColony(45));
     const previousDump = JSON.stringify(await dumpDatabase(database));
     const colony = createIslandColony();
     const previousRecords = JSON.stringify(colony.records);
@@ -59,7 +53,7 @@ describe('a failure at any statement of a save', () => {
 describe('a full disk', () => {
   async function failSaveOnFullDisk() {
     const { store, database } = await openTestStore();
-    const colony = createTestColony(1);
+    const colony = createAgedColony(1);
     await store.saveColony(colony);
     await limitDatabaseToCurrentSize(database);
     advanceDays(colony, 30);
@@ -89,7 +83,7 @@ describe('a full disk', () => {
 
   it('leaves no partial duplicate', async () => {
     const { store, database } = await openTestStore();
-    await store.saveColony(createTestColony(30));
+    await store.saveColony(createAgedColony(30));
     await limitDatabaseToCurrentSize(database);
 
     const copying = store.duplicateColony('colony-1', { id: 'colony-2', name: 'Copy', createdAt: '2026-01-01' });
@@ -106,7 +100,7 @@ describe('NaN in the running colony', () => {
     ['the nest', (farm) => (farm.nest.dugAreaMm2 = NaN)],
   ])('does not replace the previous save when it is in %s', async (_description, damageFarm) => {
     const { store } = await openTestStore();
-    const colony = createTestColony(1);
+    const colony = createAgedColony(1);
     await store.saveColony(colony);
     advanceDays(colony, 1);
     damageFarm(colony.farm);
@@ -128,7 +122,7 @@ describe('opening the database', () => {
     const { store, database } = await openTestStore(fileBytes);
     jest.spyOn(database, 'closeAsync').mockResolvedValue();
 
-    await expect(store.saveColony(createTestColony())).rejects.toMatchObject({ code: 'newerDatabase' });
+    await expect(store.saveColony(createAgedColony())).rejects.toMatchObject({ code: 'newerDatabase' });
     expect(database.exportBytes()).toEqual(fileBytes);
   });
 

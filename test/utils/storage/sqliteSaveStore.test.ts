@@ -1,14 +1,8 @@
+import { advanceDays } from '../../../dev/testColonies';
 import type { ExperimentResult } from '../../../src/types/experiment';
 import { createColonySnapshot } from '../../../src/utils/simulation/colony/colonySnapshot';
 import { advanceColony } from '../../../src/utils/simulation/colony/advanceColony';
-import {
-  advanceDays,
-  ALL_DAYS,
-  createIslandColony,
-  createTestColony,
-  dumpDatabase,
-  openTestStore,
-} from './storeFixtures';
+import { ALL_DAYS, createIslandColony, createAgedColony, dumpDatabase, openTestStore } from './storeFixtures';
 
 const COPY = { id: 'colony-2', name: 'Copy', createdAt: '2026-02-02T00:00:00.000Z' };
 
@@ -20,7 +14,7 @@ function createResult(id: string, createdAt: string): ExperimentResult {
 
 describe('saveColony and loadColony', () => {
   it.each([
-    ['a farm', () => createTestColony(40)],
+    ['a farm', () => createAgedColony(40)],
     ['a colony with an island', createIslandColony],
   ])('resumes %s exactly', async (_description, createColony) => {
     const { store } = await openTestStore();
@@ -38,28 +32,28 @@ describe('saveColony and loadColony', () => {
 
   it.each(['9007199254740993', '-9223372036854775808'])('keeps every digit of the seed %s', async (seed) => {
     const { store } = await openTestStore();
-    await store.saveColony(createTestColony(0, { seed }));
+    await store.saveColony(createAgedColony(0, { seed }));
 
     expect((await store.loadColony('colony-1')).seed).toBe(seed);
   });
 
   it.each(["'); DROP TABLE colony; --", '蚁群 🐜', '007'])('keeps the name %s as text', async (name) => {
     const { store } = await openTestStore();
-    await store.saveColony(createTestColony(0, { name }));
+    await store.saveColony(createAgedColony(0, { name }));
 
     expect((await store.loadColony('colony-1')).name).toBe(name);
   });
 
   it('keeps the speed and the pause', async () => {
     const { store } = await openTestStore();
-    await store.saveColony(Object.assign(createTestColony(), { speed: 25, isPaused: true }));
+    await store.saveColony(Object.assign(createAgedColony(), { speed: 25, isPaused: true }));
 
     expect(await store.loadColony('colony-1')).toMatchObject({ speed: 25, isPaused: true });
   });
 
   it('saves the state at the time of the call', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(1);
+    const colony = createAgedColony(1);
 
     const saving = store.saveColony(colony);
     advanceDays(colony, 1);
@@ -70,7 +64,7 @@ describe('saveColony and loadColony', () => {
 
   it('leaves pending only the samples added during the save', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(1);
+    const colony = createAgedColony(1);
 
     const saving = store.saveColony(colony);
     advanceDays(colony, 1);
@@ -81,7 +75,7 @@ describe('saveColony and loadColony', () => {
 
   it('neither repeats nor drops a sample when saves overlap', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(1);
+    const colony = createAgedColony(1);
 
     const firstSave = store.saveColony(colony);
     advanceDays(colony, 1);
@@ -105,18 +99,24 @@ describe('saveColony and loadColony', () => {
     expect(runStatement).not.toHaveBeenCalledWith(expect.stringContaining('terrain'), expect.anything());
   });
 
-  it("fills the specification's columns from the saved entities", async () => {
+  it.each([
+    ['ant', { caste: 'queen', role: 'none', scene: 'farm' }],
+    ['room', { type: 'queen' }],
+    ['nest', { kind: 'rival', x: expect.any(Number) }],
+    ['trail', { from_nest_id: expect.any(Number), strength: expect.any(Number) }],
+    ['food_item', { type: 'auto', amount_g: expect.any(Number) }],
+  ])('generates the query columns of the %s table', async (tableName, expectedColumns) => {
     const { store, database } = await openTestStore();
     await store.saveColony(createIslandColony());
 
-    const dump = await dumpDatabase(database);
+    expect((await dumpDatabase(database))[tableName]).toContainEqual(expect.objectContaining(expectedColumns));
+  });
 
-    expect(dump.ant).toContainEqual(expect.objectContaining({ caste: 'queen', role: 'none', scene: 'farm' }));
-    expect(dump.room).toContainEqual(expect.objectContaining({ type: 'queen' }));
-    expect(dump.nest).toContainEqual(expect.objectContaining({ kind: 'rival', x: expect.any(Number) }));
-    expect(dump.trail[0]).toMatchObject({ from_nest_id: expect.any(Number), strength: expect.any(Number) });
-    expect(dump.food_item[0]).toMatchObject({ type: 'auto', amount_g: expect.any(Number) });
-    expect(Object.values({ ...dump.habitat[0], ...dump.ecology[0] })).not.toContain(null);
+  it.each(['habitat', 'ecology'])('generates every column of the %s table', async (tableName) => {
+    const { store, database } = await openTestStore();
+    await store.saveColony(createAgedColony(1));
+
+    expect(Object.values((await dumpDatabase(database))[tableName][0])).not.toContain(null);
   });
 
   it('rejects an unknown id as missing', async () => {
@@ -129,7 +129,7 @@ describe('saveColony and loadColony', () => {
 describe('listColonies', () => {
   it('summarizes a saved colony', async () => {
     const { store } = await openTestStore();
-    await store.saveColony(createTestColony());
+    await store.saveColony(createAgedColony());
 
     expect(await store.listColonies()).toMatchObject([
       {
@@ -146,7 +146,7 @@ describe('listColonies', () => {
 
   it('returns the saved thumbnail as a data URI', async () => {
     const { store } = await openTestStore();
-    await store.saveColony(createTestColony());
+    await store.saveColony(createAgedColony());
     await store.saveThumbnail('colony-1', Uint8Array.of(1, 2, 3), 0);
 
     expect(await store.listColonies()).toMatchObject([
@@ -156,7 +156,7 @@ describe('listColonies', () => {
 
   it('marks a thumbnail of an earlier tick as stale', async () => {
     const { store } = await openTestStore();
-    await store.saveColony(createTestColony(1));
+    await store.saveColony(createAgedColony(1));
     await store.saveThumbnail('colony-1', Uint8Array.of(1), 0);
 
     expect(await store.listColonies()).toMatchObject([{ isThumbnailStale: true }]);
@@ -166,7 +166,7 @@ describe('listColonies', () => {
 describe('renameColony', () => {
   it('is not undone by a later save of the running colony', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony();
+    const colony = createAgedColony();
     await store.saveColony(colony);
 
     await store.renameColony(colony.id, 'Elm Hollow');
@@ -189,7 +189,7 @@ describe('duplicateColony', () => {
 
   it('copies the records, which outlive the original', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony(2);
+    const colony = createAgedColony(2);
     const samples = [...colony.records.pendingSamples];
     await store.saveColony(colony);
 
@@ -214,7 +214,7 @@ describe('deleteColony', () => {
 
   it('wins over the saves that are called before and after it', async () => {
     const { store } = await openTestStore();
-    const colony = createTestColony();
+    const colony = createAgedColony();
 
     await Promise.all([
       store.saveColony(colony),
@@ -233,7 +233,7 @@ describe('experiment results', () => {
 
   async function openStoreWithResults() {
     const { store, database } = await openTestStore();
-    await store.saveColony(createTestColony());
+    await store.saveColony(createAgedColony());
     await store.saveExperimentResult('colony-1', olderResult);
     await store.saveExperimentResult('colony-1', newerResult);
     return { store, database };

@@ -1,9 +1,8 @@
 import { openSqlJsDatabase } from '../../../dev/sqlJsDatabase';
+import { advanceDays, createTestColony } from '../../../dev/testColonies';
 import type { Colony } from '../../../src/types/colony';
 import type { FieldNote, StatSample } from '../../../src/types/records';
-import { advanceColony } from '../../../src/utils/simulation/colony/advanceColony';
 import { applyCommand } from '../../../src/utils/simulation/colony/applyCommand';
-import { createColony } from '../../../src/utils/simulation/colony/createColony';
 import { generateTerrain } from '../../../src/utils/simulation/island/terrain/generateTerrain';
 import { TICKS_PER_DAY } from '../../../src/utils/simulation/time/calendar';
 import { SAMPLE_FIELDS } from '../../../src/utils/storage/sampleColumns';
@@ -13,16 +12,9 @@ export const ALL_DAYS = { firstDay: 0, lastDay: 100_000 };
 
 let cachedTerrain: Colony['terrain'] = null;
 
-export function advanceDays(colony: Colony, dayCount: number): void {
-  advanceColony(colony, dayCount * TICKS_PER_DAY);
-}
-
-export function createTestColony(dayCount = 0, overrides: Partial<Parameters<typeof createColony>[0]> = {}): Colony {
-  const colony = createColony({
-    id: 'colony-1',
-    name: 'Clover Hill',
+export function createAgedColony(dayCount = 0, overrides?: Parameters<typeof createTestColony>[0]): Colony {
+  const colony = createTestColony({
     speciesId: 'fire',
-    soilId: 'loam',
     seed: '42',
     createdAt: '2026-01-01T00:00:00.000Z',
     ...overrides,
@@ -33,7 +25,7 @@ export function createTestColony(dayCount = 0, overrides: Partial<Parameters<typ
 
 /** Returns a small colony that has rows in every state table and record table. */
 export function createIslandColony(): Colony {
-  const colony = createTestColony(45);
+  const colony = createAgedColony(45);
   cachedTerrain ??= generateTerrain(colony.seed);
   colony.terrain = cachedTerrain;
   colony.phase = 'full';

@@ -1,9 +1,11 @@
-import type { Solid, Vector2 } from '../../../src/types/antModel';
+import type { Solid } from '../../../src/types/antModel';
+import type { Vector2 } from '../../../src/types/geometry';
 import { formatHair } from '../../../src/utils/rendering/ant/hairs';
 import { addPlateSteps } from '../../../src/utils/rendering/ant/model/outline';
 import { HEAD_TOP_OUTLINES, OUTLINES } from '../../../src/utils/rendering/ant/model/shapes';
+import { mixPoints } from '../../points';
 import { type ArtContext, createSegment, createSolid, drawSolids, drawSvgPath, type SolidOptions } from '../artwork';
-import { createInsectLeg, interpolatePoints, type LegStyle, parseJoints } from './insectLeg';
+import { createInsectLeg, type LegStyle, parseJoints } from './insectLeg';
 import { CAPSULE_OUTLINE } from './outlines';
 
 const LIMB: SolidOptions = { color: '#B0823F', gloss: 0.55, grain: 0.7, amberEnds: [0.3, 0.3], amberColor: '#5A3416' };
@@ -43,7 +45,7 @@ const ANTENNA_COLOR = '#6A4420';
 
 function createJumpingLeg(joints: Vector2[], exposure = 1): Solid[] {
   const spines = [0.35, 0.5, 0.65, 0.8, 0.95].flatMap((fraction) => {
-    const [x, y] = interpolatePoints(joints[1], joints[2], fraction);
+    const [x, y] = mixPoints(joints[1], joints[2], fraction);
     return [-1, 1].map((edge) =>
       createSegment([x, y], [x - 3.5, y + edge * 3.2], 0.5, { outline: OUTLINES.spine, color: '#5A3416' }),
     );

@@ -1,7 +1,8 @@
-import type { Solid, Vector2 } from '../../../src/types/antModel';
-import { lerp } from '../../../src/utils/math';
+import type { Solid } from '../../../src/types/antModel';
+import type { Vector2 } from '../../../src/types/geometry';
 import { parsePoints } from '../../../src/utils/rendering/ant/model/outline';
 import { OUTLINES } from '../../../src/utils/rendering/ant/model/shapes';
+import { mixPoints } from '../../points';
 import { createSegment, type SolidOptions } from '../artwork';
 
 const TARSOMERE_SPANS = parsePoints('-0.03 0.42, 0.39 0.64, 0.61 0.82, 0.79 1');
@@ -11,10 +12,6 @@ const MAX_WALKING_FEMUR_HALF_WIDTH = 4;
 export interface LegStyle extends SolidOptions {
   femurHalfWidth: number;
   tibiaHalfWidth: number;
-}
-
-export function interpolatePoints(start: Vector2, end: Vector2, fraction: number): Vector2 {
-  return [lerp(start[0], end[0], fraction), lerp(start[1], end[1], fraction)];
 }
 
 /** Parses "x y, x y, ..." and mirrors the points about y = 0 when side is -1. */
@@ -29,7 +26,7 @@ export function createInsectLeg(
 ): Solid[] {
   const isJumpingLeg = femurHalfWidth > MAX_WALKING_FEMUR_HALF_WIDTH;
   const tarsomeres = TARSOMERE_SPANS.map(([start, end]) =>
-    createSegment(interpolatePoints(ankle, foot, start), interpolatePoints(ankle, foot, end), tibiaHalfWidth * 0.62, {
+    createSegment(mixPoints(ankle, foot, start), mixPoints(ankle, foot, end), tibiaHalfWidth * 0.62, {
       ...material,
       outline: OUTLINES.segment,
       bristleCount: 3,
@@ -38,12 +35,12 @@ export function createInsectLeg(
   );
   return [
     ...tarsomeres,
-    createSegment(interpolatePoints(knee, ankle, -0.04), ankle, tibiaHalfWidth, {
+    createSegment(mixPoints(knee, ankle, -0.04), ankle, tibiaHalfWidth, {
       ...material,
       outline: OUTLINES.tibia,
       bristleCount: 16,
     }),
-    createSegment(hip, interpolatePoints(hip, knee, 1.04), femurHalfWidth, {
+    createSegment(hip, mixPoints(hip, knee, 1.04), femurHalfWidth, {
       ...material,
       outline: isJumpingLeg ? OUTLINES.coxa : OUTLINES.femur,
       bristleCount: 8,

@@ -1,7 +1,8 @@
 import type { Solid } from '../../../src/types/antModel';
+import { mixPoints } from '../../points';
 import { type ArtContext, createSegment, createSolid, drawSolids, type SolidOptions } from '../artwork';
 import { PALE_STYLE } from './brood';
-import { interpolatePoints, parseJoints } from './insectLeg';
+import { parseJoints } from './insectLeg';
 import { CAPSULE_OUTLINE, GRAIN_OUTLINE } from './outlines';
 
 const CUTICLE: SolidOptions = { color: '#E8E2D6', gloss: 0.5, grain: 0.3, amberColor: '#E8DCC0', translucency: 0.8 };
@@ -34,7 +35,7 @@ const SIDE_LIMB_JOINTS = [
 function createLimb(jointText: string, side: number): Solid[] {
   const joints = parseJoints(jointText, side);
   return joints.slice(1).map((end, index) =>
-    createSegment(interpolatePoints(joints[index], end, -0.12), end, 1.9 * (1 - index * 0.13), {
+    createSegment(mixPoints(joints[index], end, -0.12), end, 1.9 * (1 - index * 0.13), {
       ...CUTICLE,
       outline: CAPSULE_OUTLINE,
       bristleCount: 6,

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { smoothstep, TAU } from '../../../src/utils/math';
 import { mixColors } from '../../../src/utils/rendering/common/color';
-import { createFractalNoise, offsetPoint, scaleColor, type Point, type Random } from '../geometry';
+import { createFractalNoise, offsetPoint, scaleColor, type Random } from '../geometry';
 import { blurField, type Bitmap } from '../relief/bitmap';
 import { addEllipsoid, type Relief } from '../relief/relief';
 
@@ -9,7 +10,7 @@ const SLOPE_STEP_PX = 3;
 const sampleNoise = createFractalNoise(9);
 
 export function buildCloud(relief: Relief, random: Random): void {
-  function addPuff(center: Point, z: number, radius: number, depth: number): void {
+  function addPuff(center: Vector2, z: number, radius: number, depth: number): void {
     addEllipsoid(relief, center, z, { length: radius, thickness: radius * 0.8, color: [1, 1, 1] });
     if (depth === MAX_PUFF_DEPTH) return;
     for (let child = 0; child < 7; child++) {

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { TAU } from '../../../src/utils/math';
 import type { Rgb } from '../../../src/utils/rendering/common/color';
-import { offsetPoint, ORIGIN, scaleColor, type Point, type Random } from '../geometry';
+import { offsetPoint, ORIGIN, scaleColor, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import { paintAntGlyph } from './markers';
 
@@ -9,7 +10,7 @@ const BACK_COLOR: Rgb = [0.62, 0.68, 0.77];
 const WING_COLOR: Rgb = [0.3, 0.31, 0.38];
 const WING_FEATHER_COUNT = 13;
 
-function paintFeather(painter: Painter, root: Point, angle: number, length: number, color: Rgb): void {
+function paintFeather(painter: Painter, root: Vector2, angle: number, length: number, color: Rgb): void {
   painter.drawTransformed({ origin: offsetPoint(root, angle, length / 2), angle }, () => {
     painter.drawEllipse(ORIGIN, length / 2 + 0.008, 0.058, { color: scaleColor(color, 0.55) });
     painter.drawEllipse(ORIGIN, length / 2, 0.048, { color });
@@ -33,7 +34,7 @@ export function paintBird(painter: Painter, random: Random, wingSpread: number):
     ]) {
       for (let feather = 0; feather < WING_FEATHER_COUNT; feather++) {
         const fraction = 1 - feather / (WING_FEATHER_COUNT - 1);
-        const root: Point = [0.2 + fraction * 0.08, side * (0.1 + fraction * (0.05 + 0.33 * wingSpread))];
+        const root: Vector2 = [0.2 + fraction * 0.08, side * (0.1 + fraction * (0.05 + 0.33 * wingSpread))];
         const angle = side * (Math.PI - fraction ** 1.5 * 1.5 * wingSpread);
         paintFeather(
           painter,

@@ -1,3 +1,4 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { smoothstep, TAU } from '../../../src/utils/math';
 import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
 import {
@@ -9,7 +10,6 @@ import {
   samplePointInDisc,
   scaleColor,
   varyColor,
-  type Point,
   type Random,
 } from '../geometry';
 import type { Painter } from '../painter';
@@ -106,7 +106,7 @@ export function paintHumus(painter: Painter, random: Random): void {
 export function bakeSoilTile(): Bitmap {
   const random = createRandom(22);
   const relief = createRelief(SOIL_TILE_SIZE_PX * 2, true);
-  const samplePoint = (): Point => [random(-1, 1), random(-1, 1)];
+  const samplePoint = (): Vector2 => [random(-1, 1), random(-1, 1)];
   const toCell = (value: number): number => Math.floor((value + 1) * SOIL_TILE_SIZE_PX);
 
   addSurface(relief, ORIGIN, 1, 0, () => [0.001, SOIL_COLOR]);

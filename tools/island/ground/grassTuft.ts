@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { TAU } from '../../../src/utils/math';
 import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
-import { offsetPoint, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Point, type Random } from '../geometry';
+import { offsetPoint, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Random } from '../geometry';
 import type { Painter } from '../painter';
 
 const BLADE_COUNT = 34;
@@ -8,7 +9,7 @@ const SEGMENT_COUNT = 16;
 const STRAW_COLOR: Rgb = [0.78, 0.7, 0.38];
 
 interface BladeNode {
-  point: Point;
+  point: Vector2;
   normalAngle: number;
   halfWidth: number;
   height: number;
@@ -34,16 +35,16 @@ function createSpine(random: Random, maxLength: number): BladeNode[] {
 }
 
 /** side runs from -1 at one edge of the blade to 1 at the other. */
-function getBladeLine(spine: BladeNode[], side: number): Point[] {
+function getBladeLine(spine: BladeNode[], side: number): Vector2[] {
   return spine.map(({ point, normalAngle, halfWidth }) => offsetPoint(point, normalAngle, side * halfWidth));
 }
 
-function getBladeStrip(spine: BladeNode[], firstSide: number, secondSide: number): Point[] {
+function getBladeStrip(spine: BladeNode[], firstSide: number, secondSide: number): Vector2[] {
   return [...getBladeLine(spine, firstSide), ...getBladeLine(spine, secondSide).reverse()];
 }
 
-function paintDewDrop(painter: Painter, center: Point, radius: number): void {
-  const getShadedPoint = (radii: number): Point => offsetPoint(center, SHADOW_ANGLE, radius * radii);
+function paintDewDrop(painter: Painter, center: Vector2, radius: number): void {
+  const getShadedPoint = (radii: number): Vector2 => offsetPoint(center, SHADOW_ANGLE, radius * radii);
   painter.drawCircle(getShadedPoint(0.45), radius, { color: '#0E2A12', alpha: 0.45, blur: radius * 0.2 });
   painter.drawCircle(center, radius, {
     shader: painter.createRadialGradient(getShadedPoint(0.55), radius * 1.5, ['#EEFFC4', '#8CC254', '#2A5A26']),
@@ -54,7 +55,7 @@ function paintDewDrop(painter: Painter, center: Point, radius: number): void {
 function paintBlade(painter: Painter, spine: BladeNode[], color: Rgb): void {
   const litSide = Math.cos(spine[SEGMENT_COUNT / 2].normalAngle - SHADOW_ANGLE) > 0 ? 1 : -1;
   const outline = getBladeStrip(spine, 1, -1);
-  const fillStrip = (points: Point[], gain: number): void => {
+  const fillStrip = (points: Vector2[], gain: number): void => {
     const litColor = scaleColor(color, gain);
     const colors = [scaleColor(litColor, 0.62), litColor, mixColors(litColor, [0.9, 0.95, 0.5], 0.3)];
     painter.drawPolygon(points, {

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { smoothstep, TAU } from '../../../src/utils/math';
 import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
-import { createFractalNoise, offsetPoint, ORIGIN, scaleColor, type Point, type Random } from '../geometry';
+import { createFractalNoise, offsetPoint, ORIGIN, scaleColor, type Random } from '../geometry';
 import { addSurface, type Relief } from '../relief/relief';
 
 // Lighting is baked, so each heading is a separate variant.
@@ -75,7 +76,7 @@ export function buildLeafFragment(relief: Relief, random: Random, variantIndex: 
   });
 }
 
-function addLimb(relief: Relief, center: Point, angle: number, halfLength: number, baseRadius: number): void {
+function addLimb(relief: Relief, center: Vector2, angle: number, halfLength: number, baseRadius: number): void {
   addSurface(relief, center, halfLength + 0.05, angle, (u, straightV) => {
     if (Math.abs(straightV) > 0.12) return null;
     const v = straightV - sampleNoise(u, 0, 0.8, 2, angle) * 0.03;

@@ -1,9 +1,11 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { TAU } from '../../../src/utils/math';
-import { createRandom, mixPoints, offsetPoint, type Point, type Random } from '../geometry';
+import { mixPoints } from '../../points';
+import { createRandom, offsetPoint, type Random } from '../geometry';
 import type { Painter } from '../painter';
 
 // The body is 1 unit long and faces +x. Each leg lists its joints from hip to tip.
-const LEGS: Point[][] = [
+const LEGS: Vector2[][] = [
   [
     [0.26, 0.08],
     [0.52, 0.34],
@@ -29,7 +31,7 @@ const LEGS: Point[][] = [
     [-0.94, 0.74],
   ],
 ];
-const PALP: Point[] = [
+const PALP: Vector2[] = [
   [0.36, 0.05],
   [0.47, 0.12],
   [0.58, 0.09],
@@ -49,11 +51,11 @@ const CHEVRON_PATH =
 const SHADOW_COLOR = '#1E120E';
 const PALE_HAIR_COLOR = '#C9B18C';
 
-function paintHair(painter: Painter, root: Point, angle: number, length: number, color: string): void {
+function paintHair(painter: Painter, root: Vector2, angle: number, length: number, color: string): void {
   painter.drawPolyline([root, offsetPoint(root, angle, length)], { color, alpha: 0.6, width: 0.008 });
 }
 
-function paintLimb(painter: Painter, random: Random, joints: Point[], thickness: number): void {
+function paintLimb(painter: Painter, random: Random, joints: Vector2[], thickness: number): void {
   joints.slice(1).forEach((end, index) => {
     const start = joints[index];
     const width = SEGMENT_WIDTHS[index] * thickness;
@@ -81,7 +83,7 @@ function paintBody(painter: Painter, random: Random): void {
   for (let hair = 0; hair < 170; hair++) {
     const angle = random(0, TAU);
     const fraction = Math.sqrt(random());
-    const root: Point = [-0.26 + Math.cos(angle) * fraction * 0.27, Math.sin(angle) * fraction * 0.19];
+    const root: Vector2 = [-0.26 + Math.cos(angle) * fraction * 0.27, Math.sin(angle) * fraction * 0.19];
     paintHair(painter, root, Math.PI - Math.sin(angle) * 0.6, 0.04, hair % 3 ? '#2A1D14' : PALE_HAIR_COLOR);
   }
   for (const { x, y, radius } of EYES) {
@@ -99,7 +101,7 @@ export function paintSpider(painter: Painter, gaitPhase: number): void {
   const legs = [-1, 1].flatMap((side) =>
     LEGS.map((joints, legIndex) => {
       const swing = Math.sin(gaitPhase + legIndex * 2.6) * side * 0.04;
-      return joints.map(([x, y], jointIndex): Point => [x + swing * jointIndex, y * side]);
+      return joints.map(([x, y], jointIndex): Vector2 => [x + swing * jointIndex, y * side]);
     }),
   );
   painter.drawTransformed({ scale: 0.72 }, () => {

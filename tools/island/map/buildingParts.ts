@@ -1,5 +1,6 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { parseHexColor } from '../../../src/utils/rendering/common/color';
-import { offsetPoint, scaleColor, SHADOW_ANGLE, type Point, type Random } from '../geometry';
+import { offsetPoint, scaleColor, SHADOW_ANGLE, type Random } from '../geometry';
 import type { Box, Painter } from '../painter';
 
 export const SHADOW_COLOR = '#0F2F3C';
@@ -36,8 +37,8 @@ export function paintWindow(painter: Painter, box: Box): void {
   }
 }
 
-export function paintBarrel(painter: Painter, center: Point, radius: number, contentColor: string): void {
-  const getShadedPoint = (radii: number): Point => offsetPoint(center, SHADOW_ANGLE, radius * radii);
+export function paintBarrel(painter: Painter, center: Vector2, radius: number, contentColor: string): void {
+  const getShadedPoint = (radii: number): Vector2 => offsetPoint(center, SHADOW_ANGLE, radius * radii);
   painter.drawCircle(getShadedPoint(0.7), radius, { color: SHADOW_COLOR, alpha: 0.45, blur: 0.07 });
   painter.drawCircle(center, radius, {
     shader: painter.createLinearGradient(getShadedPoint(-1), getShadedPoint(1), ['#D3A169', '#6E4529']),

@@ -1,3 +1,4 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { TAU } from '../../../src/utils/math';
 import { mixColors, parseHexColor, type Rgb } from '../../../src/utils/rendering/common/color';
 import {
@@ -5,7 +6,7 @@ import {
   LODGE_PORCH_WINDOWS,
   LODGE_WALL_WINDOWS,
 } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
-import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Point, type Random } from '../geometry';
+import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, SHADOW_ANGLE, type Random } from '../geometry';
 import type { Painter } from '../painter';
 import { paintBarrel, paintPlanks, paintWindow, SHADOW_COLOR, TRIM_COLOR } from './buildingParts';
 
@@ -44,7 +45,7 @@ function paintSlates(painter: Painter, random: Random, color: Rgb): void {
     }
   }
   for (let patch = 0; patch < 16; patch++) {
-    const center: Point = [random(1.2, 4.6), random(-4.5, 4.5)];
+    const center: Vector2 = [random(1.2, 4.6), random(-4.5, 4.5)];
     for (let speck = 0; speck < 16; speck++) {
       const mossColor = scaleColor([0.95, 1.12, 0.45], color[1] * random(0.85, 1.15));
       painter.drawCircle(samplePointInDisc(random, 0.3, center), random(0.03, 0.085), {
@@ -128,7 +129,7 @@ function paintChimney(painter: Painter, random: Random): void {
   painter.drawBox([1.24, -2.36, 1.02, 0.8], { color: '#DDD3C2', cornerRadius: 0.08 });
   painter.drawBox([1.47, -2.17, 0.56, 0.42], { color: '#2A2426', cornerRadius: 0.08 });
   for (let puff = 0; puff < 11; puff++) {
-    const center: Point = [1.8 + puff * 0.25 + Math.sin(puff) * 0.14, -2.1 - puff * 0.3];
+    const center: Vector2 = [1.8 + puff * 0.25 + Math.sin(puff) * 0.14, -2.1 - puff * 0.3];
     painter.drawCircle(center, 0.16 + puff * 0.05, { alpha: 0.34 - puff * 0.027, blur: 0.1 + puff * 0.025 });
   }
 }

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { lerp } from '../../../src/utils/math';
 import { STATION_WINDOW } from '../../../src/utils/rendering/island/sprites/spriteCatalog';
-import type { Point, Random } from '../geometry';
+import type { Random } from '../geometry';
 import type { Box, Painter } from '../painter';
 import { paintBarrel, paintPlanks, paintWindow, SHADOW_COLOR } from './buildingParts';
 
@@ -22,7 +23,7 @@ function paintStationRoof(painter: Painter, random: Random, hasSnow: boolean): v
     }
   }
   for (let stain = 0; stain < 14; stain++) {
-    const center: Point = [random(-1.7, 1.7), stain % 2 ? -1.2 : 0.88];
+    const center: Vector2 = [random(-1.7, 1.7), stain % 2 ? -1.2 : 0.88];
     painter.drawEllipse(center, 0.06, random(0.12, 0.24), { color: '#A8703C', alpha: 0.35, blur: 0.04 });
   }
   const sunlight = painter.createLinearGradient([-1.8, -1.4], [1.8, 1.1], ['#FFE2A033', '#20405E33']);
@@ -41,7 +42,7 @@ function paintSolarPanel(painter: Painter): void {
 }
 
 function paintMast(painter: Painter): void {
-  const getLegPoint = (fraction: number, side: number): Point => [
+  const getLegPoint = (fraction: number, side: number): Vector2 => [
     MAST.x + side * (0.27 - fraction * 0.2),
     lerp(MAST.baseY, MAST.topY, fraction),
   ];
@@ -54,7 +55,7 @@ function paintMast(painter: Painter): void {
   ]) {
     painter.drawPolyline(bracing, { color, width: 0.04 + extraWidth * 0.6 });
     for (const side of [-1, 1]) {
-      const cup: Point = [MAST.x + side * 0.6, MAST.topY - side * 0.1];
+      const cup: Vector2 = [MAST.x + side * 0.6, MAST.topY - side * 0.1];
       painter.drawPolyline([getLegPoint(0, side), getLegPoint(1, side)], { color, width: 0.07 + extraWidth });
       painter.drawPolyline([[MAST.x, MAST.topY], cup], { color, width: 0.05 + extraWidth });
       painter.drawCircle(cup, 0.1 + extraWidth / 2, { color });

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { GOLDEN_ANGLE, TAU } from '../../../src/utils/math';
 import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
-import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, varyColor, type Point, type Random } from '../geometry';
+import { offsetPoint, ORIGIN, samplePointInDisc, scaleColor, varyColor, type Random } from '../geometry';
 import { addEllipsoid, addStroke, type Relief } from '../relief/relief';
 
 const INNER_BOUGH_COUNT = 2;
@@ -19,7 +20,7 @@ interface Crown {
   blossom?: { color: Rgb; clumpRatio: number };
 }
 
-function addClump(relief: Relief, random: Random, crown: Crown, center: Point, z: number, color: Rgb): void {
+function addClump(relief: Relief, random: Random, crown: Crown, center: Vector2, z: number, color: Rgb): void {
   const radius = random(0.065, 0.11);
   if (crown.blossom && random() < crown.blossom.clumpRatio) {
     for (let petal = 0; petal < PETALS_PER_CLUMP; petal++) {
@@ -93,7 +94,7 @@ export function buildConifer(relief: Relief, random: Random, color: Rgb): void {
 }
 
 export function buildBareTree(relief: Relief, random: Random, trunkColor: Rgb, twigColor: Rgb): void {
-  function addBranch(start: Point, z: number, angle: number, length: number, depth: number): void {
+  function addBranch(start: Vector2, z: number, angle: number, length: number, depth: number): void {
     const curl = random(-0.5, 0.5);
     const width = 0.04 * 0.7 ** depth;
     const rise = length * 0.7;

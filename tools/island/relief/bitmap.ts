@@ -3,6 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '../../../src/types/graphics';
 import { clamp, smoothstep } from '../../../src/utils/math';
 import type { Rgb } from '../../../src/utils/rendering/common/color';
+import { createImageFromBytes } from '../../pixelImage';
 
 /** A square of premultiplied RGBA values in [0, 1]. */
 export interface Bitmap {
@@ -59,10 +60,9 @@ export function blurField(field: Float32Array, size: number, radius: number, isT
   return source;
 }
 
-export function convertBitmapToImage({ Skia, AlphaType, ColorType }: Graphics, { size, pixels }: Bitmap): SkImage {
+export function convertBitmapToImage(graphics: Graphics, { size, pixels }: Bitmap): SkImage {
+  const { AlphaType, ColorType } = graphics;
   const bytes = Uint8Array.from(pixels, (value) => Math.round(clamp(value, 0, 1) * 255));
   const info = { width: size, height: size, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
-  const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), size * 4);
-  if (!image) throw new Error(`Cannot create an image of size ${size}`);
-  return image;
+  return createImageFromBytes(graphics, info, bytes);
 }

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { lerp } from '../../../src/utils/math';
 import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
-import { offsetPoint, type Point } from '../geometry';
+import { offsetPoint } from '../geometry';
 
 /** A colored height field that spans -1 to 1 on x and y; heights use the same unit. */
 export interface Relief {
@@ -49,7 +50,7 @@ export function createRelief(size: number, isTiled = false): Relief {
 /** Fills with a depth test. getSample receives coordinates relative to center, rotated by angle. */
 export function addSurface(
   relief: Relief,
-  [x, y]: Point,
+  [x, y]: Vector2,
   radius: number,
   angle: number,
   getSample: (u: number, v: number) => SurfaceSample | null,
@@ -73,7 +74,7 @@ export function addSurface(
   }
 }
 
-export function addEllipsoid(relief: Relief, center: Point, z: number, ellipsoid: Ellipsoid): void {
+export function addEllipsoid(relief: Relief, center: Vector2, z: number, ellipsoid: Ellipsoid): void {
   const { length, color, width = length, thickness = width, angle = 0, slope = 0 } = ellipsoid;
   addSurface(relief, center, Math.max(length, width), angle, (u, v) => {
     const remainder = 1 - (u / length) ** 2 - (v / width) ** 2;
@@ -82,7 +83,7 @@ export function addEllipsoid(relief: Relief, center: Point, z: number, ellipsoid
 }
 
 /** Adds a tapered, curved, rising stroke and returns its tip. */
-export function addStroke(relief: Relief, start: Point, z: number, stroke: Stroke): Point {
+export function addStroke(relief: Relief, start: Vector2, z: number, stroke: Stroke): Vector2 {
   const { angle, length, width, color, rise = 0, curl = 0, tipWidth = width / 4, tipColor = color } = stroke;
   const stepCount = Math.ceil(length / Math.max(tipWidth * 0.9, 1.6 / relief.size));
   let point = start;

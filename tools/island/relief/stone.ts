@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { smoothstep, TAU } from '../../../src/utils/math';
 import { mixColors, type Rgb } from '../../../src/utils/rendering/common/color';
-import { createFractalNoise, scaleColor, type Point, type Random } from '../geometry';
+import { createFractalNoise, scaleColor, type Random } from '../geometry';
 import { addSurface, type Relief } from './relief';
 
 const SIDE_COUNT = 7;
@@ -24,7 +25,7 @@ function createPlane(angle: number, slope: number, height: number): { slopeU: nu
 }
 
 /** Adds a convex stone: the smoothed lower envelope of random planes. */
-export function addStone(relief: Relief, random: Random, center: Point, stone: Stone): void {
+export function addStone(relief: Relief, random: Random, center: Vector2, stone: Stone): void {
   const { radius, color, z = 0, rounding = 0.02, mottle = 0.1, lichen = 0, gloss = 0 } = stone;
   const sides = Array.from({ length: SIDE_COUNT }, (_, index) => {
     const slope = random(1.8, 3);

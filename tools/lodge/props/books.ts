@@ -1,5 +1,5 @@
+import type { Vector2 } from '../../../src/types/geometry';
 import { mixHexColors } from '../../../src/utils/rendering/common/color';
-import type { Point } from '../../../src/utils/rendering/common/drawingScope';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import { formatPolyline, type Painter, scaleColor } from '../painter';
 
@@ -21,24 +21,24 @@ const UPRIGHT_BOOKS = [
 ];
 
 export function drawBookStack(painter: Painter): void {
-  const { drawPath, drawBox, drawLine, createVertical, createHorizontal } = painter;
+  const { drawPath, drawBox, drawLine, createVerticalGradient, createHorizontalGradient } = painter;
   let y = 0;
   for (const { x, width, height, color, title } of STACKED_BOOKS) {
     y -= height;
     const right = x + width;
     drawPath(
       `M${x + 1} ${y + 1}l9 -8h${width - 2}l-8 8Z`,
-      createVertical(y - 7, y + 1, [mixHexColors(color, '#f2b45a', 0.55), scaleColor(color, 1.3)]),
+      createVerticalGradient(y - 7, y + 1, [mixHexColors(color, '#f2b45a', 0.55), scaleColor(color, 1.3)]),
     );
     drawPath(
       `M${right - 1} ${y + 1}l8 -7v${height - 3}l-8 8Z`,
-      createHorizontal(right, right + 8, ['#a08c64', '#ecd8a8']),
+      createHorizontalGradient(right, right + 8, ['#a08c64', '#ecd8a8']),
     );
     for (let page = 2; page < height - 1; page += 1.8)
       drawLine(right, y + page, right + 7, y + page - 6.6, 0.25, '#5a462890');
     drawLine(right - 1, y + height - 0.6, right + 8, y + height - 8.6, 1.3, scaleColor(color, 0.7));
     const spineColors = [1.7, 1.15, 0.85, 0.35].map((gain) => scaleColor(color, gain));
-    drawBox(x, y, width, height, 2.4, createVertical(y, y + height, spineColors, [0, 0.2, 0.7, 1]));
+    drawBox(x, y, width, height, 2.4, createVerticalGradient(y, y + height, spineColors, [0, 0.2, 0.7, 1]));
     for (const bandX of [x + 5, x + 8, right - 8, right - 5]) {
       drawLine(
         bandX,
@@ -46,7 +46,7 @@ export function drawBookStack(painter: Painter): void {
         bandX,
         y + height - 1,
         0.8,
-        createVertical(y, y + height, ['#ffe8b0', '#b08440', '#5a3c18']),
+        createVerticalGradient(y, y + height, ['#ffe8b0', '#b08440', '#5a3c18']),
       );
     }
     painter.drawLabel(title, x + width / 2, y + height / 2 + 2.5, height * 0.5, GILT_COLOR);
@@ -54,7 +54,7 @@ export function drawBookStack(painter: Painter): void {
   drawPath('M31 -38q5 3 5 15l2 -2l2 2.5q0 -13 -5 -18Z', '#c4482c');
 }
 
-export function drawUprightBooks({ drawBox, drawLine, createHorizontal, withPlacement }: Painter): void {
+export function drawUprightBooks({ drawBox, drawLine, createHorizontalGradient, withPlacement }: Painter): void {
   let x = -40;
   for (const { width, height, color, degrees } of UPRIGHT_BOOKS) {
     withPlacement({ x: x - degrees * 0.85, degrees }, () => {
@@ -64,7 +64,7 @@ export function drawUprightBooks({ drawBox, drawLine, createHorizontal, withPlac
         width,
         height,
         1.6,
-        createHorizontal(
+        createHorizontalGradient(
           0,
           width,
           [1.5, 1.1, 0.45].map((gain) => scaleColor(color, gain)),
@@ -79,16 +79,16 @@ export function drawUprightBooks({ drawBox, drawLine, createHorizontal, withPlac
 }
 
 /** An open notebook with a sketch of a nest, and a pencil. The origin is its center. */
-export function drawNotebook({ drawPath, drawLine, createHorizontal }: Painter): void {
+export function drawNotebook({ drawPath, drawLine, createHorizontalGradient }: Painter): void {
   const random = createArtRandom(5);
   drawPath('M-62 -18h124l16 48h-156Z', '#000000a0', { blur: 3 });
   drawPath('M-62 -20h124l12 44h-148Z', '#3a1c10');
   for (const side of [-1, 1]) {
     const page = `M0 -19Q${side * 22} -25 ${side * 59} -21L${side * 70} 20Q${side * 28} 16 0 22Z`;
-    drawPath(page, createHorizontal(0, side * 70, ['#9c8660', '#ecdcb8', '#dcc8a0'], [0, 0.2, 1]));
+    drawPath(page, createHorizontalGradient(0, side * 70, ['#9c8660', '#ecdcb8', '#dcc8a0'], [0, 0.2, 1]));
   }
   for (let row = 0; row < 8; row++) {
-    const handwriting = Array.from({ length: 60 - Math.floor(random() * 18) }, (_, index): Point => [
+    const handwriting = Array.from({ length: 60 - Math.floor(random() * 18) }, (_, index): Vector2 => [
       -54 - row * 1.2 + index * 0.8,
       -16.6 + row * 4 + random() * 1.2,
     ]);

@@ -1,4 +1,4 @@
-import type { Point } from '../../../src/utils/rendering/common/drawingScope';
+import type { Vector2 } from '../../../src/types/geometry';
 import { createArtRandom } from '../../../src/utils/rendering/common/random';
 import type { Materials } from '../materials';
 import type { Painter } from '../painter';
@@ -7,15 +7,15 @@ const SEED_VARIANTS = [0, 0, 1, 1, 1, 2, 2, 3];
 const SEED_PIXELS_PER_UNIT = 8;
 const BRIGHTENING_MATRIX = [1.4, 0, 0, 0, 0.03, 0, 1.4, 0, 0, 0.02, 0, 0, 1.45, 0, 0.01, 0, 0, 0, 1, 0];
 
-export function drawKnob({ drawCircle, createVertical }: Painter, x: number, y: number, radius: number): void {
+export function drawKnob({ drawCircle, createVerticalGradient }: Painter, x: number, y: number, radius: number): void {
   drawCircle(x, y + radius * 0.35, radius * 1.1, '#000000a0', { blur: radius * 0.25 });
-  drawCircle(x, y, radius, createVertical(y - radius, y + radius, ['#fbe4a4', '#b07c30', '#4a2e10']));
-  drawCircle(x, y, radius * 0.62, createVertical(y - radius, y + radius, ['#8c6024', '#f0cc80']));
+  drawCircle(x, y, radius, createVerticalGradient(y - radius, y + radius, ['#fbe4a4', '#b07c30', '#4a2e10']));
+  drawCircle(x, y, radius * 0.62, createVerticalGradient(y - radius, y + radius, ['#8c6024', '#f0cc80']));
 }
 
 export function drawSeeds(
   { canvas, scope, materials: { itemBatch } }: Painter,
-  positions: Point[],
+  positions: Vector2[],
   length: number,
 ): void {
   const random = createArtRandom(positions.length);

@@ -9,7 +9,10 @@ const FROND_STEP_COUNT = 22;
 const LEAFLET_ANGLE = 1.15;
 
 /** A potted fern whose longest frond measures size. The origin is the pot's bottom center. */
-export function drawFern({ drawPath, drawBox, drawLine, drawTaper, createHorizontal }: Painter, size: number): void {
+export function drawFern(
+  { drawPath, drawBox, drawLine, drawTaper, createHorizontalGradient }: Painter,
+  size: number,
+): void {
   const random = createArtRandom(size);
   for (let frond = 0; frond < FROND_COUNT; frond++) {
     const side = frond % 2 === 0 ? -1 : 1;
@@ -29,14 +32,17 @@ export function drawFern({ drawPath, drawBox, drawLine, drawTaper, createHorizon
       [x, y, angle] = [nextX, nextY, angle + curl];
     }
   }
-  drawPath('M-14 -20h28l-4 20h-20Z', createHorizontal(-14, 14, ['#6c3018', '#c87440', '#8c4422', '#40200f']));
-  drawBox(-16, -25, 32, 6, 1.2, createHorizontal(-16, 16, ['#7c3c1c', '#e08c54', '#9c5028', '#4a2410']));
+  drawPath('M-14 -20h28l-4 20h-20Z', createHorizontalGradient(-14, 14, ['#6c3018', '#c87440', '#8c4422', '#40200f']));
+  drawBox(-16, -25, 32, 6, 1.2, createHorizontalGradient(-16, 16, ['#7c3c1c', '#e08c54', '#9c5028', '#4a2410']));
 }
 
-function drawPictureFrame({ drawBox, drawLabel, createLinear, createRadial }: Painter, caption: string): void {
+function drawPictureFrame(
+  { drawBox, drawLabel, createLinearGradient, createRadialGradient }: Painter,
+  caption: string,
+): void {
   drawBox(-25, -28, 52, 66, 1, '#000000a0', { blur: 3 });
-  drawBox(-26, -32, 52, 64, 1, createLinear(-26, -32, 26, 32, ['#6c4420', '#2c180a']));
-  drawBox(-22.5, -28.5, 45, 57, 0, createRadial(-6, 0, 44, ['#c0a878', '#80663c']));
+  drawBox(-26, -32, 52, 64, 1, createLinearGradient(-26, -32, 26, 32, ['#6c4420', '#2c180a']));
+  drawBox(-22.5, -28.5, 45, 57, 0, createRadialGradient(-6, 0, 44, ['#c0a878', '#80663c']));
   drawBox(-19.5, -25.5, 39, 51, 0, '#4c381c80', { strokeWidth: 0.3 });
   drawLabel(caption, 0, 23, 3.8, '#34220f');
 }

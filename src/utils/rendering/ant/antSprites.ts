@@ -37,7 +37,7 @@ function resolveLayout({ Skia }: Graphics, layout: SheetLayout): SheetSprites {
   };
 }
 
-/** A decoded sheet takes about 15 MB, so the farm, the island and the nest view share one. */
+/** A decoded sheet takes 16 to 24 MB, so the farm, the island and the nest view share one. */
 async function acquireSheet(graphics: Graphics, asset: SheetAsset): Promise<AntSprites> {
   const cache = sheetCaches.get(graphics) ?? new Map<SheetAsset, SharedSheet>();
   sheetCaches.set(graphics, cache);

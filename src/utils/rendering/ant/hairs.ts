@@ -1,4 +1,5 @@
-import type { Solid, Vector2 } from '../../../types/antModel';
+import type { Solid } from '../../../types/antModel';
+import type { Vector2 } from '../../../types/geometry';
 import type { PaintOptions } from '../common/drawingScope';
 import { createArtRandom } from '../common/random';
 import { interpolateProfile } from './model/outline';

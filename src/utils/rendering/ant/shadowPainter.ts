@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { AntModel, AntPart, Vector2, Vector3 } from '../../../types/antModel';
+import type { AntModel, AntPart, Vector3 } from '../../../types/antModel';
+import type { Vector2 } from '../../../types/geometry';
 import { type DrawingScope, withDrawingScope } from '../common/drawingScope';
 
 /** Limbs below this height cast the sharper shadow that meets the feet. */

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkPaint, SkPath, SkRect } from '@shopify/react-native-skia';
 
-import type { Solid, Vector2 } from '../../../types/antModel';
+import type { Solid } from '../../../types/antModel';
+import type { Vector2 } from '../../../types/geometry';
 import { TAU } from '../../math';
 import type { DrawingScope } from '../common/drawingScope';
 import { type ChitinLighting, createChitinPaint } from './chitinPaint';

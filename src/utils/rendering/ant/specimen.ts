@@ -1,7 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { AntModel, AntPartName, AntPlacement, Vector2 } from '../../../types/antModel';
+import type { AntModel, AntPartName, AntPlacement } from '../../../types/antModel';
 import type { AntForm } from '../../../types/antSprite';
+import type { Vector2 } from '../../../types/geometry';
 import type { SpeciesId } from '../../../types/species';
 import type { DrawingScope } from '../common/drawingScope';
 import { createAntPainter, withModelSpace } from './antPainter';

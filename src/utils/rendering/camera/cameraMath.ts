@@ -1,4 +1,5 @@
-import type { CameraLimits, Point, SceneArea } from '../../../types/camera';
+import type { CameraLimits, SceneArea } from '../../../types/camera';
+import type { Point } from '../../../types/geometry';
 import type { Camera, Rectangle } from '../../../types/scene';
 
 // Gesture callbacks call these functions on the UI thread, so each is a worklet and is declared before its callers.

@@ -1,4 +1,5 @@
-import type { CameraLimits, Point } from '../../../types/camera';
+import type { CameraLimits } from '../../../types/camera';
+import type { Point } from '../../../types/geometry';
 import type { Camera } from '../../../types/scene';
 import { clampCamera, convertWorldToScreen, createAnchoredCamera, getRectangleCenter } from './cameraMath';
 

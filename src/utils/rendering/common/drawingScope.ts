@@ -1,8 +1,7 @@
 import type { BlendMode, SkPaint, SkPath, SkShader } from '@shopify/react-native-skia';
 
+import type { Vector2 } from '../../../types/geometry';
 import type { Graphics } from '../../../types/graphics';
-
-export type Point = readonly [x: number, y: number];
 
 export interface PaintOptions {
   alpha?: number;
@@ -19,10 +18,10 @@ export interface DrawingScope {
   track<Resource extends { dispose(): void }>(resource: Resource): Resource;
   createPaint(fill: string | SkShader, options?: PaintOptions): SkPaint;
   parsePath(svg: string): SkPath;
-  createPolygon(points: readonly Point[]): SkPath;
-  createLinearGradient(start: Point, end: Point, colors: string[], stops?: number[]): SkShader;
-  createRadialGradient(center: Point, radius: number, colors: string[], stops?: number[]): SkShader;
-  createSweepGradient(center: Point, colors: string[], stops?: number[]): SkShader;
+  createPolygon(points: readonly Vector2[]): SkPath;
+  createLinearGradient(start: Vector2, end: Vector2, colors: string[], stops?: number[]): SkShader;
+  createRadialGradient(center: Vector2, radius: number, colors: string[], stops?: number[]): SkShader;
+  createSweepGradient(center: Vector2, colors: string[], stops?: number[]): SkShader;
   dispose(): void;
 }
 
@@ -30,7 +29,7 @@ export function createDrawingScope(graphics: Graphics): DrawingScope {
   const { Skia, BlendMode, BlurStyle, PaintStyle, StrokeCap, StrokeJoin, TileMode } = graphics;
   // The native SkMaskFilter has no dispose method, although its type declares one.
   const resources: { dispose?(): void }[] = [];
-  const toSkPoint = ([x, y]: Point): { x: number; y: number } => ({ x, y });
+  const toSkPoint = ([x, y]: Vector2): { x: number; y: number } => ({ x, y });
   const parseColors = (colors: string[]): Float32Array[] => colors.map((color) => Skia.Color(color));
 
   function track<Resource extends { dispose(): void }>(resource: Resource): Resource {

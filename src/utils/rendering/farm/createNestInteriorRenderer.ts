@@ -2,13 +2,14 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Farm } from '../../../types/farm';
 import type { FarmRendererOptions, NestInteriorFrame, NestInteriorRenderer } from '../../../types/farmRendering';
+import type { Vector2 } from '../../../types/geometry';
 import type { Graphics } from '../../../types/graphics';
 import type { Season } from '../../../types/simulation';
 import type { SkyState } from '../../../types/sky';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM, GROUND_Y } from '../../simulation/farm/farmGeometry';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
 import { mixHexColors } from '../common/color';
-import { type DrawingScope, type Point, withDrawingScope } from '../common/drawingScope';
+import { type DrawingScope, withDrawingScope } from '../common/drawingScope';
 import { createNestScene } from './nestScene';
 import { createPictureCache } from './pictureCache';
 import type { Vegetation } from './vegetation';
@@ -51,8 +52,8 @@ function drawSnow(canvas: SkCanvas, scope: DrawingScope, { nest }: Farm): void {
   const getDepth = (x: number): number =>
     (SNOW_DEPTH_MM + Math.sin(x / 9) * 0.6 + Math.sin(x / 23)) *
     Math.min(1, Math.max(0, Math.abs(x - nest.mound.x) - 6) / 14);
-  const topEdge = xs.map((x): Point => [x, getSurfaceY(nest, x) - getDepth(x)]);
-  const bottomEdge = xs.map((x): Point => [x, getSurfaceY(nest, x) + getDepth(x) * 0.25]).reverse();
+  const topEdge = xs.map((x): Vector2 => [x, getSurfaceY(nest, x) - getDepth(x)]);
+  const bottomEdge = xs.map((x): Vector2 => [x, getSurfaceY(nest, x) + getDepth(x) * 0.25]).reverse();
   canvas.drawPath(scope.createPolygon([...topEdge, ...bottomEdge]), scope.createPaint('#eef3f8'));
 }
 

@@ -1,9 +1,10 @@
 import type { SkCanvas, SkPaint, SkShader } from '@shopify/react-native-skia';
 
+import type { Vector2 } from '../../../types/geometry';
 import { lerp } from '../../math';
 import { sampleValueNoise } from '../../simulation/random/hash';
 import { mixHexColors, parseHexColor } from '../common/color';
-import type { DrawingScope, Point } from '../common/drawingScope';
+import type { DrawingScope } from '../common/drawingScope';
 import { createArtRandom } from '../common/random';
 import { compileShader } from '../common/shader';
 import { CONIFER_VARIANT_COUNT, type FoliageId, getTreeCell, TREE_VARIANT_COUNT } from './artLayout';
@@ -54,8 +55,8 @@ function getShoreDepth({ shoreDepth, left, right, noiseSeed }: Headland, x: numb
   return shoreDepth + bulge * Math.min(shoreDepth * 0.3, 0.05) * (1 + 0.6 * sampleValueNoise(x / 14, -noiseSeed));
 }
 
-function listOutlinePoints(headland: Headland, landHeight: number): Point[] {
-  const trace = (count: number, startX: number, endX: number, getDepth: typeof getRidgeDepth): Point[] =>
+function listOutlinePoints(headland: Headland, landHeight: number): Vector2[] {
+  const trace = (count: number, startX: number, endX: number, getDepth: typeof getRidgeDepth): Vector2[] =>
     Array.from({ length: count + 1 }, (_, index) => {
       const x = lerp(startX, endX, index / count);
       return [x, getDepth(headland, x) * landHeight];

@@ -3,8 +3,7 @@ import type { FarmNest, Route } from '../../../types/farmNest';
 import { getRoutePoints, PATH_STEP_MM } from './nest/routePath';
 import { getSurfaceY } from './nest/surface';
 
-// Poses are only drawn and never feed back into the rules, so engine-dependent rounding is harmless here.
-// eslint-disable-next-line no-restricted-properties
+// eslint-disable-next-line no-restricted-properties -- A pose is only drawn: no simulation state depends on it.
 const { atan2, sqrt, PI } = Math;
 
 /** She completes a turn over this distance. */

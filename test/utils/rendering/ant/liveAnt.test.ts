@@ -7,8 +7,9 @@ import { createLiveAntRenderer } from '../../../../src/utils/rendering/ant/liveA
 import { createAntSprite, createSpriteBatch } from '../../../../src/utils/rendering/ant/spriteBatch';
 import { recordPicture, renderImage } from '../../../../src/utils/rendering/common/canvas';
 import { compileShader } from '../../../../src/utils/rendering/common/shader';
-import { ALPHA_OFFSET, BYTES_PER_PIXEL, readImagePixels } from '../../../../tools/ants/transparentImage';
+import { ALPHA_OFFSET, readImagePixels } from '../../../../tools/ants/transparentImage';
 import { createNodeGraphics } from '../../../../tools/nodeGraphics';
+import { BYTES_PER_PIXEL } from '../../../../tools/pixelImage';
 
 const IMAGE_SIZE_PX = 200;
 const ANT: AntSprite = {

@@ -1,3 +1,4 @@
+import { releaseColony } from '../../../../dev/testColonies';
 import type { Colony } from '../../../../src/types/colony';
 import type { SceneFrame } from '../../../../src/types/scene';
 import { createFarmRenderer } from '../../../../src/utils/rendering/farm/createFarmRenderer';
@@ -5,14 +6,13 @@ import { createStillFrame } from '../../../../src/utils/rendering/stillFrame';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { locateAnt } from '../../../../src/utils/simulation/colony/antQueries';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';
-import { createColony } from '../../../../src/utils/simulation/colony/createColony';
 import { createCountingGraphics } from '../../../../dev/benchmark/countingGraphics';
 import { createInhabitedFarm } from './farmFixtures';
 
 const VIEWPORT = { widthPt: 390, heightPt: 844, pixelRatio: 3, overscanPt: 0 };
 
 function createFoundingColony(): Colony {
-  const colony = createColony({ id: '', name: '', speciesId: 'fire', soilId: 'loam', seed: '1', createdAt: '' });
+  const colony = releaseColony('fire');
   advanceColony(colony, 600);
   return colony;
 }

@@ -6,6 +6,7 @@ import { createIslandRenderer } from '../../../../src/utils/rendering/island/cre
 import { createStillFrame } from '../../../../src/utils/rendering/stillFrame';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';
 import { createNodeGraphics } from '../../../../tools/nodeGraphics';
+import { getMeanColor } from '../meanColor';
 import { createIslandColony } from './islandFixtures';
 
 const SIZE_PT = 32;
@@ -38,14 +39,6 @@ function drawFrame(camera: Camera, overrides: Partial<SceneFrame> = {}): { pixel
   const pixels = image.readPixels() as Uint8Array;
   image.dispose();
   return { pixels, needsFrame };
-}
-
-function getMeanColor(pixels: Uint8Array): { red: number; green: number; blue: number; alpha: number } {
-  const [red, green, blue, alpha] = [0, 1, 2, 3].map(
-    (channel) =>
-      pixels.reduce((sum, value, index) => (index % 4 === channel ? sum + value : sum), 0) / (pixels.length / 4),
-  );
-  return { red, green, blue, alpha };
 }
 
 describe('createIslandRenderer', () => {

@@ -1,9 +1,7 @@
-import type { Colony } from '../../../../src/types/colony';
-import type { Island } from '../../../../src/types/island';
+import { type OpenColony, releaseColony } from '../../../../dev/testColonies';
 import type { MapView } from '../../../../src/types/islandMap';
 import type { Terrain } from '../../../../src/types/terrain';
 import { createMapView } from '../../../../src/utils/rendering/island/mapView';
-import { createColony } from '../../../../src/utils/simulation/colony/createColony';
 import { createIsland } from '../../../../src/utils/simulation/island/island';
 import { generateTerrainPreview } from '../../../../src/utils/simulation/island/terrain/generateTerrain';
 
@@ -11,22 +9,15 @@ const SEED = '1';
 let terrain: Terrain | undefined;
 
 /** Returns a coarse terrain, which is generated once. */
-export function getTestTerrain(): Terrain {
+export function getCoarseTerrain(): Terrain {
   return (terrain ??= generateTerrainPreview(SEED));
 }
 
 /** Returns a colony on 1 April whose port has just opened. */
-export function createIslandColony(): Colony & { island: Island } {
-  const colony = createColony({
-    id: 'colony-1',
-    name: 'Clover Hill',
-    speciesId: 'harvester',
-    soilId: 'loam',
-    seed: SEED,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  });
-  Object.assign(colony, { portState: 'open', phase: 'expanding', terrain: getTestTerrain() });
-  return Object.assign(colony, { island: createIsland(colony, getTestTerrain()) });
+export function createIslandColony(): OpenColony {
+  const colony = releaseColony('harvester', SEED);
+  Object.assign(colony, { portState: 'open', phase: 'expanding', terrain: getCoarseTerrain() });
+  return Object.assign(colony, { island: createIsland(colony, getCoarseTerrain()) });
 }
 
 /** Returns a view of 400 x 400 points. */

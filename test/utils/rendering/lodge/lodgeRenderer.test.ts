@@ -12,6 +12,7 @@ import * as viewShaders from '../../../../src/utils/rendering/lodge/viewShaders'
 import { getSkyState } from '../../../../src/utils/sky/skyState';
 import { createNodeGraphics } from '../../../../tools/nodeGraphics';
 import { createReleasedColony } from '../../../fakes/runner';
+import { getMeanColor } from '../meanColor';
 
 const SAMPLE_PX = 32;
 const LAYOUT = getLodgeLayout(0.5);
@@ -46,13 +47,9 @@ function createFrame({ x, y, width, height }: Rectangle, overrides: Partial<Live
   };
 }
 
-function getMeanColor(frame: LiveFrame, colony: Colony = createReleasedColony()) {
+function renderMeanColor(frame: LiveFrame, colony: Colony = createReleasedColony()) {
   const image = renderImage(graphics, SAMPLE_PX, SAMPLE_PX, (canvas) => renderer.draw(canvas, colony, frame));
-  const pixels = image.readPixels() as Uint8Array;
-  const [red, green, blue, alpha] = [0, 1, 2, 3].map(
-    (channel) => pixels.reduce((sum, value, index) => (index % 4 === channel ? sum + value : sum), 0) / SAMPLE_PX ** 2,
-  );
-  return { red, green, blue, alpha };
+  return getMeanColor(image.readPixels() as Uint8Array);
 }
 
 function getPropRect(propId: string) {
@@ -77,48 +74,54 @@ describe('the lodge renderer', () => {
     [150, -700],
     [150, 1100],
   ])('paints the room as far out as (%i, %i) mm', (x, y) => {
-    expect(getMeanColor(createFrame({ x, y, width: 64, height: 64 })).red).toBeGreaterThan(20);
+    expect(renderMeanColor(createFrame({ x, y, width: 64, height: 64 })).red).toBeGreaterThan(20);
   });
 
   it('darkens the wall at night', () => {
-    expect(getMeanColor(createFrame(WALL_RECT, { sky: MIDNIGHT })).red).toBeLessThan(
-      getMeanColor(createFrame(WALL_RECT)).red * 0.85,
+    expect(renderMeanColor(createFrame(WALL_RECT, { sky: MIDNIGHT })).red).toBeLessThan(
+      renderMeanColor(createFrame(WALL_RECT)).red * 0.85,
     );
   });
 
   it("lights the wall in the color of the farm's lamp", () => {
     const colony = createReleasedColony();
     colony.farm.habitat.lightColor = '#0040ff';
-    const { red, blue } = getMeanColor(createFrame(WALL_RECT, { sky: MIDNIGHT }), colony);
+    const { red, blue } = renderMeanColor(createFrame(WALL_RECT, { sky: MIDNIGHT }), colony);
     expect(blue / red).toBeGreaterThan(0.7);
   });
 
   it('shows a red sky in the window at dusk', () => {
-    const { red, blue } = getMeanColor(createFrame(SKY_RECT, { sky: getSkyState('slow', 570_000) }));
+    const { red, blue } = renderMeanColor(createFrame(SKY_RECT, { sky: getSkyState('slow', 570_000) }));
     expect(red).toBeGreaterThan(blue * 1.2);
   });
 
   it('turns the land in the window from green to brown in autumn', () => {
     const [spring, autumn] = [0, 200].map((day) =>
-      getMeanColor(createFrame(LAND_RECT), createReleasedColony({ tick: day * 107 })),
+      renderMeanColor(createFrame(LAND_RECT), createReleasedColony({ tick: day * 107 })),
     );
     expect(autumn.red / autumn.green).toBeGreaterThan((spring.red / spring.green) * 1.1);
   });
 
   it("lights the radio's dial while it is on", () => {
-    const [off, on] = [false, true].map((isRadioOn) => getMeanColor(createFrame(getPropRect('radio'), { isRadioOn })));
+    const [off, on] = [false, true].map((isRadioOn) =>
+      renderMeanColor(createFrame(getPropRect('radio'), { isRadioOn })),
+    );
     expect(on.red).toBeGreaterThan(off.red + 5);
   });
 
   it('draws sound waves beside the loudspeaker while it is on', () => {
     const wavesRect = { x: 268, y: -105, width: 22, height: 24 };
-    const [off, on] = [false, true].map((isLoudspeakerOn) => getMeanColor(createFrame(wavesRect, { isLoudspeakerOn })));
+    const [off, on] = [false, true].map((isLoudspeakerOn) =>
+      renderMeanColor(createFrame(wavesRect, { isLoudspeakerOn })),
+    );
     expect(on.red).toBeGreaterThan(off.red + 5);
   });
 
   it('changes a prop while it is pressed', () => {
     const rect = getPropRect('foodJar');
-    expect(getMeanColor(createFrame(rect, { pressedPropId: 'foodJar' }))).not.toEqual(getMeanColor(createFrame(rect)));
+    expect(renderMeanColor(createFrame(rect, { pressedPropId: 'foodJar' }))).not.toEqual(
+      renderMeanColor(createFrame(rect)),
+    );
   });
 });
 

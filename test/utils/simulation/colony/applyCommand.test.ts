@@ -1,4 +1,4 @@
-import { releaseColony } from '../../../../dev/validation/farm/colonies';
+import { releaseColony } from '../../../../dev/testColonies';
 import type { Command } from '../../../../src/types/command';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';
 import { createColonySnapshot } from '../../../../src/utils/simulation/colony/colonySnapshot';

@@ -1,4 +1,4 @@
-import { growColony, reloadColony } from '../../../../dev/validation/farm/colonies';
+import { growColony, reloadColony } from '../../../../dev/testColonies';
 import type { ColonySnapshot } from '../../../../src/types/colonySnapshot';
 import { locateAnt } from '../../../../src/utils/simulation/colony/antQueries';
 import { createColonySnapshot, restoreColony } from '../../../../src/utils/simulation/colony/colonySnapshot';

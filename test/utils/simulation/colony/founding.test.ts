@@ -1,4 +1,4 @@
-import { advanceDays, advanceUntil, listFarmSamples, releaseColony } from '../../../../dev/validation/farm/colonies';
+import { advanceDays, advanceUntil, listFarmSamples, releaseColony } from '../../../../dev/testColonies';
 import { listNextMomentKinds } from '../../../../dev/validation/farm/colonyMeasurements';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { describeAnt } from '../../../../src/utils/simulation/colony/antQueries';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { growColony, listFarmSamples, releaseColony, reloadColony } from '../../../../dev/validation/farm/colonies';
+import { growColony, listFarmSamples, releaseColony, reloadColony } from '../../../../dev/testColonies';
 import type { Colony } from '../../../../src/types/colony';
 import type { Command } from '../../../../src/types/command';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';

@@ -1,10 +1,4 @@
-import {
-  advanceDays,
-  advanceUntil,
-  growColony,
-  releaseColony,
-  reloadColony,
-} from '../../../../dev/validation/farm/colonies';
+import { advanceDays, advanceUntil, growColony, releaseColony, reloadColony } from '../../../../dev/testColonies';
 import {
   measureLargestStoreRiseUg,
   measureStaleTrailTraffic,

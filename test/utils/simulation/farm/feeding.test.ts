@@ -5,7 +5,7 @@ import {
   listFarmSamples,
   releaseColony,
   reloadColony,
-} from '../../../../dev/validation/farm/colonies';
+} from '../../../../dev/testColonies';
 import type { Colony } from '../../../../src/types/colony';
 import type { ManualFoodType } from '../../../../src/types/command';
 import { describeAnt, findFoodCarrier, locateAnt } from '../../../../src/utils/simulation/colony/antQueries';

@@ -1,10 +1,4 @@
-import {
-  advanceDays,
-  advanceUntil,
-  growColony,
-  releaseColony,
-  reloadColony,
-} from '../../../../dev/validation/farm/colonies';
+import { advanceDays, advanceUntil, growColony, releaseColony, reloadColony } from '../../../../dev/testColonies';
 import type { Colony } from '../../../../src/types/colony';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';

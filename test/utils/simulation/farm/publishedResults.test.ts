@@ -1,4 +1,4 @@
-import { growColony, listFarmSamples, reloadColony } from '../../../../dev/validation/farm/colonies';
+import { growColony, listFarmSamples, reloadColony } from '../../../../dev/testColonies';
 import {
   measureAreaLinearity,
   measureDiggingAfterGrowthStops,

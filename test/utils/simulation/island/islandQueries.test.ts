@@ -1,3 +1,4 @@
+import { advanceDays, reloadColony } from '../../../../dev/testColonies';
 import type { IslandSnapshot } from '../../../../src/types/islandSnapshot';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { getPointDistance } from '../../../../src/utils/simulation/island/geometry';
@@ -12,12 +13,10 @@ import { createIslandSnapshot, restoreIsland } from '../../../../src/utils/simul
 import { listIslandSubjects } from '../../../../src/utils/simulation/island/islandSubjects';
 import {
   admitWorkers,
-  advanceDays,
   createEmptyIsland,
   findBiomeSite,
   listExposedAnts,
   placeNest,
-  reloadColony,
 } from '../../../fixtures/islandColony';
 
 const WOODLAND = findBiomeSite('woodland');

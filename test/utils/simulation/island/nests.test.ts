@@ -1,3 +1,4 @@
+import { advanceDays, type OpenColony } from '../../../../dev/testColonies';
 import { getPointDistance } from '../../../../src/utils/simulation/island/geometry';
 import { admitBrood, getIslandDemand } from '../../../../src/utils/simulation/island/migration';
 import { removeNest, tryAbandonNest } from '../../../../src/utils/simulation/island/nestLoss';
@@ -11,8 +12,7 @@ import { addTrail } from '../../../../src/utils/simulation/island/trails';
 import { createRandomStream } from '../../../../src/utils/simulation/random/randomStream';
 import {
   admitWorkers,
-  advanceDays,
-  advanceUntil,
+  advanceWithinDays,
   createEmptyIsland,
   findBiomeSite,
   getPosition,
@@ -20,7 +20,6 @@ import {
   listExposedAnts,
   listNoteTexts,
   placeNest,
-  type OpenColony,
 } from '../../../fixtures/islandColony';
 
 const WOODLAND = findBiomeSite('woodland');
@@ -56,7 +55,7 @@ describe('founding a nest', () => {
   it('records a moment at the new nest', () => {
     const colony = createEmptyIsland();
     admitWorkers(colony, 25);
-    advanceUntil(colony, () => listFactionNests(colony.island, 0).length > 0, 34, 1);
+    advanceWithinDays(colony, () => listFactionNests(colony.island, 0).length > 0, 34, 1);
     const [{ x, y }] = listFactionNests(colony.island, 0);
     expect(colony.records.latestMoment).toMatchObject({ kind: 'newNest', location: { scene: 'island', x, y } });
   });
@@ -64,7 +63,7 @@ describe('founding a nest', () => {
   it('lets a large nest found another', () => {
     const colony = createEmptyIsland();
     placeSuppliedNest(colony, 130);
-    advanceUntil(colony, () => listFactionNests(colony.island, 0).length > 1, 90);
+    advanceWithinDays(colony, () => listFactionNests(colony.island, 0).length > 1, 90);
     expect(getNestWorkerCount(listFactionNests(colony.island, 0)[1])).toBeGreaterThanOrEqual(20);
   });
 
@@ -94,7 +93,7 @@ describe('opening the port in winter', () => {
     advanceDays(colony, 30);
     expect(colony.island.expeditions).toEqual([]);
     expect(colony.island.ants.some((ant) => ant.activity === 'searching')).toBe(true);
-    advanceUntil(colony, () => listFactionNests(colony.island, 0).length > 0, 40);
+    advanceWithinDays(colony, () => listFactionNests(colony.island, 0).length > 0, 40);
   });
 });
 
@@ -110,7 +109,7 @@ describe('an outdoor nest', () => {
   it('stays busy while many of its ants are on long journeys', () => {
     const colony = createEmptyIsland();
     const { nest } = placeSuppliedNest(colony, 700);
-    advanceUntil(colony, () => nest.travelerCount >= 50, 40);
+    advanceWithinDays(colony, () => nest.travelerCount >= 50, 40);
     advanceDays(colony, 8);
     expect(nest.individualCount - nest.travelerCount).toBeGreaterThan(100);
   });
@@ -192,7 +191,7 @@ describe('foraging', () => {
     const nest = placeNest(colony, WOODLAND, 200);
     const findBusySource = () =>
       nest.foodSources.find((source) => source.amountG > 0 && (source.trail?.walkerCount ?? 0) >= 20);
-    advanceUntil(colony, () => findBusySource() !== undefined, 50);
+    advanceWithinDays(colony, () => findBusySource() !== undefined, 50);
     return { colony, nest, source: findBusySource()! };
   }
 

@@ -1,3 +1,4 @@
+import { advanceDays, type OpenColony, releaseColony, reloadColony } from '../../../../dev/testColonies';
 import type { Colony } from '../../../../src/types/colony';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';
@@ -6,14 +7,7 @@ import { createColonySnapshot } from '../../../../src/utils/simulation/colony/co
 import { getPopulation, isPortDecisionDue } from '../../../../src/utils/simulation/colony/colonyStatus';
 import { getPointDistance } from '../../../../src/utils/simulation/island/geometry';
 import { listFactionNests } from '../../../../src/utils/simulation/island/nests';
-import {
-  advanceDays,
-  advanceUntil,
-  openPort,
-  releaseQueen,
-  reloadColony,
-  type OpenColony,
-} from '../../../fixtures/islandColony';
+import { advanceWithinDays, ISLAND_SEED, openPort } from '../../../fixtures/islandColony';
 
 // These tests share one real full farm in spring, and the same colony 40 days after its port opened.
 let fullColony: Colony;
@@ -21,10 +15,10 @@ let settledColony: OpenColony;
 let firstNestTicks: number;
 
 beforeAll(() => {
-  fullColony = releaseQueen('fire');
-  advanceUntil(fullColony, () => isPortDecisionDue(fullColony) && fullColony.tick >= 365 * 107, 500, 107);
+  fullColony = releaseColony('fire', ISLAND_SEED);
+  advanceWithinDays(fullColony, () => isPortDecisionDue(fullColony) && fullColony.tick >= 365 * 107, 500, 107);
   const colony = openPort(reloadColony(fullColony));
-  advanceUntil(colony, () => listFactionNests(colony.island, 0).length > 0, 40);
+  advanceWithinDays(colony, () => listFactionNests(colony.island, 0).length > 0, 40);
   firstNestTicks = colony.tick - fullColony.tick;
   advanceColony(colony, 40 * 107 - firstNestTicks);
   settledColony = colony;

@@ -1,3 +1,4 @@
+import { advanceDays, type OpenColony, releaseColony, reloadColony } from '../../../../dev/testColonies';
 import { applyCommand } from '../../../../src/utils/simulation/colony/applyCommand';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { getPointDistance } from '../../../../src/utils/simulation/island/geometry';
@@ -12,17 +13,14 @@ import {
 } from '../../../../src/utils/simulation/island/terrain/terrainGrid';
 import {
   admitWorkers,
-  advanceDays,
-  advanceUntil,
+  advanceWithinDays,
   createEmptyIsland,
   findBiomeSite,
   getPosition,
+  ISLAND_SEED,
   listExposedAnts,
   listNoteTexts,
   placeNest,
-  releaseQueen,
-  reloadColony,
-  type OpenColony,
 } from '../../../fixtures/islandColony';
 
 const DUNES = findBiomeSite('dunes');
@@ -112,7 +110,7 @@ describe('fire', () => {
   function burnOut(point: { x: number; y: number }): OpenColony {
     const colony = parchGround(createEmptyIsland(105));
     callLightning(colony, point);
-    advanceUntil(colony, () => colony.island.fireReport === null, 40);
+    advanceWithinDays(colony, () => colony.island.fireReport === null, 40);
     return colony;
   }
 
@@ -202,7 +200,9 @@ describe('a downpour', () => {
 
 describe('weather calls', () => {
   it('are rejected while the port is closed', () => {
-    expect(applyCommand(releaseQueen('fire'), { type: 'triggerLightning', x: 0, y: 0 }).isAccepted).toBe(false);
+    expect(applyCommand(releaseColony('fire', ISLAND_SEED), { type: 'triggerLightning', x: 0, y: 0 }).isAccepted).toBe(
+      false,
+    );
   });
 
   it('are rejected at a point that is not finite', () => {

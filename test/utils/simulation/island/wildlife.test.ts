@@ -1,3 +1,4 @@
+import { advanceDays } from '../../../../dev/testColonies';
 import { advanceColony } from '../../../../src/utils/simulation/colony/advanceColony';
 import { tryStartFight } from '../../../../src/utils/simulation/island/behavior/fights';
 import { listFactionNests } from '../../../../src/utils/simulation/island/nests';
@@ -6,8 +7,7 @@ import { getOutdoorPopulation } from '../../../../src/utils/simulation/island/ou
 import { tryAddPredator } from '../../../../src/utils/simulation/island/predators';
 import { tryReplaceRivals } from '../../../../src/utils/simulation/island/rivals';
 import {
-  advanceDays,
-  advanceUntil,
+  advanceWithinDays,
   createEmptyIsland,
   findBiomeSite,
   listNoteTexts,
@@ -30,7 +30,7 @@ describe('a border fight', () => {
       () => tryStartFight(colony, colony.island, rival),
       () => colony.island.fights.length > 0,
     );
-    advanceUntil(colony, () => colony.island.fights[0].startTick !== null, 20, 1);
+    advanceWithinDays(colony, () => colony.island.fights[0].startTick !== null, 20, 1);
     return { colony, nest, rival, fight: colony.island.fights[0] };
   }
 
@@ -72,7 +72,7 @@ describe('predators', () => {
     const colony = createEmptyIsland(70, 'harvester');
     const { island } = colony;
     const nest = placeNest(colony, findBiomeSite(biome), 250);
-    advanceUntil(colony, () => nest.foodSources.some((source) => (source.trail?.walkerCount ?? 0) > 20), 60);
+    advanceWithinDays(colony, () => nest.foodSources.some((source) => (source.trail?.walkerCount ?? 0) > 20), 60);
     repeatUntil(
       () => {
         island.predators = [];

@@ -1,4 +1,5 @@
-import type { AntModel, AntPart, Vector2 } from '../../../../types/antModel';
+import type { AntModel, AntPart } from '../../../../types/antModel';
+import type { Vector2 } from '../../../../types/geometry';
 import { getSolidPolygon } from './outline';
 
 function isInsidePolygon(polygon: Vector2[], [x, y]: Vector2): boolean {

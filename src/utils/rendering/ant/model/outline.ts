@@ -1,4 +1,5 @@
-import type { Outline, Solid, Vector2 } from '../../../../types/antModel';
+import type { Outline, Solid } from '../../../../types/antModel';
+import type { Vector2 } from '../../../../types/geometry';
 import { clamp, lerp } from '../../../math';
 
 const PROFILE_SAMPLE_COUNT = 24;

@@ -6,9 +6,9 @@ import type {
   Material,
   Outline,
   PartDetails,
-  Vector2,
   Vector3,
 } from '../../../../types/antModel';
+import type { Vector2 } from '../../../../types/geometry';
 
 /** The inputs that every builder of parts shares. */
 export interface Rig {

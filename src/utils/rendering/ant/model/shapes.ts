@@ -1,4 +1,5 @@
-import type { HeadShape, Outline, ThoraxShape, Vector2 } from '../../../../types/antModel';
+import type { HeadShape, Outline, ThoraxShape } from '../../../../types/antModel';
+import type { Vector2 } from '../../../../types/geometry';
 import { TAU } from '../../../math';
 import { createOutline, createSplineOutline, createSymmetricOutline, parsePoints } from './outline';
 

@@ -2,7 +2,7 @@ import { lerp, smoothstep } from '../../../math';
 import { NO_TINT } from '../sprites/atlasBatch';
 import type { GroundSpriteName } from '../sprites/spriteCatalog';
 import { ZOOM_RANGES } from '../zoomLevels';
-import type { Placement, ScatterLevel } from './scatterLevel';
+import type { SpritePlacement, ScatterLevel } from './scatterLevel';
 import type { Site } from './site';
 
 const COVER_PASS = { humus: 0, moss: 1, litter: 2, plants: 3 };
@@ -15,17 +15,17 @@ function getFertility(site: Site): number {
   return site.isDry ? smoothstep(0.6, 0.3, site.sand) * smoothstep(0.6, 0.35, site.rock) : 0;
 }
 
-function placeMoss(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+function placeMoss(site: Site, chance: number, size: number): SpritePlacement<GroundSpriteName> | null {
   const density = 0.56 + site.wetland * 0.25 - site.heath * 0.2 - site.woodland * 0.2 + site.getPatch(0.7, 20) * 0.3;
   return chance < getFertility(site) * density ? { name: 'moss', radiusM: lerp(0.04, 0.062, size) } : null;
 }
 
-function placeLeaf(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+function placeLeaf(site: Site, chance: number, size: number): SpritePlacement<GroundSpriteName> | null {
   const density = 0.42 + site.woodland * 0.58 - site.heath * 0.36;
   return chance < getFertility(site) * density ? { name: 'leaf', radiusM: lerp(0.04, 0.058, size) } : null;
 }
 
-function placeSmallPlant(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+function placeSmallPlant(site: Site, chance: number, size: number): SpritePlacement<GroundSpriteName> | null {
   const fertility = getFertility(site);
   if (chance < fertility * site.heath * 0.95) return { name: 'heatherSprig', radiusM: lerp(0.055, 0.09, size) };
   const openness = fertility * (site.meadow + site.wetland * 0.6 + site.woodland * 0.3);
@@ -33,7 +33,7 @@ function placeSmallPlant(site: Site, chance: number, size: number): Placement<Gr
   return 1 - chance < openness * 0.62 ? { name: 'clover', radiusM: lerp(0.032, 0.046, size) } : null;
 }
 
-function placeDebris(site: Site, chance: number, size: number): Placement<GroundSpriteName> | null {
+function placeDebris(site: Site, chance: number, size: number): SpritePlacement<GroundSpriteName> | null {
   if (!site.isDry) return null;
   const woodland = site.woodland * getFertility(site);
   if (chance < 0.035 + woodland * 0.1 - site.sand * 0.03) return { name: 'twig', radiusM: lerp(0.055, 0.085, size) };
@@ -53,7 +53,7 @@ export const TUFT_LEVEL: ScatterLevel<GroundSpriteName> = {
       spacingM: 0.19,
       clearanceM: 0.1,
       maxTurn: 0.8,
-      place(site, chance, size) {
+      getPlacement(site, chance, size) {
         const radiusM = lerp(0.1, 0.155, size);
         const density = getFertility(site) * (0.9 - site.woodland * 0.55 - site.heath * 0.55);
         if (chance < density * (0.85 + site.getPatch(1.7, 21) * 0.5)) return { name: 'tuft', radiusM };
@@ -80,7 +80,7 @@ export const COVER_LEVEL: ScatterLevel<GroundSpriteName> = {
       spacingM: 0.1,
       clearanceM: 0.05,
       maxTurn: Math.PI,
-      place: (site, chance, size) =>
+      getPlacement: (site, chance, size) =>
         chance < getFertility(site)
           ? {
               name: 'humus',
@@ -89,10 +89,10 @@ export const COVER_LEVEL: ScatterLevel<GroundSpriteName> = {
             }
           : null,
     },
-    { passIndex: COVER_PASS.moss, spacingM: 0.08, clearanceM: 0, maxTurn: 0.7, place: placeMoss },
-    { passIndex: COVER_PASS.litter, spacingM: 0.105, clearanceM: 0, maxTurn: 0.7, place: placeLeaf },
-    { passIndex: COVER_PASS.plants, spacingM: 0.095, clearanceM: -0.5, maxTurn: 0.6, place: placeDebris },
-    { passIndex: COVER_PASS.plants, spacingM: 0.11, clearanceM: 0, maxTurn: 0.6, place: placeSmallPlant },
+    { passIndex: COVER_PASS.moss, spacingM: 0.08, clearanceM: 0, maxTurn: 0.7, getPlacement: placeMoss },
+    { passIndex: COVER_PASS.litter, spacingM: 0.105, clearanceM: 0, maxTurn: 0.7, getPlacement: placeLeaf },
+    { passIndex: COVER_PASS.plants, spacingM: 0.095, clearanceM: -0.5, maxTurn: 0.6, getPlacement: placeDebris },
+    { passIndex: COVER_PASS.plants, spacingM: 0.11, clearanceM: 0, maxTurn: 0.6, getPlacement: placeSmallPlant },
   ],
 };
 
@@ -106,7 +106,7 @@ export const FINE_LITTER_LEVEL: ScatterLevel<GroundSpriteName> = {
       spacingM: 0.017,
       clearanceM: -0.5,
       maxTurn: 0.8,
-      place(site, chance, size) {
+      getPlacement(site, chance, size) {
         if (!site.isDry) return null;
         if (chance < getFertility(site) * 0.14) return { name: 'fragment', radiusM: 0.0025 + size ** 3 * 0.007 };
         if (chance < 0.3 + site.sand * 0.45) return null;

@@ -1,7 +1,7 @@
 import { clamp, lerp, smoothstep } from '../../../math';
 import type { MapSpriteName } from '../sprites/spriteCatalog';
 import { ZOOM_RANGES } from '../zoomLevels';
-import type { Placement, ScatterLayer, ScatterLevel } from './scatterLevel';
+import type { SpritePlacement, ScatterLayer, ScatterLevel } from './scatterLevel';
 import type { Site } from './site';
 
 export const OVERVIEW_PASS = { footpaths: 0, flowerDots: 1, lowPlants: 2, shrubs: 3, smallTrees: 4, largeTrees: 5 };
@@ -14,7 +14,7 @@ function getFlowerVariant(site: Site): number {
   return clamp(0.42 + site.getPatch(26, 5) * 0.8, 0, MAX_VARIANT);
 }
 
-function placeTree(site: Site, chance: number, size: number): Placement<MapSpriteName> | null {
+function placeTree(site: Site, chance: number, size: number): SpritePlacement<MapSpriteName> | null {
   if (site.freshWaterM > -1.2 || site.coastM < 4 || site.sand > 0.35 || site.rock > 0.5) return null;
   const forest = smoothstep(0.25, 0.7, site.woodland) * smoothstep(-0.85, -0.55, site.getPatch(24, 15)) * 0.95;
   const copse = (site.meadow * 0.75 + site.wetland * 0.9) * (0.05 + smoothstep(0.4, 0.7, site.getPatch(24, 16)) * 0.6);
@@ -33,7 +33,7 @@ function defineTreeLayer(passIndex: number, isLarge: boolean): ScatterLayer<MapS
     spacingM: 4.6,
     clearanceM: 5,
     maxTurn: 0.3,
-    place(site, chance, size) {
+    getPlacement(site, chance, size) {
       const tree = placeTree(site, chance, size);
       return tree && tree.radiusM >= LARGE_TREE_RADIUS_M === isLarge ? tree : null;
     },
@@ -47,7 +47,7 @@ const HEATHER_LAYER: ScatterLayer<MapSpriteName> = {
   spacingM: 1.6,
   clearanceM: 0.8,
   biome: 'heath',
-  place: (site, chance, size) =>
+  getPlacement: (site, chance, size) =>
     site.isTurf && chance < smoothstep(0.08, 0.6, site.heath) * (0.04 + smoothstep(-0.45, -0.1, site.getPatch(17, 8)))
       ? {
           name: 'heather',
@@ -63,7 +63,7 @@ const LOW_LAYERS: ScatterLayer<MapSpriteName>[] = [
     spacingM: 1.5,
     clearanceM: 0.8,
     biome: 'meadow',
-    place: (site, chance, size) =>
+    getPlacement: (site, chance, size) =>
       site.isTurf && chance < (0.04 + smoothstep(0.05, 0.5, site.getPatch(14, 4))) * smoothstep(0.3, 0.7, site.meadow)
         ? { name: 'flowerDrift', radiusM: lerp(0.8, 1.2, size), variant: getFlowerVariant(site) }
         : null,
@@ -72,7 +72,7 @@ const LOW_LAYERS: ScatterLayer<MapSpriteName>[] = [
     passIndex: OVERVIEW_PASS.lowPlants,
     spacingM: 2.2,
     clearanceM: 0.6,
-    place: (site, chance, size) =>
+    getPlacement: (site, chance, size) =>
       site.isTurf && site.woodland < 0.7 && chance < smoothstep(0, 0.6, site.getPatch(12, 6)) * 0.7
         ? { name: 'grass', radiusM: lerp(0.55, 0.9, size) }
         : null,
@@ -82,7 +82,7 @@ const LOW_LAYERS: ScatterLayer<MapSpriteName>[] = [
     spacingM: 1.45,
     clearanceM: 0.6,
     biome: 'dunes',
-    place: (site, chance, size) =>
+    getPlacement: (site, chance, size) =>
       site.isDry &&
       site.coastM > 3.5 &&
       site.sand > 0.3 &&
@@ -96,7 +96,7 @@ const LOW_LAYERS: ScatterLayer<MapSpriteName>[] = [
     spacingM: 1.7,
     clearanceM: 0,
     biome: 'wetland',
-    place: (site, chance, size) =>
+    getPlacement: (site, chance, size) =>
       site.freshWaterM > 0.9 &&
       site.coastM > 5 &&
       chance < (0.2 + smoothstep(-0.2, 0.4, site.getPatch(7, 10)) * 0.8) * smoothstep(3.6, 1.6, site.freshWaterM)
@@ -108,7 +108,7 @@ const LOW_LAYERS: ScatterLayer<MapSpriteName>[] = [
     spacingM: 1.15,
     clearanceM: 0.5,
     biome: 'wetland',
-    place(site, chance, size) {
+    getPlacement(site, chance, size) {
       if (site.coastM < 2.5 || site.freshWaterM > 0.25) return null;
       const bed = Math.max(
         smoothstep(-1.9, -0.5, site.freshWaterM),
@@ -127,7 +127,7 @@ const SHRUB_LAYERS: ScatterLayer<MapSpriteName>[] = [
     spacingM: 2.3,
     clearanceM: 1,
     maxTurn: 0.5,
-    place(site, chance, size) {
+    getPlacement(site, chance, size) {
       if (site.coastM < -0.8 || site.freshWaterM > 0) return null;
       const outcrop = site.heath > 0.1 ? site.heath * smoothstep(0.55, 0.72, site.getPatch(22, 13)) * 0.8 : 0;
       if (chance > site.rock * 0.62 + outcrop + 0.008) return null;
@@ -138,7 +138,7 @@ const SHRUB_LAYERS: ScatterLayer<MapSpriteName>[] = [
     passIndex: OVERVIEW_PASS.shrubs,
     spacingM: 2.7,
     clearanceM: 1.3,
-    place(site, chance, size) {
+    getPlacement(site, chance, size) {
       if (!site.isTurf) return null;
       const forestEdge = site.woodland * (1 - site.woodland) * 2.2 + site.woodland * 0.15;
       const thicket = smoothstep(0.55, 0.85, site.getPatch(17, 14)) * 0.6 * (1 - site.heath * 0.6);
@@ -178,7 +178,7 @@ export const FLOWER_LEVEL: ScatterLevel<MapSpriteName> = {
       passIndex: 0,
       spacingM: 0.6,
       clearanceM: 0,
-      place(site, chance, size) {
+      getPlacement(site, chance, size) {
         if (!site.isTurf || chance < site.heath * 0.7) return null;
         const patch = site.getPatch(5.5, 1);
         if (chance > 0.1 + 0.9 * smoothstep(-0.1, 0.35, patch)) return null;
@@ -190,7 +190,7 @@ export const FLOWER_LEVEL: ScatterLevel<MapSpriteName> = {
       spacingM: 0.72,
       clearanceM: 0.3,
       biome: 'meadow',
-      place(site, chance, size) {
+      getPlacement(site, chance, size) {
         if (!site.isTurf) return null;
         const drift = smoothstep(0.15, 0.6, site.getPatch(14, 4) * 0.65 + site.getPatch(4, 2) * 0.5);
         if (chance > (0.02 + drift * 0.8) * site.meadow) return null;
@@ -203,7 +203,7 @@ export const FLOWER_LEVEL: ScatterLevel<MapSpriteName> = {
       clearanceM: 0.5,
       biome: 'woodland',
       maxTurn: 0.6,
-      place(site, chance, size) {
+      getPlacement(site, chance, size) {
         if (!site.isTurf || chance > smoothstep(0.1, 0.4, site.woodland) * 0.6) return null;
         return chance < 0.008
           ? { name: 'log', radiusM: lerp(1, 1.5, size) }

@@ -18,7 +18,7 @@ const SHADE_TINTS: SkColor[] = Array.from({ length: SHADE_STEP_COUNT + 1 }, (_, 
   Float32Array.of(...SHADE_WEIGHTS.map((weight) => 1 - (weight * step) / SHADE_STEP_COUNT), 1),
 );
 
-export interface Placement<Name extends string> {
+export interface SpritePlacement<Name extends string> {
   name: Name;
   radiusM: number;
   /** In [0, 1); the default is random. */
@@ -38,7 +38,7 @@ export interface ScatterLayer<Name extends string> {
   /** Sprites are lit from the upper left, so they can turn only a little. In radians. */
   maxTurn?: number;
   /** chance and size are independent and uniform in [0, 1). */
-  place(site: Site, chance: number, size: number): Placement<Name> | null;
+  getPlacement(site: Site, chance: number, size: number): SpritePlacement<Name> | null;
 }
 
 export interface ScatterPass {
@@ -88,7 +88,7 @@ export function scatterLayer<Name extends string>(
       const x = (column + (row & 1) / 2 + (hashToFloat(key, layerSeed) - 0.75) * POSITION_JITTER) * spacingM;
       const y = (row + (hashToFloat(key, layerSeed + 1) - 0.5) * POSITION_JITTER) * spacingM;
       const site = sampler.sampleSite(x, y);
-      const placement = layer.place(site, hashToFloat(key, layerSeed + 2), hashToFloat(key, layerSeed + 3));
+      const placement = layer.getPlacement(site, hashToFloat(key, layerSeed + 2), hashToFloat(key, layerSeed + 3));
       if (!placement || sampler.getClearanceM(x, y) < layer.clearanceM) continue;
 
       const rank = hashToFloat(key, layerSeed + 4);

@@ -3,9 +3,9 @@ import { OVERVIEW_LEVEL } from '../../../../../src/utils/rendering/island/scatte
 import { scatterLayer } from '../../../../../src/utils/rendering/island/scatter/scatterLevel';
 import { createSiteSampler } from '../../../../../src/utils/rendering/island/scatter/site';
 import { isDryLand } from '../../../../../src/utils/simulation/island/terrain/terrainGrid';
-import { getTestTerrain } from '../islandFixtures';
+import { getCoarseTerrain } from '../islandFixtures';
 
-const terrain = getTestTerrain();
+const terrain = getCoarseTerrain();
 const sampler = createSiteSampler(terrain, new Uint8Array(terrain.gridSize ** 2 * 4));
 const treeLayer = OVERVIEW_LEVEL.layers[OVERVIEW_LEVEL.layers.length - 1];
 const WHOLE_GRID = { minX: -160, minY: -160, maxX: 160, maxY: 160 };

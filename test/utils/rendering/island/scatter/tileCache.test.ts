@@ -3,14 +3,14 @@ import type { ScatterLevel } from '../../../../../src/utils/rendering/island/sca
 import { createSiteSampler } from '../../../../../src/utils/rendering/island/scatter/site';
 import { createTileCache } from '../../../../../src/utils/rendering/island/scatter/tileCache';
 import { createAtlasBatch } from '../../../../../src/utils/rendering/island/sprites/atlasBatch';
-import { createTestView, getTestTerrain } from '../islandFixtures';
+import { createTestView, getCoarseTerrain } from '../islandFixtures';
 
 const VIEW = createTestView(0, 0, 20);
 const createUnlimitedBudget = () => ({ remaining: Infinity });
 
 function createTestCache() {
   const { graphics } = createCountingGraphics();
-  const terrain = getTestTerrain();
+  const terrain = getCoarseTerrain();
   const place = jest.fn(() => ({ name: 'stone' as const, radiusM: 1 }));
   const level: ScatterLevel<'stone'> = {
     tileSizeM: 8,

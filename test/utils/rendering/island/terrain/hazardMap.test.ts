@@ -1,8 +1,8 @@
 import { computeHazardBytes } from '../../../../../src/utils/rendering/island/terrain/hazardMap';
 import { REGROWTH_TICKS } from '../../../../../src/utils/simulation/island/hazards';
-import { getTestTerrain } from '../islandFixtures';
+import { getCoarseTerrain } from '../islandFixtures';
 
-const NO_HAZARDS = { terrain: getTestTerrain(), burnScars: new Map<number, number>(), burningCells: [], floods: [] };
+const NO_HAZARDS = { terrain: getCoarseTerrain(), burnScars: new Map<number, number>(), burningCells: [], floods: [] };
 
 const getPixel = (bytes: Uint8Array, cellIndex: number) => [...bytes.subarray(cellIndex * 4, cellIndex * 4 + 4)];
 
