@@ -11,16 +11,16 @@ const createUnlimitedBudget = () => ({ remaining: Infinity });
 function createTestCache() {
   const { graphics } = createCountingGraphics();
   const terrain = getCoarseTerrain();
-  const place = jest.fn(() => ({ name: 'stone' as const, radiusM: 1 }));
+  const getPlacement = jest.fn(() => ({ name: 'stone' as const, radiusM: 1 }));
   const level: ScatterLevel<'stone'> = {
     tileSizeM: 8,
     reachM: 0,
     passes: [{ zoomRange: { fadeIn: [5, 10] }, shadowOpacity: 0 }],
-    layers: [{ passIndex: 0, spacingM: 4, clearanceM: -10, place }],
+    layers: [{ passIndex: 0, spacingM: 4, clearanceM: -10, getPlacement }],
   };
   const sampler = createSiteSampler(terrain, new Uint8Array(terrain.gridSize ** 2 * 4));
   const cache = createTileCache({ graphics, sampler, batch: createAtlasBatch(graphics) }, level);
-  return { cache, place, style: { key: 'summer', createSelector: jest.fn(() => () => null) } };
+  return { cache, getPlacement, style: { key: 'summer', createSelector: jest.fn(() => () => null) } };
 }
 
 describe('createTileCache', () => {
@@ -36,19 +36,19 @@ describe('createTileCache', () => {
   });
 
   it('scatters nothing outside its zoom range', () => {
-    const { cache, place, style } = createTestCache();
+    const { cache, getPlacement, style } = createTestCache();
     cache.update(createTestView(0, 0, 4), style, createUnlimitedBudget());
-    expect(place).not.toHaveBeenCalled();
+    expect(getPlacement).not.toHaveBeenCalled();
   });
 
   it('styles the tiles again for a new key without scattering them again', () => {
-    const { cache, place, style } = createTestCache();
+    const { cache, getPlacement, style } = createTestCache();
     cache.update(VIEW, style, createUnlimitedBudget());
     jest.clearAllMocks();
 
     cache.update(VIEW, { ...style, key: 'autumn' }, createUnlimitedBudget());
 
-    expect([style.createSelector.mock.calls.length, place.mock.calls.length]).toEqual([16, 0]);
+    expect([style.createSelector.mock.calls.length, getPlacement.mock.calls.length]).toEqual([16, 0]);
   });
 
   it('reaches every tile although the key changes on every update', () => {
