@@ -42,6 +42,6 @@ export function readScenarioJson(name: string): string {
   return json;
 }
 
-export function loadScenario(name: string): Colony {
+function loadScenario(name: string): Colony {
   return parseScenario(readScenarioJson(name));
 }

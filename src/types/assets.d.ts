@@ -4,17 +4,22 @@ declare module '*.png' {
   export default source;
 }
 declare module '*.jpg' {
-  export { default } from '*.png';
+  const source: number;
+  export default source;
 }
 declare module '*.webp' {
-  export { default } from '*.png';
+  const source: number;
+  export default source;
 }
 declare module '*.ttf' {
-  export { default } from '*.png';
+  const source: number;
+  export default source;
 }
 declare module '*.m4a' {
-  export { default } from '*.png';
+  const source: number;
+  export default source;
 }
 declare module '*.wav' {
-  export { default } from '*.png';
+  const source: number;
+  export default source;
 }

@@ -25,7 +25,6 @@ export interface ColonySummary {
   population: number;
   portState: PortState;
   createdAt: string;
-  lastSavedAt: string;
   /** The image last passed to saveThumbnail, as a data URI. */
   thumbnail: string | null;
   /** True when there is no thumbnail or it shows another tick. */

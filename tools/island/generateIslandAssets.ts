@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '../../src/types/graphics';
 import { EFFECT_SPRITES, GROUND_SPRITES, MAP_SPRITES } from '../../src/utils/rendering/island/sprites/spriteCatalog';
-import { writeImageAsset } from '../assetFiles';
+import { LOSSLESS_QUALITY, writeImageAsset } from '../assetFiles';
 import { bakeAtlas } from './bakeAtlas';
 import { EFFECT_MODELS } from './effects/effectModels';
 import { bakeSoilTile } from './ground/earth';
@@ -12,8 +12,8 @@ import { defineMapModels } from './map/mapModels';
 import { convertBitmapToImage } from './relief/bitmap';
 import { bakeDetailTile, bakeNoiseTile } from './textureTiles';
 
-// Quality 100 is lossless, which keeps the channels of a data texture independent.
-const DATA_QUALITY = 100;
+/** Lossy compression would mix the channels of a data texture. */
+const DATA_QUALITY = LOSSLESS_QUALITY;
 
 export async function generateIslandAssets(graphics: Graphics): Promise<void> {
   function writeImage(name: string, image: SkImage, quality?: number): void {

@@ -7,7 +7,6 @@ import { ENTITY_LIST_NAMES, ENTITY_LISTS, type SavedHeader, type SerializedColon
 type HeaderRow = Omit<SavedHeader, 'isPaused'> & { paused: number };
 
 interface SummaryRow extends HeaderRow {
-  lastSavedAt: string;
   thumbnail: string | null;
   thumbnailTick: number | null;
 }
@@ -74,7 +73,7 @@ function convertRowToListEntry(row: SummaryRow, isKnownDamaged: boolean): Colony
 
 export async function listColonies(database: SqlDatabase, damagedIds: Set<string>): Promise<ColonyListEntry[]> {
   const rows = await database.getAllAsync<SummaryRow>(
-    `SELECT ${HEADER_COLUMNS}, last_saved_at AS lastSavedAt, uri AS thumbnail, thumbnail.tick AS thumbnailTick
+    `SELECT ${HEADER_COLUMNS}, uri AS thumbnail, thumbnail.tick AS thumbnailTick
      FROM colony LEFT JOIN thumbnail ON colony_id = id ORDER BY last_saved_at DESC, colony.rowid DESC`,
     [],
   );
