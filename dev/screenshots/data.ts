@@ -1,32 +1,30 @@
 import type { Page } from '@playwright/test';
 
-import type { ScreenshotDefinition } from './screenshotDefinition';
+import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
 
-async function openDataTab(page: Page, tabName: string): Promise<void> {
-  await page.getByRole('button', { name: 'Data', exact: true }).click();
-  await page.getByRole('tab', { name: tabName }).click();
+async function selectTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
 }
 
-async function openCharts(page: Page): Promise<void> {
-  await openDataTab(page, 'Charts');
-  await page
-    .getByLabel('Charts')
-    .getByRole('slider', { name: /^Population chart/ })
-    .click();
-}
-
-const definitions: ScreenshotDefinition[] = [
-  { name: 'data-notes', scenario: 'growing', prepare: (page) => openDataTab(page, 'Field notes') },
-  { name: 'data-charts', scenario: 'island', prepare: openCharts },
-  { name: 'data-export', scenario: 'growing', prepare: (page) => openDataTab(page, 'Export') },
+export const DATA_SCREENSHOTS: ScreenshotDefinition[] = [
+  {
+    name: 'data',
+    scenario: 'island',
+    prepare: (page) => tapButtons(page, 'Data'),
+    variants: [
+      { name: 'data-notes', show: (page) => selectTab(page, 'Field notes') },
+      { name: 'data-charts', show: (page) => selectTab(page, 'Charts') },
+      { name: 'data-guide', show: (page) => selectTab(page, 'Field guide') },
+      { name: 'data-export', show: (page) => selectTab(page, 'Export') },
+    ],
+  },
   {
     name: 'data-port-closed',
     scenario: 'founding',
     async prepare(page) {
-      await openDataTab(page, 'Charts');
-      await page.getByRole('radio', { name: 'Outdoor' }).click();
+      await tapButtons(page, 'Data');
+      await selectTab(page, 'Charts');
+      await page.getByRole('radio', { name: 'Outdoor' }).tap();
     },
   },
 ];
-
-export default definitions;

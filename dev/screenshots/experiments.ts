@@ -21,7 +21,7 @@ async function runExperiment(page: Page): Promise<void> {
   await page.getByRole('slider', { name: /chart/ }).last().waitFor();
 }
 
-const definitions: ScreenshotDefinition[] = [
+export const EXPERIMENT_SCREENSHOTS: ScreenshotDefinition[] = [
   { name: 'experiment-setup', scenario: 'growing', prepare: openExperiments },
   {
     name: 'experiment-progress',
@@ -36,5 +36,3 @@ const definitions: ScreenshotDefinition[] = [
   },
   { name: 'experiment-result', scenario: 'growing', prepare: runExperiment },
 ];
-
-export default definitions;

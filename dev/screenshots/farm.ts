@@ -15,28 +15,39 @@ async function followCarrier(page: Page): Promise<void> {
   await page.evaluate(() => {
     const carrier = window.devControls.getRunner()?.colony.farm.workers.find(({ load }) => load !== null);
     if (!carrier) throw new Error('The scenario has no worker with a load');
-    window.devControls.updateView({ followedAntId: carrier.id });
+    window.devControls.updateView({ selectedAntId: carrier.id, followedAntId: carrier.id });
   });
 }
 
-function createCommandDefinition(name: string, command: Command): ScreenshotDefinition {
-  return {
-    name,
-    scenario: 'growing',
-    prepare: (page) => page.evaluate((sent) => void window.devControls.getRunner()?.dispatch(sent), command),
-  };
+async function dispatchCommand(page: Page, command: Command): Promise<void> {
+  await page.evaluate((sentCommand) => void window.devControls.getRunner()?.dispatch(sentCommand), command);
 }
 
-const definitions: ScreenshotDefinition[] = [
-  { name: 'farm-zoom', scenario: 'growing', prepare: showLargestRoom },
-  { name: 'farm-ant-cam', scenario: 'growing', prepare: followCarrier },
+export const FARM_SCREENSHOTS: ScreenshotDefinition[] = [
   {
-    name: 'farm-scent',
+    name: 'farm-close-up',
     scenario: 'growing',
-    prepare: (page) => page.evaluate(() => window.devControls.updateView({ isScentVisible: true })),
+    variants: [
+      { name: 'farm-zoom', show: showLargestRoom },
+      { name: 'farm-ant-cam', show: followCarrier },
+    ],
   },
-  createCommandDefinition('farm-light-off', { type: 'setLight', mode: 'off', color: '#FFFFFF', brightness: 1 }),
-  createCommandDefinition('farm-light-violet', { type: 'setLight', mode: 'bright', color: '#C79BFF', brightness: 2 }),
+  {
+    name: 'farm-light',
+    scenario: 'growing',
+    variants: [
+      {
+        name: 'farm-light-violet',
+        show: (page) => dispatchCommand(page, { type: 'setLight', mode: 'bright', color: '#C79BFF', brightness: 2 }),
+      },
+      {
+        name: 'farm-light-off',
+        show: (page) => dispatchCommand(page, { type: 'setLight', mode: 'off', color: '#FFFFFF', brightness: 1 }),
+      },
+      {
+        name: 'farm-scent',
+        show: (page) => page.evaluate(() => window.devControls.updateView({ isScentVisible: true })),
+      },
+    ],
+  },
 ];
-
-export default definitions;
