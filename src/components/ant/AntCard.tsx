@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { Image, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { useAntProfile } from '../../hooks/useAntProfile';
 import { useColonyValue } from '../../hooks/useColonyValue';
 import { useColonyView } from '../../hooks/useColonyView';
+import { useLayout } from '../../hooks/useLayout';
 import type { AntProfile } from '../../types/ant';
 import type { SpeciesId } from '../../types/species';
 import { formatAntName, listAntFacts } from '../../utils/format/formatAnt';
@@ -20,7 +21,10 @@ import { MINOR_WORKER_IMAGES, QUEEN_IMAGES, WORKER_IMAGES } from './antImages';
 import { FactRow } from './FactRow';
 
 const PORTRAIT_SIZE = 58;
-const PORTRAIT_IMAGE_STYLE = { width: PORTRAIT_SIZE * 0.86, height: PORTRAIT_SIZE * 0.86 };
+const COMPACT_PORTRAIT_SIZE = 44;
+const PORTRAIT_IMAGE_STYLE = { width: '86%', height: '86%' } as const;
+/** Below this height of the controls' region, the full card would leave too little of the scene or need scrolling. */
+const FULL_CARD_MIN_HEIGHT = 620;
 const MISSING_ANT_MESSAGE = 'She is gone. Tap another ant to meet her sisters.';
 const ACTION_STYLE = { flexGrow: 1, flexBasis: 120 };
 
@@ -34,17 +38,26 @@ export function AntCard(): ReactElement {
   const speciesId = useColonyValue((colony) => colony.speciesId);
   const profile = useAntProfile(useColonyView((view) => view.selectedAntId));
   const followedAntId = useColonyView((view) => view.followedAntId);
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useLayout().controlsRect.height < FULL_CARD_MIN_HEIGHT * fontScale;
   const closeButton = <IconButton icon="close" label="Close ant card" variant="plain" onPress={deselectAnt} />;
   if (profile === null) return <Notice message={MISSING_ANT_MESSAGE} icon="leaf" isFloating action={closeButton} />;
 
+  const factRow = <FactRow facts={listAntFacts(profile)} />;
+  const actionProps = { isCompact, style: ACTION_STYLE };
   return (
-    <Card role="region" aria-label="Ant card">
+    <Card
+      role="region"
+      aria-label="Ant card"
+      padding={isCompact ? 'medium' : 'large'}
+      gap={isCompact ? 'small' : 'medium'}
+    >
       <Row>
-        <Portrait aria-hidden>
+        <Portrait aria-hidden $size={isCompact ? COMPACT_PORTRAIT_SIZE : PORTRAIT_SIZE}>
           <Image source={getPortrait(speciesId, profile)} style={PORTRAIT_IMAGE_STYLE} />
         </Portrait>
         <Column fill gap="none">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
             {formatAntName(profile)}
           </AppText>
           <AppText variant="caption" color="accent" numberOfLines={2}>
@@ -53,9 +66,7 @@ export function AntCard(): ReactElement {
         </Column>
         {closeButton}
       </Row>
-      <Card variant="inset">
-        <FactRow facts={listAntFacts(profile)} />
-      </Card>
+      {isCompact ? factRow : <Card variant="inset">{factRow}</Card>}
       <Row wrap gap="small">
         {followedAntId === profile.id ? (
           <Button
@@ -63,28 +74,28 @@ export function AntCard(): ReactElement {
             accessibilityLabel="Stop following"
             icon="video-off-outline"
             onPress={stopFollowing}
-            style={ACTION_STYLE}
+            {...actionProps}
           />
         ) : (
-          <Button label="Follow" icon="video-outline" onPress={() => followAnt(profile.id)} style={ACTION_STYLE} />
+          <Button label="Follow" icon="video-outline" onPress={() => followAnt(profile.id)} {...actionProps} />
         )}
         <Button
           label="Lens"
           icon="magnify"
           variant="secondary"
           onPress={() => updateColonyView({ lensAntId: profile.id })}
-          style={ACTION_STYLE}
+          {...actionProps}
         />
       </Row>
     </Card>
   );
 }
 
-const Portrait = styled.View`
-  width: ${PORTRAIT_SIZE}px;
-  height: ${PORTRAIT_SIZE}px;
+const Portrait = styled.View<{ $size: number }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${PORTRAIT_SIZE / 2}px;
+  border-radius: ${({ $size }) => $size / 2}px;
   background-color: ${({ theme }) => theme.gradients.paper[1]};
 `;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { useColonyValue } from '../../hooks/useColonyValue';
@@ -27,10 +28,13 @@ const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_
 export function ColonyHeader({ onBack }: ColonyHeaderProps): ReactElement {
   const navigation = useNavigation();
   const layout = useLayout();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="small" pointerEvents="box-none">
       <IconButton icon="chevron-left" label="Back" onPress={onBack} />
-      <ColonyStatus hasUnit={layout.controlsRect.width >= UNIT_MIN_WIDTH} />
+      <ColonyStatus
+        hasUnit={layout.controlsRect.width >= UNIT_MIN_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE)}
+      />
       {hasRoomInHeader(layout) && <ScentToggle />}
       <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </Row>

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 
 import { useRunnerStatus } from '../../hooks/useColonyValue';
 import { useColonyView } from '../../hooks/useColonyView';
+import { useIsSheetOpen } from '../../hooks/useDockedCard';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveColony } from '../../hooks/useLeaveColony';
 import { useSoundscape } from '../../hooks/useSoundscape';
@@ -36,7 +37,8 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
   const isFollowingBesidePanel = useColonyView(
     (view) => view.followedAntId !== null && (view.selectedAntId ?? view.panelId) !== null,
   );
-  const sceneInsets = useMemo(() => getSceneInsets(layout, isFollowingBesidePanel), [layout, isFollowingBesidePanel]);
+  const isDockExcluded = useIsSheetOpen() || isFollowingBesidePanel;
+  const sceneInsets = useMemo(() => getSceneInsets(layout, isDockExcluded), [layout, isDockExcluded]);
   const [isPortDecisionRequested, setIsPortDecisionRequested] = useState(false);
   const { hasSaveFailed, saveAndLeave, leaveWithoutSaving, cancelLeaving } = useLeaveColony(navigation.popToTop);
 

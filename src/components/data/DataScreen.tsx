@@ -28,6 +28,7 @@ import { ExportForm } from './export/ExportForm';
 import { FilterMenu, type FilterOption } from './FilterMenu';
 import { NOTE_CATEGORY_STYLES } from './notes/noteCategories';
 import { NoteList } from './notes/NoteList';
+import { PopulationChart } from './PopulationChart';
 
 const TABS: Segment<DataTab>[] = [
   { value: 'notes', label: 'Field notes' },
@@ -64,6 +65,7 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
   const [preset, setPreset] = useState<RangePreset>('all');
   const [category, setCategory] = useState<NoteCategory>();
   const [tableIds, setTableIds] = useState<ExportTableId[]>(['dailyRecords', 'fieldNotes']);
+  const hasChartAside = tab === 'notes' || tab === 'export';
   const isScopeAvailable = isPortOpen || scope !== 'outdoor';
 
   const showLocation = useCallback(
@@ -119,6 +121,13 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
       onBack={navigation.goBack}
       isScrollable={false}
       headerActions={tab === 'charts' && <ExperimentsButton onPress={openExperiments} />}
+      aside={
+        hasChartAside ? (
+          <AsideChart>
+            <PopulationChart />
+          </AsideChart>
+        ) : undefined
+      }
       footer={
         tab === 'export' && isScopeAvailable && <ExportFooter scope={scope} preset={preset} tableIds={tableIds} />
       }
@@ -127,7 +136,6 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
         <Column fill={isOneRow}>
           <SegmentedControl label="Data" segments={TABS} value={tab} onChange={setTab} isTabList />
         </Column>
-        {tab === 'guide' && <Column fill={isOneRow} />}
         {tab !== 'guide' && (
           <Row gap="none" justify="space-between" wrap fill={isOneRow}>
             <Row gap="tiny" wrap role="radiogroup" aria-label="Scope">
@@ -148,6 +156,11 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactEle
     </Screen>
   );
 }
+
+const AsideChart = styled.View`
+  width: 100%;
+  max-width: 560px;
+`;
 
 const Controls = styled(Column)<{ $isOneRow: boolean }>`
   flex-direction: ${({ $isOneRow }) => ($isOneRow ? 'row' : 'column')};

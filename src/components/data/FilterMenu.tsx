@@ -63,6 +63,7 @@ export function FilterMenu<Value>({ title, options, value, onChange }: FilterMen
 
 const Target = styled(Touchable)`
   min-height: ${({ theme }) => theme.sizes.control}px;
+  padding: 2px 0;
   justify-content: center;
 `;
 

@@ -30,5 +30,5 @@ export function ConditionComparison({ design }: ConditionComparisonProps): React
 
 const GroupCard = styled(Card)`
   flex-grow: 1;
-  flex-basis: 120px;
+  min-width: 120px;
 `;

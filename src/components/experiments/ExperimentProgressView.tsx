@@ -83,7 +83,7 @@ export function ExperimentProgressView({
     <Screen
       title="Experiment running"
       onBack={onCancel}
-      footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
+      primaryAction={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <Columns first={summary} second={replicates} />
     </Screen>

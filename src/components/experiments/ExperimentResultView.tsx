@@ -63,12 +63,6 @@ export function ExperimentResultView({
     fileExport.startExport(colony.name, [{ name: 'experiment', slices: [() => formatExperimentCsv(colony, result)] }]);
   }
 
-  const footer = (
-    <>
-      <ExportStatus fileExport={fileExport} />
-      <Button label="Export as CSV" icon="export-variant" isBusy={fileExport.isBusy} onPress={exportResult} />
-    </>
-  );
   const finding = (
     <>
       <Card variant="paper" gap="small">
@@ -96,7 +90,10 @@ export function ExperimentResultView({
       headerActions={
         <IconButton icon="trash-can-outline" label="Delete result" onPress={() => setIsConfirmingDelete(true)} />
       }
-      footer={footer}
+      footer={fileExport.state.status !== 'idle' && <ExportStatus fileExport={fileExport} />}
+      primaryAction={
+        <Button label="Export as CSV" icon="export-variant" isBusy={fileExport.isBusy} onPress={exportResult} />
+      }
     >
       {notice}
       {deleteFailureCause !== null && (

@@ -62,17 +62,14 @@ export function ExperimentSetupView({
     onChangeDesign({ ...design, control, treatment: suggestTreatment(control) });
   }
 
-  const footer = (
-    <>
-      <AppText variant="caption" color="mutedText" align="center" aria-live="polite">
-        {msPerDay === null
-          ? 'Estimating the time…'
-          : `Estimated time: ${formatEstimatedTime(msPerDay * countSimulatedDays(design))}`}
-      </AppText>
-      <Button label="Run experiment" icon="flask-outline" onPress={onStart} />
-    </>
+  const timeEstimate = (
+    <AppText variant="caption" color="mutedText" align="center" aria-live="polite">
+      {msPerDay === null
+        ? 'Estimating the time…'
+        : `Estimated time: ${formatEstimatedTime(msPerDay * countSimulatedDays(design))}`}
+    </AppText>
   );
-  const form = (
+  const conditionFields = (
     <>
       <AppText color="mutedText">
         Change one thing on copies of {colony.name} and see what difference it makes. The colony itself is untouched.
@@ -93,6 +90,10 @@ export function ExperimentSetupView({
         </Card>
         {hasNoChange(design) && <Notice message="The treatment matches the control, so both will come out the same." />}
       </Section>
+    </>
+  );
+  const scaleFields = (
+    <>
       <Section title="Duration">
         <SegmentedControl
           label="Duration"
@@ -112,11 +113,17 @@ export function ExperimentSetupView({
           Each replicate repeats the test with different luck. More of them tell a real effect from chance.
         </AppText>
       </Section>
+      <SavedResultList results={savedResults} onOpen={onOpenResult} />
     </>
   );
   return (
-    <Screen title="Experiments" onBack={onBack} footer={footer}>
-      <Columns first={form} second={<SavedResultList results={savedResults} onOpen={onOpenResult} />} />
+    <Screen
+      title="Experiments"
+      onBack={onBack}
+      footer={timeEstimate}
+      primaryAction={<Button label="Run experiment" icon="flask-outline" onPress={onStart} />}
+    >
+      <Columns first={conditionFields} second={scaleFields} />
     </Screen>
   );
 }

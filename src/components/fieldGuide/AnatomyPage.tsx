@@ -7,6 +7,7 @@ import { createSpecimen } from '../../utils/rendering/ant/specimen';
 import { getSpecies, SPECIES_IDS } from '../../utils/simulation/species/speciesCatalog';
 import { PartCaption } from '../ant/PartCaption';
 import { SpecimenFigure } from '../ant/SpecimenFigure';
+import { Columns } from '../layout/Columns';
 import { Card } from '../ui/Card';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { Column, Row } from '../ui/Stack';
@@ -14,23 +15,31 @@ import { Column, Row } from '../ui/Stack';
 const MAX_FIGURE_SIZE = 440;
 /** The screen's and the page's margins. */
 const FIGURE_MARGINS = 64;
+/** The screen's and the page's headers in a short window. */
+const HEADERS_HEIGHT = 130;
 
 export function AnatomyPage({ initialSpeciesId }: { initialSpeciesId: SpeciesId }): ReactElement {
-  const { contentRect } = useLayout();
+  const { contentRect, columnCount } = useLayout();
   const [speciesId, setSpeciesId] = useState(initialSpeciesId);
   const [partName, setPartName] = useState<AntPartName | null>(null);
-  const size = Math.min(MAX_FIGURE_SIZE, Math.min(contentRect.width, contentRect.height) - FIGURE_MARGINS);
+  const size = Math.min(
+    MAX_FIGURE_SIZE,
+    (contentRect.width - FIGURE_MARGINS) / columnCount,
+    contentRect.height - HEADERS_HEIGHT,
+  );
   const specimen = useMemo(() => createSpecimen(speciesId, 'major', size), [speciesId, size]);
-  return (
+  const figure = (
+    <Column align="center">
+      <SpecimenFigure
+        specimen={specimen}
+        label={`${getSpecies(speciesId).commonName} worker, magnified`}
+        selectedPartName={partName}
+        onSelectPart={setPartName}
+      />
+    </Column>
+  );
+  const controls = (
     <>
-      <Column align="center">
-        <SpecimenFigure
-          specimen={specimen}
-          label={`${getSpecies(speciesId).commonName} worker, magnified`}
-          selectedPartName={partName}
-          onSelectPart={setPartName}
-        />
-      </Column>
       <Card variant="inset" padding="tiny">
         <PartCaption speciesId={speciesId} partName={partName} onSelectPart={setPartName} />
       </Card>
@@ -46,4 +55,5 @@ export function AnatomyPage({ initialSpeciesId }: { initialSpeciesId: SpeciesId 
       </Row>
     </>
   );
+  return <Columns first={figure} second={controls} />;
 }

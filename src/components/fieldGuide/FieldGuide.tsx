@@ -11,7 +11,8 @@ import { GuideContents } from './GuideContents';
 import { PageFrame } from './PageFrame';
 import { SpeciesPage } from './SpeciesPage';
 
-const MAX_PAGE_WIDTH = 620;
+/** A chapter is one column of prose, whose lines must stay short enough to read. */
+const MAX_CHAPTER_WIDTH = 620;
 const DEFAULT_ANATOMY_SPECIES_ID = 'wood';
 
 interface FieldGuideProps {
@@ -42,10 +43,10 @@ export function FieldGuide({ initialSpeciesId }: FieldGuideProps): ReactElement 
       key={openPage?.title}
       contentContainerStyle={{
         width: '100%',
-        maxWidth: MAX_PAGE_WIDTH,
+        maxWidth: openPage?.kind === 'chapter' ? MAX_CHAPTER_WIDTH : undefined,
         alignSelf: 'center',
         padding: spacing.large,
-        paddingTop: 0,
+        paddingTop: spacing.tiny,
       }}
     >
       {openPage === null ? (

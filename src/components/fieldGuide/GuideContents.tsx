@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 
 import type { GuidePage } from '../../types/fieldGuide';
 import { GUIDE_PAGES } from '../../utils/fieldGuide/guidePages';
 import { WORKER_IMAGES } from '../ant/antImages';
+import { Columns } from '../layout/Columns';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -12,23 +13,30 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
-const PORTRAIT_STYLE = { width: 84, height: 84 };
+const PORTRAIT_STYLE = { width: 72, height: 72 };
+const TILE_MIN_WIDTH = 78;
 
 interface GuideContentsProps {
   onOpenPage: (page: GuidePage) => void;
 }
 
 export function GuideContents({ onOpenPage }: GuideContentsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const speciesPages = GUIDE_PAGES.filter((page) => page.kind === 'species');
   const otherPages = GUIDE_PAGES.filter((page) => page.kind !== 'species');
-  return (
-    <Card variant="paper">
+  const speciesSection = (
+    <>
       <AppText role="heading" variant="title">
         The six species
       </AppText>
       <Row wrap gap="small" align="stretch">
         {speciesPages.map((page) => (
-          <SpeciesTile key={page.title} aria-label={page.title} onPress={() => onOpenPage(page)}>
+          <SpeciesTile
+            key={page.title}
+            style={{ minWidth: TILE_MIN_WIDTH * fontScale }}
+            aria-label={page.title}
+            onPress={() => onOpenPage(page)}
+          >
             <Image source={WORKER_IMAGES[page.speciesId]} style={PORTRAIT_STYLE} />
             <AppText variant="captionStrong" align="center">
               {page.title.replace(/ ant$/, '')}
@@ -36,6 +44,11 @@ export function GuideContents({ onOpenPage }: GuideContentsProps): ReactElement 
           </SpeciesTile>
         ))}
       </Row>
+    </>
+  );
+  const chapterSection = (
+    <>
+      {' '}
       <AppText role="heading" variant="title">
         Colony life
       </AppText>
@@ -55,6 +68,11 @@ export function GuideContents({ onOpenPage }: GuideContentsProps): ReactElement 
           </View>
         ))}
       </View>
+    </>
+  );
+  return (
+    <Card variant="paper">
+      <Columns first={speciesSection} second={chapterSection} />
     </Card>
   );
 }
@@ -62,7 +80,6 @@ export function GuideContents({ onOpenPage }: GuideContentsProps): ReactElement 
 const SpeciesTile = styled(Touchable)`
   flex-grow: 1;
   flex-basis: 30%;
-  min-width: 96px;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.tiny}px;
   padding: ${({ theme }) => `${theme.spacing.small}px ${theme.spacing.tiny}px`};

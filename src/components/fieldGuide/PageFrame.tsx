@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useLayout } from '../../hooks/useLayout';
 import type { GuidePage } from '../../types/fieldGuide';
 import { GUIDE_PAGES } from '../../utils/fieldGuide/guidePages';
 import { getSpecies } from '../../utils/simulation/species/speciesCatalog';
@@ -24,15 +25,29 @@ export function PageFrame({ page, onOpenPage, children }: PageFrameProps): React
   const pageIndex = GUIDE_PAGES.indexOf(page);
   const previousPage: GuidePage | null = GUIDE_PAGES[pageIndex - 1] ?? null;
   const nextPage: GuidePage | null = GUIDE_PAGES[pageIndex + 1] ?? null;
+  const { isShort } = useLayout();
+  const title = (
+    <>
+      <AppText role="heading" variant={isShort ? 'title' : 'display'}>
+        {page.title}
+      </AppText>
+      {page.kind === 'species' && (
+        <AppText variant="scientific" color="mutedText">
+          {getSpecies(page.speciesId).scientificName}
+        </AppText>
+      )}
+    </>
+  );
   return (
-    <Card variant="paper" gap="large">
+    <Card variant="paper" gap={isShort ? 'small' : 'large'}>
       <Column gap="none">
         <Row gap="none" style={TOOLBAR_STYLE}>
-          <Column fill>
+          <Row fill wrap align="baseline">
+            {isShort && title}
             <AppText variant="overline" color="mutedText">
               {page.overline}
             </AppText>
-          </Column>
+          </Row>
           <IconButton
             icon="chevron-left"
             label="Previous page"
@@ -49,14 +64,7 @@ export function PageFrame({ page, onOpenPage, children }: PageFrameProps): React
             onPress={() => onOpenPage(nextPage)}
           />
         </Row>
-        <AppText role="heading" variant="display">
-          {page.title}
-        </AppText>
-        {page.kind === 'species' && (
-          <AppText variant="scientific" color="mutedText">
-            {getSpecies(page.speciesId).scientificName}
-          </AppText>
-        )}
+        {!isShort && title}
       </Column>
       {children}
       <Button

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { useLayout } from '../../hooks/useLayout';
 import type { AdultCaste } from '../../types/ant';
 import type { SpeciesId } from '../../types/species';
 import { FIGURE_WIDTH, SIDE_PLATE_HEIGHT } from '../../utils/fieldGuide/figureSizes';
 import { SPECIES_ACCOUNTS } from '../../utils/fieldGuide/speciesAccounts';
 import { getSpecies } from '../../utils/simulation/species/speciesCatalog';
 import { FactRow } from '../ant/FactRow';
+import { Columns } from '../layout/Columns';
 import { AppText } from '../ui/AppText';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { Divider } from '../ui/Divider';
@@ -16,19 +18,21 @@ import { SimplificationNote, TextSection } from './GuideText';
 import { TrueSizeFigure } from './TrueSizeFigure';
 
 const PLATE_MAX_WIDTH = 260;
+const SHORT_PLATE_MAX_WIDTH = 180;
 
 export function SpeciesPage({ speciesId }: { speciesId: SpeciesId }): ReactElement {
   const [caste, setCaste] = useState<AdultCaste>('worker');
   const { commonName } = getSpecies(speciesId);
   const account = SPECIES_ACCOUNTS[speciesId];
   const plates = SPECIES_PLATES[speciesId];
-  return (
+  const { isShort } = useLayout();
+  const figures = (
     <>
       <Column gap="none">
         <GuideFigure
           source={plates[caste]}
           aspectRatio={1}
-          maxWidth={PLATE_MAX_WIDTH}
+          maxWidth={isShort ? SHORT_PLATE_MAX_WIDTH : PLATE_MAX_WIDTH}
           description={`${commonName} ${caste}, from above`}
         />
         <Row role="radiogroup" aria-label="Plate" gap="small" justify="center">
@@ -41,6 +45,10 @@ export function SpeciesPage({ speciesId }: { speciesId: SpeciesId }): ReactEleme
         <TrueSizeFigure speciesId={speciesId} />
         <Divider />
       </Column>
+    </>
+  );
+  const description = (
+    <>
       <FactRow
         facts={[
           { label: 'Worker', value: account.workerLength },
@@ -61,4 +69,5 @@ export function SpeciesPage({ speciesId }: { speciesId: SpeciesId }): ReactEleme
       <SimplificationNote text={account.simplifications} />
     </>
   );
+  return <Columns first={figures} second={description} />;
 }

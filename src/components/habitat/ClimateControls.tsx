@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { useColonyRunner } from '../../hooks/useColonyRunner';
 import { useColonyValue } from '../../hooks/useColonyValue';
@@ -15,6 +16,7 @@ const MISTER_ROW_MIN_WIDTH = 160;
 
 export function ClimateControls(): ReactElement {
   const runner = useColonyRunner();
+  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { misterAuto, heatMatOn, heatTargetC } = useColonyValue(({ farm: { habitat } }) => ({
     misterAuto: habitat.misterAuto,
@@ -66,6 +68,7 @@ export function ClimateControls(): ReactElement {
           value={heatTargetC}
           {...HEAT_TARGET_RANGE_C}
           step={1}
+          trackColors={[colors.info, colors.accent]}
           isDisabled={!heatMatOn}
           onChange={setDraggedTargetC}
           onCommit={commitTarget}

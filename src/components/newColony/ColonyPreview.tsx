@@ -16,7 +16,7 @@ interface ColonyPreviewProps {
   seed: string | null;
 }
 
-const MAX_PICTURE_SIZE = 260;
+const MAX_PICTURE_SIZE = 240;
 const PICTURE_SIZE_RATIO = 0.36;
 
 /** The chosen queen and island, for the layouts that have room for them. */

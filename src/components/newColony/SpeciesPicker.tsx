@@ -31,7 +31,7 @@ export function SpeciesPicker({ speciesId, onChange }: SpeciesPickerProps): Reac
           onPress={() => onChange(id)}
         >
           <GradientFill gradient="paper" radius={radii.control} hasBorder />
-          <Image source={WORKER_IMAGES[id]} resizeMode="contain" style={{ width: '100%', height: isShort ? 58 : 82 }} />
+          <Image source={WORKER_IMAGES[id]} resizeMode="contain" style={{ width: '100%', height: isShort ? 58 : 70 }} />
           <AppText
             variant="captionStrong"
             align="center"

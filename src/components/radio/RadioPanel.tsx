@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../hooks/useSettings';
+import { Columns } from '../layout/Columns';
 import { Sheet } from '../layout/Sheet';
 import { LoudspeakerSetting } from '../settings/LoudspeakerSetting';
 import { VolumeSetting } from '../settings/VolumeSetting';
@@ -22,12 +23,22 @@ export function RadioPanel({ onClose }: RadioPanelProps): ReactElement {
   );
   return (
     <Sheet title="Radio" accessory={status} onClose={onClose}>
-      <RadioTuner />
-      <VolumeSetting label="Radio volume" settingKey="radioVolume" />
-      <LoudspeakerSetting />
-      <Section title="Tracks">
-        <TrackList />
-      </Section>
+      <Columns
+        container="panel"
+        first={
+          <>
+            {' '}
+            <RadioTuner />
+            <VolumeSetting label="Radio volume" settingKey="radioVolume" />
+            <LoudspeakerSetting />
+          </>
+        }
+        second={
+          <Section title="Tracks">
+            <TrackList />
+          </Section>
+        }
+      />
     </Sheet>
   );
 }

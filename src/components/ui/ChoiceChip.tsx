@@ -31,6 +31,7 @@ export function ChoiceChip({ label, isSelected, onPress, icon, isDisabled }: Cho
 const Target = styled(Touchable)`
   min-height: ${({ theme }) => theme.sizes.control}px;
   min-width: ${({ theme }) => theme.sizes.control}px;
+  padding: 2px 0;
   justify-content: center;
 `;
 
@@ -39,7 +40,7 @@ const Pill = styled.View<{ $isSelected: boolean }>`
   align-items: center;
   justify-content: center;
   gap: 6px;
-  padding: 7px 14px;
+  padding: 7px 12px;
   border-radius: ${({ theme }) => theme.radii.chip}px;
   border-width: 1px;
   border-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.accent : 'transparent')};

@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, Platform, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { clamp } from '../../utils/math';
@@ -20,9 +21,20 @@ interface SliderProps {
   /** Called once when a drag ends. */
   onCommit?: (value: number) => void;
   isDisabled?: boolean;
+  /** Replaces the track with a gradient from min to max. */
+  trackColors?: readonly [string, string, ...string[]];
 }
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Android insets the native track by 16 dp. */
+const TRACK_INSET = Platform.OS === 'android' ? 16 : 2;
+const GRADIENT_TRACK_STYLE = {
+  position: 'absolute',
+  left: TRACK_INSET,
+  right: TRACK_INSET,
+  height: 6,
+  borderRadius: 3,
+} as const;
 
 export function Slider({
   label,
@@ -34,6 +46,7 @@ export function Slider({
   onChange,
   onCommit,
   isDisabled,
+  trackColors,
 }: SliderProps): ReactElement {
   const { colors, sizes, isDark } = useTheme();
 
@@ -54,7 +67,11 @@ export function Slider({
       aria-disabled={isDisabled}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={adjustValue}
+      style={{ justifyContent: 'center', opacity: isDisabled ? DISABLED_OPACITY : 1 }}
     >
+      {trackColors && (
+        <LinearGradient colors={trackColors} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={GRADIENT_TRACK_STYLE} />
+      )}
       <NativeSlider
         aria-hidden
         importantForAccessibility="no-hide-descendants"
@@ -66,10 +83,10 @@ export function Slider({
         tapToSeek
         onValueChange={onChange}
         onSlidingComplete={onCommit}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.track}
+        minimumTrackTintColor={trackColors ? 'transparent' : colors.accent}
+        maximumTrackTintColor={trackColors ? 'transparent' : colors.track}
         thumbTintColor={isDark ? colors.thumb : colors.accent}
-        style={{ height: sizes.control, opacity: isDisabled ? DISABLED_OPACITY : 1 }}
+        style={{ height: sizes.control }}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -16,8 +17,9 @@ interface StateMessageProps {
 
 /** The centered content of an empty or failed screen. */
 export function StateMessage({ title, message, icon, illustration, children }: StateMessageProps): ReactElement {
+  const { isShort } = useLayout();
   return (
-    <Container align="center" justify="center" gap="extraLarge">
+    <Container align="center" justify="center" gap={isShort ? 'small' : 'extraLarge'}>
       {illustration}
       {icon && (
         <IconDisc>

@@ -1,13 +1,15 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 
 import { createCenteredPosture } from '../../../dev/fakes/postureSource';
+import { createTestColony } from '../../../dev/testColonies';
 import { App } from '../../../src/components/App';
 import { ColonyScene } from '../../../src/components/scene/ColonyScene';
+import { LANDSCAPE_DOCK_WIDTH } from '../../../src/utils/layout/colonyRegions';
 import { colonyViewStore, stopFollowing, updateColonyView } from '../../../src/utils/runner/colonyViewStore';
 import { openColony, openColonyStore } from '../../../src/utils/runner/openColony';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
-import { createServicesWithColonies, createTestColony, pressControl, renderApp } from '../appHarness';
+import { createServicesWithColonies, pressControl, renderApp } from '../appHarness';
 
 jest.mock('../../../src/components/scene/ColonyScene');
 jest.mock('../../../src/hooks/useThumbnailRefresh');
@@ -115,6 +117,40 @@ describe('ColonyScreen', () => {
     expect(await screen.findByText(/Black garden ant · Spring · 2 Apr/)).toBeOnTheScreen();
   });
 
+  it('returns to the list when the app leaves the foreground during the closing save', async () => {
+    const { services, runner } = await renderColonyScreen();
+    act(() => void runner.dispatch({ type: 'mistFarm' }));
+    let finishSave = (): void => {};
+    jest.spyOn(services.saveStore, 'saveColony').mockReturnValue(new Promise((resolve) => (finishSave = resolve)));
+    await pressControl('Back');
+
+    act(() => services.appState.setActive(false));
+    await act(async () => finishSave());
+
+    expect(await screen.findByRole('button', { name: 'Open Clover Hill' })).toBeOnTheScreen();
+  });
+
+  it('keeps a change that is made during an autosave when the app then leaves the foreground', async () => {
+    const { services, runner } = await renderColonyScreen();
+
+    await act(async () => {
+      runner.setSpeed(2);
+      void runner.save();
+      runner.setSpeed(10);
+      services.appState.setActive(false);
+    });
+
+    expect((await services.saveStore.loadColony('colony-1')).speed).toBe(10);
+  });
+
+  it("keeps the farm beside a landscape phone's sheet", async () => {
+    await renderColonyScreen();
+    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+    await pressControl('Feed');
+    const [{ insets }] = jest.mocked(ColonyScene).mock.lastCall!;
+    expect(insets.right).toBeGreaterThan(LANDSCAPE_DOCK_WIDTH);
+  });
+
   it('warns when an autosave fails', async () => {
     const runner = await renderWithUnsavableChange();
     await act(() => runner.save());
@@ -131,7 +167,7 @@ describe('ColonyScreen', () => {
 describe('an unexpected error', () => {
   async function renderFailedScene() {
     const result = await renderColonyScreen();
-    act(() => void result.runner.dispatch({ type: 'mistFarm' }));
+    act(() => result.runner.setSpeed(10));
     const saveColony = jest.spyOn(result.services.saveStore, 'saveColony');
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.mocked(ColonyScene).mockImplementation(() => {
@@ -146,6 +182,15 @@ describe('an unexpected error', () => {
     await renderFailedScene();
     await pressControl('Back to your colonies');
     expect(await screen.findByRole('button', { name: 'Open Clover Hill' })).toBeOnTheScreen();
+  });
+
+  it('reopens the colony as it was last saved', async () => {
+    await renderFailedScene();
+    jest.mocked(ColonyScene).mockReset();
+    await pressControl('Back to your colonies');
+    await pressControl('Open Clover Hill');
+    await screen.findByRole('button', { name: 'Habitat' });
+    expect(openColonyStore.getState().runner?.colony.speed).toBe(1);
   });
 
   it('never overwrites the last save', async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestColony } from '../../../dev/testColonies';
 import { SaveStoreError } from '../../../src/utils/storage/saveStoreError';
-import { createServicesWithColonies, createTestColony, pressControl, renderApp } from '../appHarness';
+import { createServicesWithColonies, pressControl, renderApp } from '../appHarness';
 
 jest.mock('../../../src/hooks/useThumbnailRefresh');
 
@@ -53,6 +54,18 @@ describe('ColonyListScreen', () => {
     await chooseMenuItem(/Delete/);
     await pressControl('Delete colony');
     expect(await screen.findByText('No colonies yet')).toBeOnTheScreen();
+  });
+
+  it('deletes once on a double tap', async () => {
+    const { saveStore } = await renderListWithColony();
+    const deleteColony = jest.spyOn(saveStore, 'deleteColony');
+    await chooseMenuItem(/Delete/);
+    const button = screen.getByRole('button', { name: 'Delete colony' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(deleteColony).toHaveBeenCalledTimes(1);
   });
 
   it('keeps a colony when the deletion is cancelled', async () => {

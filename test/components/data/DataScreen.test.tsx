@@ -9,7 +9,7 @@ import { discardOpenColony, openColony } from '../../../src/utils/runner/openCol
 import { addFieldNote } from '../../../src/utils/simulation/records/colonyRecords';
 import { createFakeServices } from '../../fakes/services';
 import { renderWithProviders } from '../../renderWithProviders';
-import { ALL_DAYS, createNote, createTestColony, setPendingNotes } from '../../utils/storage/storeFixtures';
+import { ALL_DAYS, createNote, createAgedColony, setPendingNotes } from '../../utils/storage/storeFixtures';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 afterEach(() => act(discardOpenColony));
 
-async function renderDataScreen(tab: DataTab, colony: Colony = createTestColony(2)): Promise<void> {
+async function renderDataScreen(tab: DataTab, colony: Colony = createAgedColony(2)): Promise<void> {
   await services.saveStore.saveColony(colony);
   openColony(colony, services);
   const props = { navigation, route: { params: { tab } } } as unknown as ScreenProps<'Data'>;
@@ -32,7 +32,7 @@ async function renderDataScreen(tab: DataTab, colony: Colony = createTestColony(
 }
 
 function createColonyWithNotes(notes: FieldNote[]): Colony {
-  const colony = Object.assign(createTestColony(), { tick: 400 * 107 });
+  const colony = Object.assign(createAgedColony(), { tick: 400 * 107 });
   setPendingNotes(colony, notes);
   return colony;
 }
@@ -117,7 +117,7 @@ describe('Charts', () => {
   }
 
   it('charts a single sample', async () => {
-    await renderDataScreen('charts', createTestColony());
+    await renderDataScreen('charts', createAgedColony());
 
     expect((await findPopulationChart()).props['aria-valuetext']).toBe('1 Apr, Year 1: Queen 1, Workers 0, Brood 0');
   });
@@ -131,7 +131,7 @@ describe('Charts', () => {
   });
 
   it('limits the charts to the chosen range', async () => {
-    await renderDataScreen('charts', createTestColony(35));
+    await renderDataScreen('charts', createAgedColony(35));
 
     fireEvent.press(screen.getByLabelText('Range: All time'));
     fireEvent.press(screen.getByRole('radio', { name: /30 days/ }));
@@ -179,6 +179,16 @@ describe('Export', () => {
 
     await findText('Your file is ready.');
     expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('writes the file when the app leaves the foreground during the export', async () => {
+    await renderDataScreen('export');
+
+    pressExport();
+    act(() => services.appState.setActive(false));
+
+    await findText('Your file is ready.');
+    expect([...services.fileWriter.files.keys()]).toEqual(['queenright-Clover-Hill-records.zip']);
   });
 
   it('reports a full disk and keeps the records', async () => {

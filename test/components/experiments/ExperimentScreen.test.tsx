@@ -66,6 +66,19 @@ describe('ExperimentScreen', () => {
     expect(await saveStore.listExperimentResults(COLONY_ID)).toEqual([]);
   });
 
+  it('finishes an experiment after a stay in the background', async () => {
+    const { advanceFrame, appState } = await renderScreen();
+    startShortExperiment();
+    act(() => appState.setActive(false));
+    await advanceFrame();
+    expect(screen.queryByText(/^After 30 days/)).toBeNull();
+
+    await act(async () => appState.setActive(true));
+    await advanceFrame();
+
+    expect(await screen.findByText(/^After 30 days/)).toBeTruthy();
+  });
+
   it('keeps a result that could not be saved, and saves it on Retry', async () => {
     const { advanceFrame, saveStore } = await renderScreen();
     jest.spyOn(saveStore, 'saveExperimentResult').mockRejectedValueOnce(new SaveStoreError('diskFull', 'disk is full'));

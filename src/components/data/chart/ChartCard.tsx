@@ -34,7 +34,7 @@ export function ChartCard({ chart, variant = 'panel' }: ChartCardProps): ReactEl
   return (
     <GrowingCard variant={variant} gap="small">
       <Column gap="none">
-        <Row justify="space-between">
+        <Row gap="tiny" justify="space-between" wrap>
           <AppText role="heading" variant="overline" color="mutedText">
             {chart.title}
           </AppText>
