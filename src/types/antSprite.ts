@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkRect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkColorFilter, SkImage, SkRect } from '@shopify/react-native-skia';
 
 /** A 'callow' is a pale, newly emerged worker. A 'flier' beats her wings where the other forms walk. */
 export type AntForm = 'minor' | 'major' | 'callow' | 'queen' | 'wingedQueen' | 'flier';
@@ -100,6 +100,7 @@ export interface SpriteBatch {
   addItem(kind: ItemKind, variant: number, x: number, y: number, angle: number, length: number): void;
   /** Draws the sprites in the order added, with one drawAtlas call. */
   draw(canvas: SkCanvas, opacity?: number): void;
+  setColorFilter(colorFilter: SkColorFilter | null): void;
   dispose(): void;
 }
 

@@ -2,18 +2,13 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { SoilId } from './colony';
 import type { Farm } from './farm';
-import type { Rectangle, SceneFrame, SceneRenderer } from './scene';
+import type { Rectangle, SceneFrame } from './scene';
 import type { Season } from './simulation';
 import type { SpeciesId } from './species';
 
 export interface FarmRendererOptions {
   speciesId: SpeciesId;
   soilId: SoilId;
-}
-
-export interface FarmRenderer extends SceneRenderer {
-  /** Returns the id of the nearest ant that the latest frame showed; a large colony shows only a subset. */
-  findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null;
 }
 
 export interface NestInteriorFrame extends SceneFrame {

@@ -66,6 +66,9 @@ export interface SceneFrame {
   spriteBudget: number;
 }
 
+/** Returns the id of the nearest ant that the latest frame showed; a crowd is thinned. Lengths are in the scene's units. */
+export type DrawnAntFinder = (x: number, y: number, maxDistance: number) => number | null;
+
 export interface SceneRenderer<Frame extends SceneFrame = SceneFrame> {
   /**
    * Draws in screen points, with the origin at the viewport's top left.
@@ -74,4 +77,9 @@ export interface SceneRenderer<Frame extends SceneFrame = SceneFrame> {
    */
   draw(canvas: SkCanvas, colony: Colony, frame: Frame): boolean;
   dispose(): void;
+}
+
+/** A renderer of a scene in which the player can tap an ant. */
+export interface PickableRenderer extends SceneRenderer {
+  findDrawnAnt: DrawnAntFinder;
 }

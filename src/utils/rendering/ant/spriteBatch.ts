@@ -113,6 +113,7 @@ export function createSpriteBatch({ Skia }: Graphics, sprites: AntSprites): Spri
       addSprite(variants[variant % variants.length], x, y, getCos(angle), getSin(angle), length);
     },
     draw,
+    setColorFilter: (colorFilter) => paint.setColorFilter(colorFilter),
     dispose: () => paint.dispose(),
   };
 }

@@ -4,7 +4,9 @@ import type { Ant } from '../../../types/ant';
 import type { AntSprites } from '../../../types/antSprite';
 import type { Farm } from '../../../types/farm';
 import type { FarmView } from '../../../types/farmRendering';
+import type { DrawnAntFinder } from '../../../types/scene';
 import type { SpeciesId } from '../../../types/species';
+import { smoothstep } from '../../math';
 import { hasWings, isCallow } from '../../simulation/farm/adults';
 import { computeAntPose, createAntPose } from '../../simulation/farm/antPose';
 import { getSpecies } from '../../simulation/species/speciesCatalog';
@@ -15,6 +17,7 @@ import { createSelectionRingPainter, FAST_GAIT_LENGTHS_PER_SECOND, setAntAnimati
 import type { DrawingScope } from '../common/drawingScope';
 import { getDrawnLengthMm } from './antSize';
 import { createCrowd, type CrowdMember, updateCrowd } from './crowd';
+import { createCrowdFilters } from './crowdContrast';
 import { isNearRectangle } from './farmView';
 
 export interface AntLayer {
@@ -25,7 +28,7 @@ export interface AntLayer {
   drawFrontCrowd(canvas: SkCanvas): void;
   /** Draws the queen and the selected, followed or close-up ant, in full detail if they are large. */
   drawFeaturedAnts(canvas: SkCanvas, farm: Farm, view: FarmView): void;
-  findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null;
+  findDrawnAnt: DrawnAntFinder;
 }
 
 /** The opacity of each batch of fading ants. A batch shares one opacity, because that keeps it one draw call. */
@@ -33,6 +36,8 @@ const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
 /** One worker in this many walks in front of the piles. */
 const FRONT_ANT_INTERVAL = 4;
 const CULLING_MARGIN_MM = 12;
+/** The followed ant's lengths on screen between which her selection ring fades out. */
+const RING_FADE_LENGTHS_PT = { start: 50, end: 100 };
 const CLOSE_UP_MAGNIFICATION = 0.9;
 const CLOSE_UP_REACH_MM = 20;
 /** From this speed on, a faint streak joins each ant to her previous position. */
@@ -47,6 +52,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   const fadeBatches = FADE_OPACITIES.map(() => scope.track(createSpriteBatch(graphics, sprites)));
   const liveAnts = scope.track(createLiveAntRenderer(graphics, speciesId, sprites));
   const drawSelectionRing = createSelectionRingPainter(scope);
+  const getCrowdFilter = createCrowdFilters(scope, speciesId);
   const streakPaint = scope.createPaint('#24120638', { strokeWidth: 1.3 });
   const majorMinLengthMm = getMajorMinLengthMm(speciesId);
   const crowd = createCrowd(getSpecies(speciesId));
@@ -85,7 +91,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   function poseCrowd(farm: Farm, view: FarmView): boolean {
     closeUpAntId = findCloseUpAnt(view);
     const isFading = updateCrowd(crowd, farm, view.frame, view.elapsedS);
-    const { selectedAntId, followedAntId, time, speed, isReducedMotion } = view.frame;
+    const { camera, selectedAntId, followedAntId, time, speed, isReducedMotion } = view.frame;
     const { visibleRect } = view;
     const [left, top] = [visibleRect.x - CULLING_MARGIN_MM, visibleRect.y - CULLING_MARGIN_MM];
     const [right, bottom] = [
@@ -94,7 +100,11 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     ];
     const hasStreaks = speed >= MIN_STREAK_SPEED && !isReducedMotion;
     streakPoints = [];
-    for (const batch of [rearBatch, frontBatch, ...fadeBatches]) batch.begin(view.pixelsPerMm);
+    const colorFilter = getCrowdFilter(camera.scale);
+    for (const batch of [rearBatch, frontBatch, ...fadeBatches]) {
+      batch.begin(view.pixelsPerMm);
+      batch.setColorFilter(colorFilter);
+    }
 
     for (let index = 0; index < crowd.members.length; index++) {
       const member = crowd.members[index];
@@ -115,7 +125,7 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
         else rearBatch.addAnt(sprite);
       }
       member.x = x;
-      member.y = sprite.view === 'side' ? y - member.lengthMm * BODY_HEIGHT_RATIO : y;
+      member.y = sprite.view === 'side' ? y - sprite.length * BODY_HEIGHT_RATIO : y;
     }
     return isFading || findCloseUpAnt(view) !== closeUpAntId;
   }
@@ -145,7 +155,10 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     }
     if (ant.id !== frame.selectedAntId) return;
     // In the Ant cam close-up she is the only subject, and a ring would spoil the picture.
-    const ringOpacity = ant.id === frame.followedAntId ? 1 - view.magnification : 1;
+    const ringOpacity =
+      ant.id === frame.followedAntId
+        ? smoothstep(RING_FADE_LENGTHS_PT.end, RING_FADE_LENGTHS_PT.start, sprite.length * frame.camera.scale)
+        : 1;
     drawSelectionRing(canvas, { x: sprite.x, y: centerY, length: sprite.length }, frame.camera.scale, ringOpacity);
   }
 

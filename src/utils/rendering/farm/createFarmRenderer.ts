@@ -1,9 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Colony } from '../../../types/colony';
-import type { FarmRenderer, FarmRendererOptions } from '../../../types/farmRendering';
+import type { FarmRendererOptions } from '../../../types/farmRendering';
 import type { Graphics } from '../../../types/graphics';
-import type { SceneFrame } from '../../../types/scene';
+import type { PickableRenderer, SceneFrame } from '../../../types/scene';
 import { toDegrees } from '../../math';
 import { FEEDER_X, MISTER_X, PORT_X, PORT_Y } from '../../simulation/farm/farmGeometry';
 import { getSurfaceY } from '../../simulation/farm/nest/surface';
@@ -33,7 +33,7 @@ function drawFittings(canvas: SkCanvas, drawScenery: SceneryPainter, { farm, por
 }
 
 /** Returns the renderer of everything inside the glass. */
-export async function createFarmRenderer(graphics: Graphics, options: FarmRendererOptions): Promise<FarmRenderer> {
+export async function createFarmRenderer(graphics: Graphics, options: FarmRendererOptions): Promise<PickableRenderer> {
   const scene = await createNestScene(graphics, options);
   const { scope, sprites, drawScenery } = scene;
   const lamp = createLampPainter(scope, drawScenery);

@@ -15,7 +15,7 @@ import type { SceneryPainter } from './sceneryPainter';
 const MAX_MOULD_PATCH_COUNT = 70;
 const MOULD_TINT = '#f4f4dc';
 const MAX_SPRINGTAIL_COUNT = 28;
-const SPRINGTAIL_LENGTH_MM = 2.8;
+const SPRINGTAIL_LENGTH_MM = 4.2;
 const SPRINGTAIL_RADIANS_PER_TICK = 0.012;
 
 /** Returns the site of a mould patch or a springtail. Later sites lie further from the mister. */
@@ -58,7 +58,8 @@ export function createEcologyLayer(graphics: Graphics, sprites: AntSprites, draw
       for (let index = 0; index < springtailCount; index++) {
         const { x, y } = getDampSite(farm, index % Math.max(4, Math.floor(patchCount)), 11);
         const direction = index % 2 === 0 ? 1 : -1;
-        const radiusMm = 2.5 + (index % 5);
+        // The circuit leads below the mould, where a white springtail shows against the soil.
+        const radiusMm = 7 + (index % 5);
         const angle = direction * (view.frame.time * SPRINGTAIL_RADIANS_PER_TICK * (4 / radiusMm) + index * 2.4);
         const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
         const heading = angle + (direction * TAU) / 4;
@@ -66,7 +67,7 @@ export function createEcologyLayer(graphics: Graphics, sprites: AntSprites, draw
           'springtail',
           index,
           x + cosine * radiusMm * 1.3,
-          y + 2 + sine * radiusMm * 0.7,
+          y + (1.7 + sine * 0.5) * radiusMm,
           heading,
           SPRINGTAIL_LENGTH_MM,
         );

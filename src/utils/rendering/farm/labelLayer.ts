@@ -5,8 +5,10 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { Farm } from '../../../types/farm';
 import type { Room, RoomType } from '../../../types/farmNest';
 import type { FarmView } from '../../../types/farmRendering';
-import type { Rectangle } from '../../../types/scene';
+import type { Point } from '../../../types/geometry';
+import type { Rectangle, SceneFrame } from '../../../types/scene';
 import { smoothstep } from '../../math';
+import { locateFarmAnt } from '../../simulation/farm/farmLocations';
 import { getRoomLabel } from '../../simulation/farm/nest/roomLabel';
 import { getRoomCeilingY, USABLE_GROWTH_STEP } from '../../simulation/farm/nest/roomShape';
 import type { DrawingScope } from '../common/drawingScope';
@@ -15,25 +17,48 @@ import { advanceFade, isNearRectangle } from './farmView';
 import { LABEL_HEIGHT_PT, type LabelRequest, layOutLabels } from './labelLayout';
 import { getRoomDetail } from './roomDetail';
 
-/** Draws in screen points, and returns true while a label is fading in. */
+/** Draws in screen points, and returns true while a label is fading. */
 export type LabelPainter = (canvas: SkCanvas, farm: Farm, view: FarmView) => boolean;
 
 interface Label extends LabelRequest {
   name: string;
   detail: string;
-  priority: number;
+  weightedDistancePt: number;
 }
 
 const FADE_START_SCALE = 2.1;
 const FADE_END_SCALE = 2.7;
 const FADE_DURATION_S = 0.25;
-const MAX_LABEL_COUNT = 24;
+/** The screen area per label. More labels would hide the ants of a nest with many small rooms. */
+const AREA_PER_LABEL_PT2 = 80_000;
+const MIN_LABEL_LIMIT = 3;
+/** Only rooms in this central share of the view's height are named, which keeps labels clear of the header and bar. */
+const LABEL_BAND_RATIO = 0.64;
+/** The opacity of a label that lies over the selected or followed ant. */
+const COVERING_OPACITY = 0.15;
+const COVERING_MARGIN_MM = 4;
 const PADDING_PT = 13;
 const DETAIL_GAP_PT = 8;
 const BASELINE_PT = 19;
 const ANCHOR_HEIGHT_MM = 1.6;
-/** Where labels compete for space, the lower number wins. */
-const ROOM_PRIORITIES: Record<RoomType, number> = { queen: 0, brood: 2, food: 2, fungus: 2, midden: 2, general: 4 };
+/** Labels compete by their distance from the view's center, multiplied by these factors; the lowest product wins. */
+const DISTANCE_FACTORS: Record<RoomType, number> = { queen: 0.4, brood: 1, food: 1, fungus: 1, midden: 1, general: 2 };
+/** Keeps a label that is already showing from alternating with a near equal. */
+const SHOWN_DISTANCE_FACTOR = 0.65;
+
+/** Returns the screen position of the followed or selected ant. */
+function locateWatchedAnt(farm: Farm, { frame }: FarmView): Point | null {
+  const antId = frame.followedAntId ?? frame.selectedAntId;
+  const ant = antId === null ? undefined : farm.adultsById.get(antId);
+  return ant ? convertToScreen(locateFarmAnt(farm, ant, frame.time), frame) : null;
+}
+
+function convertToScreen({ x, y }: Point, { camera, viewport }: SceneFrame): Point {
+  return {
+    x: (x - camera.centerX) * camera.scale + viewport.widthPt / 2,
+    y: (y - camera.centerY) * camera.scale + viewport.heightPt / 2,
+  };
+}
 
 export async function createLabelPainter(scope: DrawingScope): Promise<LabelPainter> {
   const { graphics } = scope;
@@ -49,19 +74,20 @@ export async function createLabelPainter(scope: DrawingScope): Promise<LabelPain
   const detailPaint = scope.createPaint('#f2b45a');
   let opacities = new Map<number, number>();
 
-  function createLabel(room: Room, { frame: { camera, viewport } }: FarmView): Label {
+  function createLabel(room: Room, { frame }: FarmView): Label {
+    const anchor = convertToScreen({ x: room.x, y: getRoomCeilingY(room, room.x) - ANCHOR_HEIGHT_MM }, frame);
+    const distancePt = Math.hypot(anchor.x - frame.viewport.widthPt / 2, anchor.y - frame.viewport.heightPt / 2);
     const [name, detail] = [getRoomLabel(room), getRoomDetail(room)];
     const detailWidthPt = detail ? DETAIL_GAP_PT + detailPainter.measureText(detail) : 0;
     return {
       roomId: room.id,
-      anchorX: (room.x - camera.centerX) * camera.scale + viewport.widthPt / 2,
-      anchorY:
-        (getRoomCeilingY(room, room.x) - ANCHOR_HEIGHT_MM - camera.centerY) * camera.scale + viewport.heightPt / 2,
+      anchorX: anchor.x,
+      anchorY: anchor.y,
       widthPt: 2 * PADDING_PT + namePainter.measureText(name) + detailWidthPt,
       name,
       detail,
-      // A label that is already showing keeps its position against its equals.
-      priority: ROOM_PRIORITIES[room.type] + (opacities.has(room.id) ? 0 : 1),
+      weightedDistancePt:
+        distancePt * DISTANCE_FACTORS[room.type] * (opacities.has(room.id) ? SHOWN_DISTANCE_FACTOR : 1),
     };
   }
 
@@ -96,25 +122,42 @@ export async function createLabelPainter(scope: DrawingScope): Promise<LabelPain
     const { camera, viewport, areLabelsVisible } = view.frame;
     const zoomOpacity = smoothstep(FADE_START_SCALE, FADE_END_SCALE, camera.scale) * (1 - view.defocus);
     const rooms = areLabelsVisible && zoomOpacity > 0 ? farm.nest.rooms : [];
+    const maxOffsetMm = (viewport.heightPt * LABEL_BAND_RATIO) / 2 / camera.scale;
     const labels = rooms
       .filter(
         (room) =>
           room.growthStep >= USABLE_GROWTH_STEP &&
-          isNearRectangle(view.visibleRect, room.x, room.floorY - room.heightMm, 0),
+          isNearRectangle(view.visibleRect, room.x, room.floorY - room.heightMm, 0) &&
+          Math.abs(room.floorY - room.heightMm - camera.centerY) < maxOffsetMm,
       )
       .map((room) => createLabel(room, view))
-      .sort((first, second) => first.priority - second.priority || first.roomId - second.roomId);
-    const pills = layOutLabels(labels, viewport.widthPt);
+      .sort((first, second) => first.weightedDistancePt - second.weightedDistancePt);
+    const labelLimit = Math.max(
+      MIN_LABEL_LIMIT,
+      Math.floor((viewport.widthPt * viewport.heightPt) / AREA_PER_LABEL_PT2),
+    );
+    const pills = layOutLabels(labels, viewport.widthPt, labelLimit);
+    const watchedAnt = pills.size > 0 ? locateWatchedAnt(farm, view) : null;
 
     const previousOpacities = opacities;
     opacities = new Map();
+    let isFading = false;
     for (const label of labels) {
       const pill = pills.get(label.roomId);
-      if (!pill || opacities.size === MAX_LABEL_COUNT) continue;
-      const opacity = advanceFade(previousOpacities.get(label.roomId) ?? 0, 1, FADE_DURATION_S, view.elapsedS);
+      if (!pill) continue;
+      const isCovering =
+        watchedAnt && isNearRectangle(pill, watchedAnt.x, watchedAnt.y, COVERING_MARGIN_MM * camera.scale);
+      const targetOpacity = isCovering ? COVERING_OPACITY : 1;
+      const opacity = advanceFade(
+        previousOpacities.get(label.roomId) ?? 0,
+        targetOpacity,
+        FADE_DURATION_S,
+        view.elapsedS,
+      );
       opacities.set(label.roomId, opacity);
+      isFading ||= opacity !== targetOpacity;
       drawLabel(canvas, label, pill, opacity * zoomOpacity);
     }
-    return [...opacities.values()].some((opacity) => opacity < 1);
+    return isFading;
   };
 }

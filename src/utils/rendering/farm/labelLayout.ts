@@ -11,7 +11,8 @@ export interface LabelRequest {
 
 export const LABEL_HEIGHT_PT = 28;
 const STEM_LENGTH_PT = 10;
-const LABEL_GAP_PT = 6;
+/** Labels keep this far apart, so that the rooms between them stay in sight. */
+const LABEL_GAP_PT = 36;
 const SCREEN_MARGIN_PT = 8;
 
 function doLabelsCollide(first: Rectangle, second: Rectangle): boolean {
@@ -24,12 +25,17 @@ function doLabelsCollide(first: Rectangle, second: Rectangle): boolean {
 
 /**
  * Places each label above its anchor and within screenWidthPt, and omits those that would collide with an earlier one.
- * Returns the pills by room id.
+ * Returns at most maxCount pills, by room id.
  */
-export function layOutLabels(requests: LabelRequest[], screenWidthPt: number): Map<number, Rectangle> {
+export function layOutLabels(
+  requests: LabelRequest[],
+  screenWidthPt: number,
+  maxCount = Infinity,
+): Map<number, Rectangle> {
   const pills = new Map<number, Rectangle>();
   const placed: Rectangle[] = [];
   for (const { roomId, anchorX, anchorY, widthPt } of requests) {
+    if (pills.size === maxCount) break;
     const x = clamp(anchorX - widthPt / 2, SCREEN_MARGIN_PT, screenWidthPt - SCREEN_MARGIN_PT - widthPt);
     const isAnchorUnderPill = anchorX > x + LABEL_HEIGHT_PT / 2 && anchorX < x + widthPt - LABEL_HEIGHT_PT / 2;
     const pill = { x, y: anchorY - STEM_LENGTH_PT - LABEL_HEIGHT_PT, width: widthPt, height: LABEL_HEIGHT_PT };

@@ -120,7 +120,7 @@ export function listPiles(room: Room, species: Species): Pile[] {
     createPile(room, refuseStyle, room.refuseCount),
     createBroodPile('pupa', 0.7, 0.2, -0.55),
     createBroodPile('larva', 0.62, 0.2, -0.25),
-    createBroodPile('egg', 0.23, 0.3, 0.5),
+    createBroodPile('egg', 0.3, 0.26, 0.5),
   ].filter((pile) => pile.itemCount > 0);
 }
 

@@ -35,6 +35,10 @@ const LEAF_LENGTH_MM = 3.6;
 const LUMPS_PER_LEAF = 9;
 const LUMPS_PER_TUFT = 7;
 const HYPHAE_TINT = '#fff4dc';
+/** The sprite is gray-green, and at full opacity the garden would look moldy. */
+const HYPHAE_OPACITY = 0.3;
+/** Multiplies and offsets each channel, so that the garden's dark pores do not turn it gray from afar. */
+const GARDEN_COLOR_MATRIX = [0.82, 0, 0, 0, 0.27, 0, 0.82, 0, 0, 0.24, 0, 0, 0.82, 0, 0.17, 0, 0, 0, 1, 0];
 const ROOTLET_COUNT = 3;
 const MAX_ROOTLET_Y = 240;
 
@@ -71,6 +75,7 @@ export function createRoomContentsLayer(
   drawScenery: SceneryPainter,
 ): RoomContentsLayer {
   const batch = createSpriteBatch(graphics, sprites);
+  const gardenFilter = graphics.Skia.ColorFilter.MakeMatrix(GARDEN_COLOR_MATRIX);
   const pictures = new Map<number, RoomPicture>();
   let firstRoomIndex = 0;
   let allowance = 0;
@@ -79,7 +84,8 @@ export function createRoomContentsLayer(
   function drawGardenSurface(canvas: SkCanvas, lumps: PileItem[], pixelsPerMm: number): void {
     batch.begin(pixelsPerMm);
     lumps.forEach(({ x, y, variant, angle }, index) => {
-      if (index % LUMPS_PER_TUFT === 0) drawScenery(canvas, 'denseMould', { x, y, scale: 1.1, tint: HYPHAE_TINT });
+      if (index % LUMPS_PER_TUFT === 0)
+        drawScenery(canvas, 'denseMould', { x, y, scale: 1.1, opacity: HYPHAE_OPACITY, tint: HYPHAE_TINT });
       if (index < lumps.length / LUMPS_PER_LEAF)
         batch.addItem('leafFragment', variant, x, y - 1.5, angle * 4, LEAF_LENGTH_MM);
     });
@@ -99,8 +105,11 @@ export function createRoomContentsLayer(
     const items = listPileItems(room, pile);
     batch.begin(pixelsPerMm);
     for (const { kind, variant, x, y, angle, lengthMm } of items) batch.addItem(kind, variant, x, y, angle, lengthMm);
+    const isFungus = pile.kinds[0] === 'fungus';
+    batch.setColorFilter(isFungus ? gardenFilter : null);
     batch.draw(canvas);
-    if (room.type === 'fungus' && pile.kinds[0] === 'fungus') drawGardenSurface(canvas, items, pixelsPerMm);
+    batch.setColorFilter(null);
+    if (room.type === 'fungus' && isFungus) drawGardenSurface(canvas, items, pixelsPerMm);
   }
 
   function refreshRoom(farm: Farm, room: Room, detailLevel: number): RoomPicture {
@@ -151,6 +160,7 @@ export function createRoomContentsLayer(
     dispose() {
       pictures.forEach(({ picture }) => picture.dispose());
       batch.dispose();
+      gardenFilter.dispose();
     },
   };
 }

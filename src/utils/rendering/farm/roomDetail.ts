@@ -1,5 +1,5 @@
 import type { Room } from '../../../types/farmNest';
-import { formatQuantity } from '../../format/formatCount';
+import { formatCount, formatQuantity } from '../../format/formatCount';
 import { BROOD_STAGES } from '../../simulation/farm/brood';
 import { getRoomPurpose } from '../../simulation/farm/nest/roomLabel';
 
@@ -17,7 +17,9 @@ export function getRoomDetail(room: Room): string {
   const storedUg = room.sugarUg + room.proteinUg;
   if (purpose === 'food' || purpose === 'fungus') return storedUg > 0 ? formatMass(storedUg) : '';
   if (purpose === 'midden') return room.refuseCount > 0 ? formatQuantity(room.refuseCount, 'scrap') : '';
+  const broodCount = broodCounts.egg + broodCounts.larva + broodCounts.pupa;
   const commonestStage = BROOD_STAGES.reduce((best, stage) => (broodCounts[stage] > broodCounts[best] ? stage : best));
+  if (room.broodStage === null && broodCounts[commonestStage] < broodCount) return `${formatCount(broodCount)} brood`;
   const stage = room.broodStage !== null && broodCounts[room.broodStage] > 0 ? room.broodStage : commonestStage;
   const [singular, plural] = BROOD_NOUNS[stage];
   return broodCounts[stage] > 0 ? formatQuantity(broodCounts[stage], singular, plural) : '';

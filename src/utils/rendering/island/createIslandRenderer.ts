@@ -4,12 +4,12 @@ import type { Colony } from '../../../types/colony';
 import type { Graphics } from '../../../types/graphics';
 import type { Island } from '../../../types/island';
 import type { MapScene } from '../../../types/islandMap';
-import type { SceneFrame, SceneRenderer } from '../../../types/scene';
+import type { PickableRenderer, SceneFrame } from '../../../types/scene';
 import { clamp } from '../../math';
 import { TERRAIN_SPAN_M } from '../../simulation/island/terrain/terrainGrid';
 import { getIslandWeather } from '../../simulation/island/weather';
 import { createDrawingScope, type DrawingScope } from '../common/drawingScope';
-import { loadAntLayer } from './colony/antLayer';
+import { type AntLayer, loadAntLayer } from './colony/antLayer';
 import { createNestLayer } from './colony/nestLayer';
 import { createPathPainter } from './colony/pathPainter';
 import { createTerritoryLayer } from './colony/territoryLayer';
@@ -56,7 +56,7 @@ function createScene(canvas: SkCanvas, colony: Colony, frame: SceneFrame): MapSc
   };
 }
 
-async function loadLayers(scope: DrawingScope, colony: Colony): Promise<(scene: MapScene) => boolean> {
+async function loadLayers(scope: DrawingScope, colony: Colony, ants: AntLayer): Promise<(scene: MapScene) => boolean> {
   const island = getOpenIsland(colony);
   const conditions = {
     island,
@@ -68,7 +68,6 @@ async function loadLayers(scope: DrawingScope, colony: Colony): Promise<(scene: 
   const { drawShader } = landscape;
   const sprites = await loadLiveSprites(scope);
   const ground = await loadGroundLayer(scope, landscape, sprites);
-  const ants = await loadAntLayer(scope, colony.speciesId, island.rivalSpeciesId);
   const paths = createPathPainter(scope);
   const trails = createTrailLayer(scope, paths);
   const tube = createTubeLayer(scope, paths);
@@ -139,12 +138,14 @@ async function loadLayers(scope: DrawingScope, colony: Colony): Promise<(scene: 
 }
 
 /** Loads the map's images and scatters the whole island, so that any view wider than 50 m is complete at once. */
-export async function createIslandRenderer(graphics: Graphics, colony: Colony): Promise<SceneRenderer> {
+export async function createIslandRenderer(graphics: Graphics, colony: Colony): Promise<PickableRenderer> {
   const scope = createDrawingScope(graphics);
   try {
-    const drawScene = await loadLayers(scope, colony);
+    const ants = await loadAntLayer(scope, colony.speciesId, getOpenIsland(colony).rivalSpeciesId);
+    const drawScene = await loadLayers(scope, colony, ants);
     return {
       draw: (canvas, currentColony, frame) => drawScene(createScene(canvas, currentColony, frame)),
+      findDrawnAnt: ants.findDrawnAnt,
       dispose: scope.dispose,
     };
   } catch (error) {

@@ -85,7 +85,9 @@ function setRoutePose(ant: Ant, route: Route, distanceMm: number, pose: AntPose)
   const remainingMm = route.lengthMm - distanceMm;
   const endDistanceMm = distanceMm < remainingMm ? distanceMm : remainingMm;
   const fade = endDistanceMm < LANE_FADE_MM ? endDistanceMm / LANE_FADE_MM : 1;
-  const lane = (0.55 * weave + (ant.id & 3) * 0.3 - 0.45) * fade * current.radiusMm * (LANE_REACH_RATIO / PATH_STEP_MM);
+  // The queen is as wide as a tunnel, so she keeps to its centre line.
+  const reachMm = ant.caste === 'queen' ? 0 : current.radiusMm * LANE_REACH_RATIO;
+  const lane = ((0.55 * weave + (ant.id & 3) * 0.3 - 0.45) * fade * reachMm) / PATH_STEP_MM;
 
   pose.x = current.x + (outX * fraction - inX * (1 - fraction)) / 2 - tangentY * lane;
   pose.y = current.y + (outY * fraction - inY * (1 - fraction)) / 2 + tangentX * lane;
@@ -128,6 +130,10 @@ function setWalkingPose(nest: FarmNest, ant: Ant, time: number, pose: AntPose): 
     setSurfacePose(nest, ant.fromX + (ant.toX - ant.fromX) * ratio, ant.toX > ant.fromX, pose);
   } else {
     setLeadInPose(ant, distanceMm, pose);
+    if (ant.task === 'land') {
+      pose.heading = 0;
+      pose.view = 'side';
+    }
     if (ant.toFooting !== 'floor' || ant.fromFooting !== 'floor') return;
     pose.heading = ant.leadInHeading;
     pose.view = 'side';

@@ -35,6 +35,12 @@ describe('layOutLabels', () => {
     );
   });
 
+  it('places only the first maxCount labels', () => {
+    const requests = [0, 1, 2].map((roomId) => ({ roomId, anchorX: 200, anchorY: 100 + roomId * 200, widthPt: 100 }));
+
+    expect([...layOutLabels(requests, 390, 2).keys()]).toEqual([0, 1]);
+  });
+
   it('centers a label above its anchor', () => {
     const pills = layOutLabels([{ roomId: 4, anchorX: 200, anchorY: 300, widthPt: 100 }], 390);
 

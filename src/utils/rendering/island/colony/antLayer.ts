@@ -1,14 +1,16 @@
 import type { AntSprite } from '../../../../types/antSprite';
 import type { IslandAnt } from '../../../../types/island';
 import type { MapScene } from '../../../../types/islandMap';
+import type { DrawnAntFinder } from '../../../../types/scene';
 import type { SpeciesId } from '../../../../types/species';
 import { lerp, smoothstep } from '../../../math';
 import { findBest, MILLIMETERS_PER_METER } from '../../../simulation/island/geometry';
 import { computeIslandAntPose, createIslandAntPose } from '../../../simulation/island/islandAntPose';
-import { findIslandAnt, LOAD_ITEM_KINDS } from '../../../simulation/island/islandQueries';
+import { findIslandAnt, findNearestIslandAnt, LOAD_ITEM_KINDS } from '../../../simulation/island/islandQueries';
 import { PLAYER_FACTION_ID } from '../../../simulation/island/nests';
 import { getMajorMinLengthMm } from '../../ant/antForm';
 import { loadAntSprites, loadRivalSprites } from '../../ant/antSprites';
+import { createContrastFilter } from '../../ant/contrastFilter';
 import { createLiveAntRenderer, LIVE_ANT_MIN_LENGTH_PX } from '../../ant/liveAnt';
 import { createAntSprite, createSpriteBatch } from '../../ant/spriteBatch';
 import { createSelectionRingPainter, setAntAnimation } from '../../common/antMarks';
@@ -19,7 +21,7 @@ import { addFoodSprites } from './foodSprites';
 
 const FULL_OPACITY_SCALE = 14;
 /** Small species are drawn this much closer to the typical length. */
-const SMALL_ANT_BOOST = 0.6;
+const SMALL_ANT_BOOST = 0.85;
 /** While Ant cam shows her this long, she is the only subject and needs no ring. */
 const RING_FADE_LENGTHS_PT = { start: 30, end: 60 };
 
@@ -27,6 +29,7 @@ export interface AntLayer {
   draw(scene: MapScene): void;
   /** Rings the selected ant where draw left her, in front of trees and darkness. */
   drawSelection(scene: MapScene): void;
+  findDrawnAnt: DrawnAntFinder;
 }
 
 export async function loadAntLayer(
@@ -39,6 +42,8 @@ export async function loadAntLayer(
   const rivalSprites = scope.track(await loadRivalSprites(graphics, rivalSpeciesId));
   const playerBatch = scope.track(createSpriteBatch(graphics, playerSprites));
   const rivalBatch = scope.track(createSpriteBatch(graphics, rivalSprites));
+  playerBatch.setColorFilter(createContrastFilter(scope, speciesId));
+  rivalBatch.setColorFilter(createContrastFilter(scope, rivalSpeciesId));
   const playerModel = scope.track(createLiveAntRenderer(graphics, speciesId, playerSprites));
   const rivalModel = scope.track(createLiveAntRenderer(graphics, rivalSpeciesId, rivalSprites));
   const drawSelectionRing = createSelectionRingPainter(scope);
@@ -47,6 +52,8 @@ export async function loadAntLayer(
   const sprite = createAntSprite();
   let pointsPerMillimeter = 1;
   let selectedSprite: AntSprite | null = null;
+  let drawnAnts: IslandAnt[] = [];
+  let drawnTime = 0;
 
   /** Fills sprite, in points. Returns false if the ant is underground or out of view. */
   function poseSprite(ant: IslandAnt, { view, frame }: MapScene): boolean {
@@ -93,6 +100,8 @@ export async function loadAntLayer(
     addFoodSprites(playerBatch, scene);
 
     const ants = opacity > 0 ? listAntsInView(scene.island.ants, view, frame) : [];
+    drawnAnts = ants;
+    drawnTime = frame.time;
     const featuredAnt = findFeaturedAnt(scene, ants);
     for (let index = 0; index < ants.length; index++) {
       const ant = ants[index];
@@ -118,5 +127,10 @@ export async function loadAntLayer(
     drawSelectionRing(canvas, selectedSprite, 1, opacity);
   }
 
-  return { draw, drawSelection };
+  return {
+    draw,
+    drawSelection,
+    findDrawnAnt: (x, y, maxDistanceM) =>
+      findNearestIslandAnt(drawnAnts, { x, y }, maxDistanceM, drawnTime)?.id ?? null,
+  };
 }
