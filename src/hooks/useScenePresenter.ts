@@ -1,13 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { RecordedFrame } from '../types/camera';
+import type { DrawnAntFinder } from '../types/scene';
 import type { CameraDirector } from '../utils/scene/cameraDirector';
-import {
-  createScenePresenter,
-  type DrawnAntFinder,
-  type PresenterInput,
-  type ScenePresenter,
-} from '../utils/scene/scenePresenter';
+import { createScenePresenter, type PresenterInput, type ScenePresenter } from '../utils/scene/scenePresenter';
 import { useColonyRunner } from './useColonyRunner';
 import type { SceneCamera } from './useSceneCamera';
 import { useServices } from './useServices';

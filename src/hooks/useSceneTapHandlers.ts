@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import type { CameraController } from '../types/camera';
 import type { Point } from '../types/geometry';
+import type { DrawnAntFinder } from '../types/scene';
 import { stopFollowing } from '../utils/runner/colonyViewStore';
 import type { CameraDirector } from '../utils/scene/cameraDirector';
-import type { DrawnAntFinder } from '../utils/scene/scenePresenter';
 import { handleSceneDoubleTap, handleSceneTap, type SceneTap } from '../utils/scene/sceneTaps';
 import { useColonyRunner } from './useColonyRunner';
 import type { TapHandlers } from './useSceneGesture';

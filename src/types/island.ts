@@ -123,6 +123,8 @@ export interface IslandAnt extends AntIdentity {
   previousDirectionY: number;
   /** Her index in Island.ants, or -1 after her removal. */
   listIndex: number;
+  /** True once she has been removed alive, to join a nest's counted workers. */
+  isRetired: boolean;
 }
 
 export interface IslandAntPose extends IslandPoint {

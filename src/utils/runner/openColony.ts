@@ -10,13 +10,18 @@ import { flyTo, resetColonyView, showCaption } from './colonyViewStore';
 import { createSimulationRunner } from './simulationRunner';
 
 const FOUNDING_VIEW_WIDTH_MM = 120;
+/** Millimeters in the farm, meters on the island: close enough to see one egg or one pair of fighters. */
+const MOMENT_VIEW_WIDTHS = { farm: 65, island: 0.35 };
+/** The moments that cover more ground, by kind. */
+const WIDE_MOMENT_VIEW_WIDTHS_M: Partial<Record<string, number>> = { wildfire: 30, nuptialFlight: 1.2 };
 
 export const openColonyStore = createStore<{ runner: SimulationRunner | null }>(() => ({ runner: null }));
 
 let stopAutosave: Unsubscribe | undefined;
 
 function showMoment(moment: Moment): void {
-  flyTo(moment.location, { antId: moment.antId });
+  const viewWidth = WIDE_MOMENT_VIEW_WIDTHS_M[moment.kind] ?? MOMENT_VIEW_WIDTHS[moment.location.scene];
+  flyTo(moment.location, { antId: moment.antId, viewWidth });
   showCaption(moment.caption);
 }
 

@@ -13,7 +13,7 @@ import { getFlightDurationMs } from '../rendering/camera/cameraMotion';
 import { createFollowTracker, type FollowTracker } from '../rendering/camera/followTracker';
 import { colonyViewStore, stopFollowing, updateColonyView } from '../runner/colonyViewStore';
 import { getAntCamViewWidth, getApproachScale } from './antCamFraming';
-import { leaveLostNest, updateFollowTarget } from './followTarget';
+import { announceUnsettledIsland, createFollowTargetUpdater, leaveLostNest } from './followTarget';
 import { getCameraLimits } from './sceneLimits';
 
 const DURATION_FACTORS: Record<CameraRequest['pace'], number> = { instant: 0, normal: 1, slow: 3.5 };
@@ -55,6 +55,7 @@ export function createCameraDirector(
   controller: CameraController,
   isReducedMotion: boolean,
 ): CameraDirector {
+  const updateFollowTarget = createFollowTargetUpdater(runner);
   let sceneId: SceneId | null = null;
   let limits: CameraLimits | null = null;
   let savedCameras: SceneCameras = {};
@@ -87,6 +88,7 @@ export function createCameraDirector(
         follow = null;
       }
       const camera = savedCameras[nextSceneId];
+      if (sceneId === 'farm' && nextSceneId === 'island' && !camera) announceUnsettledIsland(runner.colony);
       moveCamera('glide', camera ? clampCamera(camera, nextLimits) : createOverviewCamera(nextLimits), 'instant');
       if (follow) follow.framedViewWidth = null;
     }
@@ -128,7 +130,7 @@ export function createCameraDirector(
 
   function updateShot(area: SceneArea, deltaMs: number): Shot {
     leaveLostNest(runner.colony);
-    const target = updateFollowTarget(runner);
+    const target = updateFollowTarget();
     const { sceneId: viewSceneId, cameraRequest, followedAntId } = colonyViewStore.getState();
     const sceneLimits = applyScene(viewSceneId, area);
     if (cameraRequest) updateColonyView({ cameraRequest: null });

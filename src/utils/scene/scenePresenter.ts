@@ -1,7 +1,7 @@
 import type { RecordedFrame, SceneArea } from '../../types/camera';
 import type { LodgePropId } from '../../types/lodge';
 import type { SimulationRunner } from '../../types/runner';
-import type { Camera } from '../../types/scene';
+import type { Camera, DrawnAntFinder } from '../../types/scene';
 import type { Services, Unsubscribe } from '../../types/services';
 import { areCamerasEqual } from '../rendering/camera/cameraMath';
 import { recordPicture } from '../rendering/common/canvas';
@@ -31,12 +31,9 @@ export interface PresenterOutput {
   onError(error: unknown): void;
 }
 
-export type DrawnAntFinder = (xMm: number, yMm: number, maxDistanceMm: number) => number | null;
-
 export interface ScenePresenter {
   setInput(input: PresenterInput): void;
   requestDraw(): void;
-  /** Returns the nearest of the farm's ants that the sprite budget lets the scene draw. */
   findDrawnAnt: DrawnAntFinder;
   dispose(): void;
 }
@@ -120,8 +117,8 @@ export function createScenePresenter(
       requestDraw();
     },
     requestDraw,
-    findDrawnAnt: (xMm, yMm, maxDistanceMm) =>
-      renderers.getRenderer(colonyViewStore.getState())?.findDrawnAnt?.(xMm, yMm, maxDistanceMm) ?? null,
+    findDrawnAnt: (x, y, maxDistance) =>
+      renderers.getRenderer(colonyViewStore.getState())?.findDrawnAnt?.(x, y, maxDistance) ?? null,
     dispose: () => {
       input = null;
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,9 +1,8 @@
 import type { Colony, SoilId } from '../../types/colony';
-import type { FarmRenderer } from '../../types/farmRendering';
 import type { Graphics } from '../../types/graphics';
 import type { OutdoorNest } from '../../types/island';
 import type { LiveFrame } from '../../types/liveFrame';
-import type { SceneRenderer } from '../../types/scene';
+import type { PickableRenderer, SceneRenderer } from '../../types/scene';
 import { createFarmRenderer } from '../rendering/farm/createFarmRenderer';
 import { createNestInteriorRenderer } from '../rendering/farm/createNestInteriorRenderer';
 import { createLodgeRenderer } from '../rendering/lodge/lodgeRenderer';
@@ -22,7 +21,7 @@ const BIOME_SOILS: Record<OutdoorNest['biome'], SoilId> = {
   wetland: 'peat',
 };
 
-export type LiveRenderer = SceneRenderer<LiveFrame> & Partial<Pick<FarmRenderer, 'findDrawnAnt'>>;
+export type LiveRenderer = SceneRenderer<LiveFrame> & Partial<Pick<PickableRenderer, 'findDrawnAnt'>>;
 
 /** Returns the renderer of the lodge with the farm in it. */
 export async function createLodgeSceneRenderer(graphics: Graphics, colony: Colony): Promise<LiveRenderer> {

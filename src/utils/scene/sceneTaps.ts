@@ -2,10 +2,11 @@ import type { CameraLimits } from '../../types/camera';
 import type { Point } from '../../types/geometry';
 import type { Island } from '../../types/island';
 import type { SimulationRunner } from '../../types/runner';
-import type { Camera } from '../../types/scene';
+import type { Camera, DrawnAntFinder } from '../../types/scene';
 import type { Haptics } from '../../types/services';
+import { getDistance } from '../math';
 import { clampScale, convertScreenToWorld, createOverviewCamera, zoomCamera } from '../rendering/camera/cameraMath';
-import { ANT_MIN_SCALE, getNestMarkerLiftPt } from '../rendering/island/zoomLevels';
+import { getNestMarkerLiftPt } from '../rendering/island/zoomLevels';
 import {
   colonyViewStore,
   deselectAnt,
@@ -16,8 +17,7 @@ import {
   updateColonyView,
 } from '../runner/colonyViewStore';
 import { FARM_HEIGHT_MM, FARM_WIDTH_MM } from '../simulation/farm/farmGeometry';
-import { findNearestIslandAnt, findNearestTrailPoint, findNestAt } from '../simulation/island/islandQueries';
-import type { DrawnAntFinder } from './scenePresenter';
+import { findNearestTrailPoint, findNestAt } from '../simulation/island/islandQueries';
 
 const FINGER_RADIUS_PT = 24;
 const DOUBLE_TAP_ZOOM_FACTOR = 3;
@@ -42,15 +42,18 @@ function findTappedNest(island: Island, tap: SceneTap): ReturnType<typeof findNe
   return findNestAt(island, x, y, radius) ?? findNestAt(island, x, y + markerLift, radius);
 }
 
-function handleFarmTap(tap: SceneTap): void {
-  const { x, y, radius } = getWorldTap(tap);
-  const isOnGlass = x >= 0 && x <= FARM_WIDTH_MM && y >= 0 && y <= FARM_HEIGHT_MM;
-  if (!isOnGlass) return;
-  const antId = tap.findDrawnAnt(x, y, radius);
+/** A tap on the followed ant, or on no ant, never ends Ant cam. */
+function pickAnt(antId: number | null): void {
   const { followedAntId, selectedAntId } = colonyViewStore.getState();
   if (antId !== null && antId === followedAntId) updateColonyView({ selectedAntId: antId, panelId: null });
   else if (antId !== null) selectAnt(antId);
   else if (selectedAntId !== null && followedAntId === null) deselectAnt();
+}
+
+function handleFarmTap(tap: SceneTap): void {
+  const { x, y, radius } = getWorldTap(tap);
+  const isOnGlass = x >= 0 && x <= FARM_WIDTH_MM && y >= 0 && y <= FARM_HEIGHT_MM;
+  if (isOnGlass) pickAnt(tap.findDrawnAnt(x, y, radius));
 }
 
 function callWeather(tap: SceneTap, haptics: Haptics): void {
@@ -64,11 +67,8 @@ function callWeather(tap: SceneTap, haptics: Haptics): void {
 function handleIslandTap(island: Island, tap: SceneTap): void {
   const { x, y, radius } = getWorldTap(tap);
   const nest = findTappedNest(island, tap);
-  const areAntsVisible = tap.camera.scale >= ANT_MIN_SCALE;
-  const ant = areAntsVisible ? findNearestIslandAnt(tap.runner.colony, x, y, radius, tap.runner.getTime()) : null;
   if (nest) openNest(nest.id);
-  else if (ant) selectAnt(ant.id);
-  else if (colonyViewStore.getState().followedAntId === null) deselectAnt();
+  else pickAnt(tap.findDrawnAnt(x, y, radius));
 }
 
 /** Calls the weather, opens a nest or picks an ant. */
@@ -80,12 +80,15 @@ export function handleSceneTap(tap: SceneTap, haptics: Haptics): void {
   else if (sceneId === 'island' && island) handleIslandTap(island, tap);
 }
 
-/** Returns true if the tap was on a nest or trail, and a flight down to its ants has started. */
+/** Returns true if the tap was on a border fight, a nest or a trail, and a flight down to its ants has started. */
 function flyToTappedAnts(island: Island, tap: SceneTap): boolean {
   const { x, y, radius } = getWorldTap(tap);
   const nest = findTappedNest(island, tap);
-  const trailPoint = nest ? null : findNearestTrailPoint(tap.runner.colony, x, y, radius, tap.runner.getTime());
-  const target = nest ?? trailPoint;
+  const reach = nest ? Math.min(radius, getDistance(nest.x, nest.y, x, y)) : radius;
+  const fight = island.fights.find((candidate) => getDistance(candidate.x, candidate.y, x, y) < reach);
+  const trailPoint =
+    nest || fight ? null : findNearestTrailPoint(tap.runner.colony, x, y, radius, tap.runner.getTime());
+  const target = fight ?? nest ?? trailPoint;
   if (target)
     flyTo({ scene: 'island', x: target.x, y: target.y }, { viewWidth: GROUND_VIEW_WIDTH_M, antId: trailPoint?.antId });
   return target !== null;

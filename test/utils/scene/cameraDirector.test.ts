@@ -5,12 +5,16 @@ import {
   followAnt,
   followFood,
   resetColonyView,
+  showScene,
 } from '../../../src/utils/runner/colonyViewStore';
 import { startCinematic } from '../../../src/utils/scene/cinematic';
 import { createSceneArea } from '../../../src/utils/scene/sceneLimits';
 import { locateAnt } from '../../../src/utils/simulation/colony/antQueries';
+import { findFoodItem } from '../../../src/utils/simulation/farm/foodItems';
+import { addEmergingAnt, killAnt, retireAnt } from '../../../src/utils/simulation/island/ants';
 import { createTestDirector, PHONE_AREA } from '../../fakes/camera';
 import { startTestRunner } from '../../fakes/runner';
+import { createEmptyIsland, findBiomeSite, placeNest } from '../../fixtures/islandColony';
 
 const ROOM_LOCATION = { scene: 'farm', x: 150, y: 200 };
 
@@ -51,6 +55,38 @@ it('follows the ant that picks up the followed food', () => {
   followFood(runner.dispatch({ type: 'addFood', foodType: 'cricket' }).foodItemId);
   while (colonyViewStore.getState().followedFoodItemId !== null) runFrame();
   expect(colonyViewStore.getState().followedAntId).toBe(colony.farm.queen.id);
+});
+
+it('shows the followed food until an ant picks it up', () => {
+  const { runner, colony, runFrame } = startScene();
+  const { foodItemId } = runner.dispatch({ type: 'addFood', foodType: 'cricket' });
+  followFood(foodItemId);
+  expect(runFrame().centerX).toBeCloseTo(findFoodItem(colony.farm, foodItemId).x);
+});
+
+it.each([
+  ['enters a nest', (island, ant, nest) => retireAnt(island, ant, nest), 'into the nest'],
+  ['dies', (island, ant) => killAnt(island, ant, 'deathsPredator'), 'Her life'],
+])('says what happened when the followed ant %s outdoors', (_, removeAnt, expectedText) => {
+  const colony = createEmptyIsland();
+  const nest = placeNest(colony, findBiomeSite('meadow'), 300);
+  const ant = addEmergingAnt(colony, colony.island, nest, colony.tick);
+  const { director } = createTestDirector(startTestRunner(colony).runner);
+  followAnt(ant.id);
+  director.updateShot(PHONE_AREA, 0);
+
+  removeAnt(colony.island, ant, nest);
+  director.updateShot(PHONE_AREA, 0);
+
+  expect(colonyViewStore.getState().caption.text).toContain(expectedText);
+});
+
+it('says where the ants are when the map has no nest yet', () => {
+  const { director } = createTestDirector(startTestRunner(createEmptyIsland()).runner);
+  director.updateShot(PHONE_AREA, 0);
+  showScene('island');
+  director.updateShot(PHONE_AREA, 0);
+  expect(colonyViewStore.getState().caption.text).toContain('No nests yet');
 });
 
 it('says so when the followed ant no longer exists', () => {

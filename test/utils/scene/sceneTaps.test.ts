@@ -47,6 +47,20 @@ it('flies down to a double-tapped nest', () => {
   });
 });
 
+it('selects the ant that the map has drawn under a tap', () => {
+  const { tap, haptics } = createTapOnNest();
+  handleSceneTap({ ...tap, point: { x: 1, y: 1 }, findDrawnAnt: () => 42 }, haptics);
+  expect(colonyViewStore.getState().selectedAntId).toBe(42);
+});
+
+it('flies down to a double-tapped border fight', () => {
+  const { colony, nest, tap } = createTapOnNest();
+  const fightPoint = { x: nest.x + 3, y: nest.y };
+  colony.island.fights.push(fightPoint);
+  handleSceneDoubleTap({ ...tap, point: convertWorldToScreen(tap.camera, PHONE_AREA, fightPoint) });
+  expect(colonyViewStore.getState().cameraRequest.location).toMatchObject(fightPoint);
+});
+
 it('calls lightning at the tapped point while the Weather tool is open', () => {
   const { colony, nest, tap, haptics } = createTapOnNest();
   openPanel('weather');

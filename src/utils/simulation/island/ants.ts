@@ -68,6 +68,7 @@ export function addAnt(
     previousDirectionX: 0,
     previousDirectionY: 0,
     listIndex: island.ants.length,
+    isRetired: false,
   };
   island.ants.push(ant);
   if (nest) nest.individualCount++;
@@ -111,6 +112,7 @@ function removeAnt(island: Island, ant: IslandAnt): void {
 /** Turns an individual back into one of nest's counted workers. */
 export function retireAnt(island: Island, ant: IslandAnt, nest: OutdoorNest): void {
   nest.countedWorkers++;
+  ant.isRetired = true;
   removeAnt(island, ant);
 }
 

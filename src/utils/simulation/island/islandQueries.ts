@@ -5,7 +5,7 @@ import type { Island, IslandActivity, IslandAnt, IslandLoad, OutdoorNest, Trail 
 import type { SceneLocation } from '../../../types/scene';
 import type { IslandPoint } from '../../../types/terrain';
 import { getAntAgeFacts } from '../farm/adults';
-import { ACTIVITY_ROLES, listAntsNear } from './ants';
+import { ACTIVITY_ROLES } from './ants';
 import { findBest, getPointDistance, isNearBounds } from './geometry';
 import { computeIslandAntPose, createIslandAntPose } from './islandAntPose';
 import { toIslandLocation } from './islandNotes';
@@ -98,22 +98,16 @@ function findNearestVisibleAnt(ants: readonly IslandAnt[], point: IslandPoint, t
   );
 }
 
-/** Returns the nearest of the player's ants above ground. Rivals have no card. */
+/** Returns the nearest of the player's ants above ground among ants. Rivals have no card. */
 export function findNearestIslandAnt(
-  colony: Colony,
-  x: number,
-  y: number,
+  ants: readonly IslandAnt[],
+  point: IslandPoint,
   maxDistanceM: number,
   time: number,
 ): IslandAnt | null {
-  if (!colony.island) return null;
-  // The margin covers the sway between an ant's segment and her pose.
-  const candidates = listAntsNear(colony.island, { x, y }, maxDistanceM + 0.02, time);
-  return findNearestVisibleAnt(
-    candidates.filter((ant) => ant.factionId === PLAYER_FACTION_ID),
-    { x, y },
-    time,
-  );
+  const playerAnts = ants.filter((ant) => ant.factionId === PLAYER_FACTION_ID);
+  const ant = findNearestVisibleAnt(playerAnts, point, time);
+  return ant && getPointDistance(getPosePoint(ant, time), point) <= maxDistanceM ? ant : null;
 }
 
 export function findNestAt(island: Island, x: number, y: number, radiusM: number): OutdoorNest | null {

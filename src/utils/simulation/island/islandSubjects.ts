@@ -7,7 +7,7 @@ import { toIslandLocation } from './islandNotes';
 import { getTubeMouth, PLAYER_FACTION_ID } from './nests';
 import { getCellCenter } from './terrain/terrainGrid';
 
-const VIEW_WIDTHS_M = { ant: 0.22, fight: 0.3, entrance: 0.55, flight: 1.2, territory: 36, hazard: 45 };
+const VIEW_WIDTHS_M = { ant: 0.12, fight: 0.22, entrance: 0.35, flight: 1.2, territory: 36, hazard: 45 };
 /** An ant is worth following while her segment lasts at least this long. */
 const MIN_FOLLOW_TICKS = 100;
 const FOLLOWED_ACTIVITIES: readonly IslandActivity[] = [

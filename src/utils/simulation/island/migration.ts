@@ -12,6 +12,9 @@ import { isDormantSeason } from './weather';
 
 /** The workers that the tube and its mouth hold while no nest takes them in. */
 const PIONEER_COUNT = 40;
+/** Workers who reach the port together enter the tube this far apart, so that they walk in single file. */
+const DEPARTURE_INTERVAL_TICKS = 4;
+const MAX_DEPARTURE_DELAY_TICKS = PIONEER_COUNT * DEPARTURE_INTERVAL_TICKS;
 
 /** A young colony draws this many workers from the farm in one worker's lifespan, and an established one a few. */
 const YOUNG_EMIGRANTS_PER_LIFESPAN = 1500;
@@ -25,6 +28,14 @@ function listSuppliedNests(island: Island): OutdoorNest[] {
   return island.nests.filter((nest) => nest.isSupplied);
 }
 
+function getNextDepartureTick(island: Island, tick: number): number {
+  let departureTick = tick;
+  for (const { activity, startTick } of island.ants) {
+    if (activity === 'emigrating') departureTick = Math.max(departureTick, startTick + DEPARTURE_INTERVAL_TICKS);
+  }
+  return Math.min(departureTick, tick + MAX_DEPARTURE_DELAY_TICKS);
+}
+
 /** Puts a worker who has reached the port into the tube. Beyond MAX_INDIVIDUAL_COUNT she is counted in a nest. */
 export function admitWorker(colony: Colony, island: Island, identity: AntIdentity): void {
   const [nest] = island.ants.length >= MAX_INDIVIDUAL_COUNT ? listFactionNests(island, PLAYER_FACTION_ID) : [];
@@ -34,7 +45,8 @@ export function admitWorker(colony: Colony, island: Island, identity: AntIdentit
   }
   const tube = getTube(island);
   const ant = addAnt(island, identity, null, tube.path.points[0]);
-  walkTrailOut(ant, 'emigrating', tube, colony.tick);
+  ant.emergeTick = getNextDepartureTick(island, colony.tick);
+  walkTrailOut(ant, 'emigrating', tube, ant.emergeTick);
   scheduleAnt(island, ant, colony.tick);
 }
 

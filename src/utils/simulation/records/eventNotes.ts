@@ -49,7 +49,9 @@ function reportEgg(colony: Colony, queen: Ant): void {
     if (colony.phase !== 'founding') recordEverydayMoment(colony, 'laying', 'The queen is laying', queen);
     return;
   }
-  const moment = createAntMoment('firstEgg', 'The queen lays her first egg', queen);
+  // The queen leaves to dig at once, so the camera stays with the egg.
+  const location = locateRoom(getQueenRoom(colony.farm));
+  const moment = { kind: 'firstEgg', caption: 'The queen has laid her first egg', location, antId: null };
   reportFirst(colony, moment, 'population', `The queen laid her first egg ${describeConditions(colony)}.`);
 }
 

@@ -45,10 +45,12 @@ describe('computeIslandAntPose', () => {
 
 describe('island queries', () => {
   it('find the ant under a tap', () => {
-    const [ant] = listExposedAnts(colony).filter((candidate) => candidate.activity === 'tendingMound');
+    const [ant] = listExposedAnts(colony).filter(
+      ({ activity, nest }) => activity === 'tendingMound' && nest?.kind === 'outdoor',
+    );
     const pose = createIslandAntPose();
     computeIslandAntPose(ant, colony.tick, pose);
-    expect(findNearestIslandAnt(colony, pose.x, pose.y, 0.01, colony.tick)).toBe(ant);
+    expect(findNearestIslandAnt(colony.island.ants, pose, 0.01, colony.tick)).toBe(ant);
   });
 
   it('find a nest only within the radius', () => {
