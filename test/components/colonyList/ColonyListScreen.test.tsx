@@ -99,6 +99,18 @@ describe('ColonyListScreen', () => {
     expect(screen.getByText('Queenright needs updating')).toBeOnTheScreen();
   });
 
+  it('ignores a read that finishes after a later one', async () => {
+    const { saveStore } = await renderListWithColony();
+    let finishRead = (): void => {};
+    const slowRead = new Promise<[]>((resolve) => (finishRead = () => resolve([])));
+    jest.spyOn(saveStore, 'listColonies').mockReturnValueOnce(slowRead);
+    for (const name of ['Settings', 'Back', 'Settings', 'Back']) await pressControl(name);
+
+    await act(async () => finishRead());
+
+    expect(screen.getByRole('button', { name: 'Open Clover Hill' })).toBeOnTheScreen();
+  });
+
   it('retries a database that could not be opened', async () => {
     const services = await createServicesWithColonies();
     const listColonies = jest.spyOn(services.saveStore, 'listColonies');
