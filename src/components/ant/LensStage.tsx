@@ -10,6 +10,7 @@ import { useBrushAnimation } from '../../hooks/useBrushAnimation';
 import type { WindowRect } from '../../types/layout';
 import type { Rectangle } from '../../types/scene';
 import { DISH, LENS_GLASS_BOUNDS, LENS_PICTURE_BOUNDS, LENS_STAGE_SIZE } from '../../utils/rendering/ant/lensGeometry';
+import { COMPACT_MAX_FONT_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { GraphPaper } from './GraphPaper';
 
@@ -76,7 +77,13 @@ export function LensStage({ rect, pointsPerMm, isInDish, onLift, leader, childre
             pointerEvents="box-none"
             style={[getPositionStyle(BUTTON_BOUNDS), { alignItems: 'center', justifyContent: 'center' }]}
           >
-            <Button label="Lift into dish" icon="brush" isCompact onPress={onLift} />
+            <Button
+              label="Lift into dish"
+              icon="brush"
+              isCompact
+              maxFontScale={COMPACT_MAX_FONT_SCALE}
+              onPress={onLift}
+            />
           </View>
         </>
       )}

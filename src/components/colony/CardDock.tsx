@@ -8,7 +8,7 @@ import { DockedCard } from './DockedCard';
 
 const LANDSCAPE_STYLE = { alignSelf: 'flex-end', maxWidth: LANDSCAPE_DOCK_WIDTH, maxHeight: '100%' } as const;
 
-/** Holds the docked card, and scrolls it when it is taller than the available space. */
+/** Holds the docked card, and scrolls it when it would cover most of the scene. */
 export function CardDock({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
   const isLandscape = useLayout().kind === 'phoneLandscape';
   return (
@@ -23,5 +23,6 @@ const Scroller = styled.ScrollView`
   align-self: center;
   width: 100%;
   max-width: 440px;
+  max-height: 65%;
   border-radius: ${({ theme }) => theme.radii.panel}px;
 `;

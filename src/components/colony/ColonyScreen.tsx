@@ -37,7 +37,8 @@ export function ColonyScreen({ navigation, route }: ScreenProps<'Colony'>): Reac
   const isFollowingBesidePanel = useColonyView(
     (view) => view.followedAntId !== null && (view.selectedAntId ?? view.panelId) !== null,
   );
-  const isDockExcluded = useIsSheetOpen() || isFollowingBesidePanel;
+  const isInNest = useColonyView((view) => view.sceneId === 'nest');
+  const isDockExcluded = useIsSheetOpen() || isInNest || isFollowingBesidePanel;
   const sceneInsets = useMemo(() => getSceneInsets(layout, isDockExcluded), [layout, isDockExcluded]);
   const [isPortDecisionRequested, setIsPortDecisionRequested] = useState(false);
   const { hasSaveFailed, saveAndLeave, leaveWithoutSaving, cancelLeaving } = useLeaveColony(navigation.popToTop);

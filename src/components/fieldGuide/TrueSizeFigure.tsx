@@ -47,7 +47,7 @@ export function TrueSizeFigure({ speciesId }: { speciesId: SpeciesId }): ReactEl
 
   return (
     <Column gap="small" align="center" style={{ paddingBottom: 8 }}>
-      <Row justify="space-between" style={{ alignSelf: 'stretch' }}>
+      <Row gap="none" justify="space-between" wrap style={{ alignSelf: 'stretch' }}>
         <AppText role="heading" variant="overline" color="mutedText">
           {calibratedPointsPerMm === null ? 'True size, roughly' : 'True size'}
         </AppText>

@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import styled, { useTheme } from 'styled-components/native';
 
 import type { TextColor } from '../../types/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -21,6 +21,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   accessibilityLabel?: string;
+  /** Limits the label's growth where the button has a fixed area. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
@@ -58,7 +61,12 @@ export function Button({
       <Row gap="small" justify="center">
         {isBusy && <ActivityIndicator color={theme.colors[color]} />}
         {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 21} color={color} />}
-        <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={color} align="center">
+        <AppText
+          variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {label}
         </AppText>
       </Row>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { TextColor } from '../../types/theme';
 import { AppText } from './AppText';
@@ -17,6 +18,9 @@ interface NoticeProps {
   isFloating?: boolean;
 }
 
+/** The action wraps onto its own line when it would leave the icon and the message less than this. */
+const MESSAGE_MIN_WIDTH = 180;
+
 const TONE_STYLES: Record<NoticeTone, { icon: IconName; color: TextColor }> = {
   info: { icon: 'information-outline', color: 'mutedText' },
   success: { icon: 'check-circle-outline', color: 'success' },
@@ -25,17 +29,20 @@ const TONE_STYLES: Record<NoticeTone, { icon: IconName; color: TextColor }> = {
 };
 
 export function Notice({ message, tone = 'info', icon, action, isFloating = false }: NoticeProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const toneStyle = TONE_STYLES[tone];
   const isMuted = tone === 'info' && !isFloating;
   return (
     <Card variant={isFloating ? 'panel' : 'inset'} padding="medium" role={tone === 'danger' ? 'alert' : undefined}>
-      <Row>
-        <Icon name={icon ?? toneStyle.icon} size={20} color={toneStyle.color} />
-        <Column fill>
-          <AppText variant="caption" color={isMuted ? 'mutedText' : 'text'} aria-live="polite">
-            {message}
-          </AppText>
-        </Column>
+      <Row justify="flex-end" wrap>
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: MESSAGE_MIN_WIDTH * fontScale }}>
+          <Icon name={icon ?? toneStyle.icon} size={20} color={toneStyle.color} />
+          <Column fill>
+            <AppText variant="caption" color={isMuted ? 'mutedText' : 'text'} aria-live="polite">
+              {message}
+            </AppText>
+          </Column>
+        </Row>
         {action}
       </Row>
     </Card>

@@ -15,18 +15,21 @@ interface StateMessageProps {
   children?: ReactNode;
 }
 
+const MAX_TEXT_WIDTH = 284;
+const SHORT_MAX_TEXT_WIDTH = 420;
+
 /** The centered content of an empty or failed screen. */
 export function StateMessage({ title, message, icon, illustration, children }: StateMessageProps): ReactElement {
   const { isShort } = useLayout();
   return (
-    <Container align="center" justify="center" gap={isShort ? 'small' : 'extraLarge'}>
+    <Container align="center" justify="center" gap={isShort ? 'medium' : 'extraLarge'}>
       {illustration}
       {icon && (
         <IconDisc>
           <Icon name={icon} size={34} color="accent" />
         </IconDisc>
       )}
-      <TextColumn gap="small">
+      <Column gap="small" style={{ maxWidth: isShort ? SHORT_MAX_TEXT_WIDTH : MAX_TEXT_WIDTH }}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -35,7 +38,7 @@ export function StateMessage({ title, message, icon, illustration, children }: S
             {message}
           </AppText>
         )}
-      </TextColumn>
+      </Column>
       {children}
     </Container>
   );
@@ -44,10 +47,6 @@ export function StateMessage({ title, message, icon, illustration, children }: S
 const Container = styled(Column)`
   flex-grow: 1;
   padding: ${({ theme }) => theme.spacing.large}px;
-`;
-
-const TextColumn = styled(Column)`
-  max-width: 284px;
 `;
 
 const IconDisc = styled.View`

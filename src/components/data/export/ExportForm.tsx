@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { useExportRowCounts } from '../../../hooks/useExportRowCounts';
@@ -10,7 +10,7 @@ import type { RecordScope } from '../../../types/records';
 import { RANGE_PRESET_OPTIONS } from '../../../utils/charts/rangePresets';
 import { EXPORT_TABLE_IDS } from '../../../utils/export/exportTables';
 import { formatQuantity } from '../../../utils/format/formatCount';
-import { AppText } from '../../ui/AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../../ui/AppText';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
@@ -45,6 +45,7 @@ export function ExportForm({
   const { spacing } = useTheme();
   const { columnCount } = useLayout();
   const rowCounts = useExportRowCounts(scope, preset);
+  const isTextEnlarged = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
   const isTwoColumn = columnCount === 2;
 
   function toggleTable(toggledId: ExportTableId): void {
@@ -61,6 +62,7 @@ export function ExportForm({
             <ListCard>
               {EXPORT_TABLE_IDS.map((tableId) => {
                 const rowCount = rowCounts.value?.[tableId];
+                const rowCountText = rowCount === undefined ? '…' : formatQuantity(rowCount, 'row');
                 return (
                   <ListRow
                     key={tableId}
@@ -68,10 +70,13 @@ export function ExportForm({
                     title={TABLE_LABELS[tableId]}
                     isChecked={tableIds.includes(tableId)}
                     onPress={() => toggleTable(tableId)}
+                    subtitle={isTextEnlarged ? rowCountText : undefined}
                     trailing={
-                      <AppText variant="caption" color="mutedText" isTabular>
-                        {rowCount === undefined ? '…' : formatQuantity(rowCount, 'row')}
-                      </AppText>
+                      !isTextEnlarged && (
+                        <AppText variant="caption" color="mutedText" isTabular>
+                          {rowCountText}
+                        </AppText>
+                      )
                     }
                   />
                 );
