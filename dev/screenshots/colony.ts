@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 const BRUSH_ANIMATION_MS = 2000;
 
@@ -13,12 +13,12 @@ async function selectWorker(page: Page): Promise<void> {
 
 async function openLens(page: Page): Promise<void> {
   await selectWorker(page);
-  await tapButtons(page, 'Lens');
+  await pressButtons(page, 'Lens');
 }
 
 async function liftIntoDish(page: Page): Promise<void> {
   await openLens(page);
-  await tapButtons(page, 'Lift into dish', 'Next part');
+  await pressButtons(page, 'Lift into dish', 'Next part');
   await page.waitForTimeout(BRUSH_ANIMATION_MS);
 }
 
@@ -30,14 +30,14 @@ export const COLONY_SCREENSHOTS: ScreenshotDefinition[] = [
     variants: [
       { name: 'lodge' },
       { name: 'lodge-caption', show: (page) => page.getByRole('switch', { name: 'Loudspeaker' }).tap() },
-      { name: 'radio', show: (page) => tapButtons(page, 'Radio', 'Next track') },
-      { name: 'habitat', show: (page) => tapButtons(page, 'Habitat') },
-      { name: 'feed', show: (page) => tapButtons(page, 'Feed', 'Cricket') },
-      { name: 'speed', show: (page) => tapButtons(page, /^Speed,/) },
-      { name: 'cinematic-chooser', show: (page) => tapButtons(page, 'Cinematic') },
+      { name: 'radio', show: (page) => pressButtons(page, 'Radio', 'Next track') },
+      { name: 'habitat', show: (page) => pressButtons(page, 'Habitat') },
+      { name: 'feed', show: (page) => pressButtons(page, 'Feed', 'Cricket') },
+      { name: 'speed', show: (page) => pressButtons(page, /^Speed,/) },
+      { name: 'cinematic-chooser', show: (page) => pressButtons(page, 'Cinematic') },
     ],
   },
-  { name: 'habitat-color-picker', scenario: 'growing', prepare: (page) => tapButtons(page, 'Habitat', 'Any colour') },
+  { name: 'habitat-color-picker', scenario: 'growing', prepare: (page) => pressButtons(page, 'Habitat', 'Any colour') },
   {
     name: 'ant',
     scenario: 'growing',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 async function selectTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).tap();
@@ -10,7 +10,7 @@ export const DATA_SCREENSHOTS: ScreenshotDefinition[] = [
   {
     name: 'data',
     scenario: 'island',
-    prepare: (page) => tapButtons(page, 'Data'),
+    prepare: (page) => pressButtons(page, 'Data'),
     variants: [
       { name: 'data-notes', show: (page) => selectTab(page, 'Field notes') },
       { name: 'data-charts', show: (page) => selectTab(page, 'Charts') },
@@ -22,7 +22,7 @@ export const DATA_SCREENSHOTS: ScreenshotDefinition[] = [
     name: 'data-port-closed',
     scenario: 'founding',
     async prepare(page) {
-      await tapButtons(page, 'Data');
+      await pressButtons(page, 'Data');
       await selectTab(page, 'Charts');
       await page.getByRole('radio', { name: 'Outdoor' }).tap();
     },

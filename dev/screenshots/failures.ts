@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { SaveStoreErrorCode } from '../../src/types/saveStore';
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 async function failColonyList(page: Page, code: SaveStoreErrorCode): Promise<void> {
   await page.evaluate((errorCode) => window.devControls.injectSaveStoreFailure(errorCode), code);
   // The list reloads when it regains focus.
-  await tapButtons(page, 'Settings', 'Back');
+  await pressButtons(page, 'Settings', 'Back');
 }
 
 async function failSave(page: Page): Promise<void> {
@@ -38,7 +38,7 @@ export const FAILURE_SCREENSHOTS: ScreenshotDefinition[] = [
     scenario: 'growing',
     async prepare(page) {
       await failSave(page);
-      await tapButtons(page, 'Back');
+      await pressButtons(page, 'Back');
     },
   },
   { name: 'failure-recovery', scenario: 'growing', prepare: failSimulation },

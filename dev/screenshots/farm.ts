@@ -46,7 +46,10 @@ export const FARM_SCREENSHOTS: ScreenshotDefinition[] = [
       },
       {
         name: 'farm-scent',
-        show: (page) => page.evaluate(() => window.devControls.updateView({ isScentVisible: true })),
+        async show(page) {
+          await dispatchCommand(page, { type: 'setLight', mode: 'bright', color: '#FFFFFF', brightness: 1 });
+          await page.evaluate(() => window.devControls.updateView({ isScentVisible: true }));
+        },
       },
     ],
   },

@@ -1,9 +1,9 @@
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 export const FIELD_GUIDE_SCREENSHOTS: ScreenshotDefinition[] = [
-  { name: 'guide-contents', prepare: (page) => tapButtons(page, 'Field guide') },
-  { name: 'guide-species', prepare: (page) => tapButtons(page, 'Field guide', 'Wood ant') },
-  { name: 'guide-calibration', prepare: (page) => tapButtons(page, 'Field guide', 'Wood ant', 'Calibrate') },
-  { name: 'guide-chapter', prepare: (page) => tapButtons(page, 'Field guide', 'From egg to worker') },
-  { name: 'guide-anatomy', prepare: (page) => tapButtons(page, 'Field guide', 'The parts of an ant', 'Next part') },
+  { name: 'guide-contents', prepare: (page) => pressButtons(page, 'Field guide') },
+  { name: 'guide-species', prepare: (page) => pressButtons(page, 'Field guide', 'Wood ant') },
+  { name: 'guide-calibration', prepare: (page) => pressButtons(page, 'Field guide', 'Wood ant', 'Calibrate') },
+  { name: 'guide-chapter', prepare: (page) => pressButtons(page, 'Field guide', 'From egg to worker') },
+  { name: 'guide-anatomy', prepare: (page) => pressButtons(page, 'Field guide', 'The parts of an ant', 'Next part') },
 ];

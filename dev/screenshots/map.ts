@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 /** The time in which the tiles of a close view are built under software rendering. */
 const TILE_BUILD_MS = 4000;
 
 async function openMap(page: Page): Promise<void> {
-  await tapButtons(page, 'Map');
+  await pressButtons(page, 'Map');
   await page.getByLabel(/^Map scale/).waitFor();
   await page.locator('[data-testid=scene][aria-busy=false]').waitFor();
 }
@@ -34,7 +34,7 @@ export const MAP_SCREENSHOTS: ScreenshotDefinition[] = [
     prepare: openMap,
     variants: [
       { name: 'map' },
-      { name: 'map-weather', show: (page) => tapButtons(page, 'Weather') },
+      { name: 'map-weather', show: (page) => pressButtons(page, 'Weather') },
       { name: 'map-scent', show: (page) => page.getByRole('switch', { name: /Scent/ }).tap() },
     ],
   },

@@ -21,7 +21,7 @@ export interface ScreenshotDefinition {
   variants?: ScreenshotVariant[];
 }
 
-/** Taps the first button with each accessible name, in order. */
-export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).first().tap();
+/** Presses the first button with each name, in order. tap() would scroll the window towards a sheet that is still opening. */
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).first().dispatchEvent('click');
 }

@@ -1,4 +1,4 @@
-import { type ScreenshotDefinition, tapButtons } from './screenshotDefinition';
+import { type ScreenshotDefinition, pressButtons } from './screenshotDefinition';
 
 const listedScenarios = ['corrupt-save', 'island', 'growing'];
 
@@ -10,13 +10,13 @@ export const START_SCREENSHOTS: ScreenshotDefinition[] = [
     // The second thumbnail is the last to be drawn.
     prepare: (page) => page.locator('img[src^="data:image/jpeg"]').nth(1).waitFor({ state: 'attached' }),
   },
-  { name: 'colony-menu', listedScenarios, prepare: (page) => tapButtons(page, /^Options for/) },
-  { name: 'colony-rename', listedScenarios, prepare: (page) => tapButtons(page, /^Options for/, /^Rename/) },
-  { name: 'colony-delete', listedScenarios, prepare: (page) => tapButtons(page, /^Delete /) },
+  { name: 'colony-menu', listedScenarios, prepare: (page) => pressButtons(page, /^Options for/) },
+  { name: 'colony-rename', listedScenarios, prepare: (page) => pressButtons(page, /^Options for/, /^Rename/) },
+  { name: 'colony-delete', listedScenarios, prepare: (page) => pressButtons(page, /^Delete /) },
   {
     name: 'new-colony',
     async prepare(page) {
-      await tapButtons(page, 'New colony');
+      await pressButtons(page, 'New colony');
       await page.getByRole('textbox', { name: 'Name' }).fill('Clover Hill');
       await page.getByRole('radio', { name: 'Wood ant' }).tap();
     },
@@ -24,11 +24,11 @@ export const START_SCREENSHOTS: ScreenshotDefinition[] = [
   {
     name: 'new-colony-errors',
     async prepare(page) {
-      await tapButtons(page, 'New colony');
+      await pressButtons(page, 'New colony');
       await page.getByRole('textbox', { name: 'Island seed' }).fill('4.2');
-      await tapButtons(page, 'Release the queen');
+      await pressButtons(page, 'Release the queen');
     },
   },
-  { name: 'settings', prepare: (page) => tapButtons(page, 'Settings') },
-  { name: 'about', prepare: (page) => tapButtons(page, 'Settings', /^About Queenright/) },
+  { name: 'settings', prepare: (page) => pressButtons(page, 'Settings') },
+  { name: 'about', prepare: (page) => pressButtons(page, 'Settings', /^About Queenright/) },
 ];

@@ -9,6 +9,8 @@ import { createWindowSetter, DEVICE_WINDOWS } from './windows';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const TRANSITION_MS = 500;
+/** A Skia canvas draws a few frames after React has committed. */
+const CANVAS_LATENCY_FRAME_COUNT = 5;
 const DEFINITION_TIMEOUT_MS = 900_000;
 const CLOSED_VIEW: Partial<ColonyViewState> = {
   panelId: null,
@@ -31,6 +33,9 @@ const looks = (['glass', 'classic'] as const).filter((look) => isSelected('LOOKS
 async function waitForTransitions(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_MS);
   await page.locator('[aria-busy=true]:visible').first().waitFor({ state: 'detached' });
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  }, CANVAS_LATENCY_FRAME_COUNT);
 }
 
 async function captureLooks(page: Page, windowName: string, fileName: string): Promise<void> {
