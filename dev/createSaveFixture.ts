@@ -23,14 +23,13 @@ function createFarmColony(): Colony {
   return colony;
 }
 
-/** The port is opened long before the farm is full, which keeps the file small. */
+/** Fire ants fill the farm first, which keeps the history short. By day 450 they have outdoor nests and trails. */
 function createIslandColony(): Colony {
   const identity = { id: 'island', name: '蚁群 🐜', createdAt: CREATED_AT };
   const colony = createColony({ ...identity, speciesId: 'fire', soilId: 'loam', seed: '-7' });
-  advanceColony(colony, 70 * TICKS_PER_DAY);
-  colony.phase = 'full';
+  advanceColony(colony, 380 * TICKS_PER_DAY);
   applyCommand(colony, { type: 'setPortState', portState: 'open' });
-  advanceColony(colony, 20 * TICKS_PER_DAY);
+  advanceColony(colony, 70 * TICKS_PER_DAY);
   applyCommand(colony, { type: 'triggerDownpour', x: 20, y: 20 });
   advanceColony(colony, PARTIAL_DAY_TICKS);
   return colony;
