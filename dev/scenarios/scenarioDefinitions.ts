@@ -2,8 +2,9 @@ import type { Colony, SoilId } from '../../src/types/colony';
 import type { SpeciesId } from '../../src/types/species';
 import { advanceColony } from '../../src/utils/simulation/colony/advanceColony';
 import { applyCommand } from '../../src/utils/simulation/colony/applyCommand';
-import { getPopulation, isPortDecisionDue } from '../../src/utils/simulation/colony/colonyStatus';
+import { getPopulation } from '../../src/utils/simulation/colony/colonyStatus';
 import { createColony } from '../../src/utils/simulation/colony/createColony';
+import { FULL_POPULATION } from '../../src/utils/simulation/farm/population';
 import { getIslandWeather } from '../../src/utils/simulation/island/weather';
 import { SPECIES_IDS } from '../../src/utils/simulation/species/speciesCatalog';
 import { DAYS_PER_YEAR, getDay, getSeason, TICKS_PER_DAY } from '../../src/utils/simulation/time/calendar';
@@ -61,7 +62,10 @@ function settleIsland(colony: Colony): Colony {
 
 const SPECIES_SCENARIOS = SPECIES_IDS.flatMap((speciesId): [string, ScenarioBuilder][] => [
   [`growing-${speciesId}`, () => advanceUntil(releaseQueen(speciesId), (colony) => getPopulation(colony) >= 1250)],
-  [`full-${speciesId}`, (load) => advanceUntil(load(`growing-${speciesId}`), isPortDecisionDue)],
+  [
+    `full-${speciesId}`,
+    (load) => advanceUntil(load(`growing-${speciesId}`), (colony) => getPopulation(colony) >= FULL_POPULATION),
+  ],
 ]);
 
 export const SCENARIO_BUILDERS: Record<string, ScenarioBuilder> = {

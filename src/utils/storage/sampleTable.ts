@@ -19,7 +19,8 @@ function isIntactSample(sample: StatSample): boolean {
 }
 
 export function createSampleBatch(samples: StatSample[]): RowBatch {
-  const rows = samples.map((sample) => [sample.scope, sample.day, ...SAMPLE_FIELDS.map((field) => sample[field])]);
+  const fields = ['scope', 'day', ...SAMPLE_FIELDS] as const;
+  const rows = samples.map((sample) => fields.map((field) => sample[field]));
   return {
     tableName: 'stat_sample',
     columnNames: ['scope', 'day', ...Object.values(SAMPLE_COLUMN_NAMES)],

@@ -11,7 +11,7 @@ import { computeRelief, resampleToLayer } from './relief';
 import { BIOMES, COAST_RANGE_M, encodeDistance, FRESH_WATER_RANGE_M } from './terrainGrid';
 
 const GRID_SIZE = 256;
-const PREVIEW_GRID_SIZE = 80;
+const PREVIEW_GRID_SIZE = 72;
 /** The usual number of slices at GRID_SIZE. It varies by about 1% with the seed. */
 const EXPECTED_SLICE_COUNT = 6620;
 const MAX_UNFINISHED_PROGRESS = 0.99;
