@@ -1,6 +1,6 @@
 import type { SkCanvas, SkRect, SkRSXform } from '@shopify/react-native-skia';
 
-import type { AntSprite, AntSprites, ItemKind, SpriteBatch, SpriteLevels } from '../../../types/antSprite';
+import type { AntSprite, AntSprites, FormSprites, ItemKind, SpriteBatch, SpriteLevels } from '../../../types/antSprite';
 import type { Graphics } from '../../../types/graphics';
 import { IDLE_CYCLE_SECONDS } from './animation';
 import { DEFAULT_LOAD_GRIPS, LOAD_GRIPS } from './loadGrips';
@@ -61,33 +61,37 @@ export function createSpriteBatch({ Skia }: Graphics, sprites: AntSprites): Spri
     );
   }
 
-  function addLoadAtHeading(ant: AntSprite, load: ItemKind, cos: number, sin: number): void {
-    const form = forms[ant.form];
+  function addLoadAtHeading(ant: AntSprite, form: FormSprites, load: ItemKind, cos: number, sin: number): void {
+    const { length } = ant;
     const isSideView = ant.view === 'side';
     const anchor = isSideView ? form.sideLoadAnchor : form.topLoadAnchor;
-    const grip = (LOAD_GRIPS[load] ?? DEFAULT_LOAD_GRIPS)[ant.view];
+    const grips = LOAD_GRIPS[load] ?? DEFAULT_LOAD_GRIPS;
+    const grip = isSideView ? grips.side : grips.top;
     const mirror = isSideView && cos < 0 ? -1 : 1;
-    const forward = (anchor.x + grip.x) * ant.length;
-    const downward = (anchor.y + grip.y) * ant.length * mirror;
+    const forward = (anchor.x + grip.x) * length;
+    const downward = (anchor.y + grip.y) * length * mirror;
+    const gripCos = grip.cos;
     const gripSin = grip.sin * mirror;
     addSprite(
       items[load][0],
       ant.x + cos * forward - sin * downward,
       ant.y + sin * forward + cos * downward,
-      cos * grip.cos - sin * gripSin,
-      sin * grip.cos + cos * gripSin,
-      grip.length * ant.length,
+      cos * gripCos - sin * gripSin,
+      sin * gripCos + cos * gripSin,
+      grip.length * length,
     );
   }
 
   function addAnt(ant: AntSprite): void {
-    const cos = getCos(ant.heading);
-    const sin = getSin(ant.heading);
-    const form = forms[ant.form];
+    const { heading, load } = ant;
+    const cos = getCos(heading);
+    const sin = getSin(heading);
+    // On Hermes, a computed key costs as much as seven fixed ones, and most ants are minors.
+    const form = ant.form === 'minor' ? forms.minor : forms[ant.form];
     const frameIndex = ant.isWalking
       ? ((ant.gaitDistance * form.cyclesPerLength * WALK_FRAME_COUNT) >>> 0) % WALK_FRAME_COUNT
       : WALK_FRAME_COUNT + (((ant.idleSeconds * IDLE_FRAMES_PER_SECOND) >>> 0) % IDLE_FRAME_COUNT);
-    if (ant.load !== null) addLoadAtHeading(ant, ant.load, cos, sin);
+    if (load !== null) addLoadAtHeading(ant, form, load, cos, sin);
     if (ant.view === 'top') addSprite(form.top[frameIndex], ant.x, ant.y, cos, sin, ant.length);
     else if (cos >= 0) addSprite(form.sideRight[frameIndex], ant.x, ant.y, cos, sin, ant.length);
     else addSprite(form.sideLeft[frameIndex], ant.x, ant.y, -cos, -sin, ant.length);
@@ -106,7 +110,7 @@ export function createSpriteBatch({ Skia }: Graphics, sprites: AntSprites): Spri
     },
     addAnt,
     addLoad(ant) {
-      if (ant.load !== null) addLoadAtHeading(ant, ant.load, getCos(ant.heading), getSin(ant.heading));
+      if (ant.load !== null) addLoadAtHeading(ant, forms[ant.form], ant.load, getCos(ant.heading), getSin(ant.heading));
     },
     addItem(kind, variant, x, y, angle, length) {
       const variants = items[kind];

@@ -19,10 +19,11 @@ const RING_STROKES = [
 /** Sets the phases of sprite's legs and antennae. walkedDistance is in the unit of sprite.length. */
 export function setAntAnimation(sprite: AntSprite, antId: number, walkedDistance: number, frame: SceneFrame): void {
   const phaseOffset = (antId % 97) * 0.37;
-  sprite.idleSeconds = frame.animationTimeS + phaseOffset;
+  const idleSeconds = frame.animationTimeS + phaseOffset;
+  sprite.idleSeconds = idleSeconds;
   sprite.gaitDistance =
     frame.speed > MAX_TRUE_GAIT_SPEED
-      ? sprite.idleSeconds * FAST_GAIT_LENGTHS_PER_SECOND
+      ? idleSeconds * FAST_GAIT_LENGTHS_PER_SECOND
       : walkedDistance / sprite.length + phaseOffset;
 }
 

@@ -1,24 +1,26 @@
-import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Ant } from '../../../types/ant';
-import type { AntSprites } from '../../../types/antSprite';
+import type { AntForm, AntSprite, AntSprites } from '../../../types/antSprite';
 import type { Farm } from '../../../types/farm';
 import type { FarmView } from '../../../types/farmRendering';
 import type { DrawnAntFinder } from '../../../types/scene';
 import type { SpeciesId } from '../../../types/species';
 import { smoothstep } from '../../math';
 import { hasWings, isCallow } from '../../simulation/farm/adults';
-import { computeAntPose, createAntPose } from '../../simulation/farm/antPose';
+import { computeAntPose } from '../../simulation/farm/antPose';
 import { getSpecies } from '../../simulation/species/speciesCatalog';
 import { getMajorMinLengthMm } from '../ant/antForm';
 import { createLiveAntRenderer, LIVE_ANT_MIN_LENGTH_PX } from '../ant/liveAnt';
-import { createAntSprite, createSpriteBatch } from '../ant/spriteBatch';
+import { createSpriteBatch } from '../ant/spriteBatch';
 import { createSelectionRingPainter, FAST_GAIT_LENGTHS_PER_SECOND, setAntAnimation } from '../common/antMarks';
 import type { DrawingScope } from '../common/drawingScope';
 import { getDrawnLengthMm } from './antSize';
-import { createCrowd, type CrowdMember, updateCrowd } from './crowd';
+import { createCrowd, updateCrowd } from './crowd';
 import { createCrowdFilters } from './crowdContrast';
 import { isNearRectangle } from './farmView';
+import { createPosedSprite } from './posedSprite';
+import { createStreakBatch } from './streakBatch';
 
 export interface AntLayer {
   /** Poses the workers other than the featured ants. Returns true if the next frame would differ even when paused. */
@@ -33,8 +35,8 @@ export interface AntLayer {
 
 /** The opacity of each batch of fading ants. A batch shares one opacity, because that keeps it one draw call. */
 const FADE_OPACITIES = [0.15, 0.4, 0.62, 0.85];
-/** One worker in this many walks in front of the piles. */
-const FRONT_ANT_INTERVAL = 4;
+/** A worker whose id has none of these bits, one in four, walks in front of the piles. */
+const FRONT_ANT_ID_MASK = 0b11;
 const CULLING_MARGIN_MM = 12;
 /** The followed ant's lengths on screen between which her selection ring fades out. */
 const RING_FADE_LENGTHS_PT = { start: 50, end: 100 };
@@ -42,9 +44,12 @@ const CLOSE_UP_MAGNIFICATION = 0.9;
 const CLOSE_UP_REACH_MM = 20;
 /** From this speed on, a faint streak joins each ant to her previous position. */
 const MIN_STREAK_SPEED = 10;
-const MAX_STREAK_LENGTH_MM = 13;
 /** How far the middle of a side-view ant is above the ground, in body lengths. */
 const BODY_HEIGHT_RATIO = 0.2;
+
+function getCenterY({ y, view, length }: AntSprite): number {
+  return view === 'side' ? y - length * BODY_HEIGHT_RATIO : y;
+}
 
 export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprites: AntSprites): AntLayer {
   const { graphics } = scope;
@@ -53,33 +58,15 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   const liveAnts = scope.track(createLiveAntRenderer(graphics, speciesId, sprites));
   const drawSelectionRing = createSelectionRingPainter(scope);
   const getCrowdFilter = createCrowdFilters(scope, speciesId);
-  const streakPaint = scope.createPaint('#24120638', { strokeWidth: 1.3 });
+  const crowdBatches = [rearBatch, frontBatch, ...fadeBatches];
+  const streaks = createStreakBatch(scope);
   const majorMinLengthMm = getMajorMinLengthMm(speciesId);
   const crowd = createCrowd(getSpecies(speciesId));
-  const pose = createAntPose();
-  const sprite = createAntSprite();
-  let streakPoints: SkPoint[] = [];
   let closeUpAntId: number | null = null;
   let featuredPositions: { id: number; x: number; y: number }[] = [];
 
-  function poseSprite(farm: Farm, ant: Ant, lengthMm: number, { frame }: FarmView): void {
-    computeAntPose(farm.nest, ant, frame.time, pose);
-    sprite.x = pose.x;
-    sprite.y = pose.y;
-    sprite.heading = pose.heading;
-    sprite.view = pose.view;
-    sprite.length = lengthMm;
-    sprite.load = ant.load;
-    sprite.isWalking = pose.isWalking;
-    setAntAnimation(sprite, ant.id, pose.walkedMm, frame);
-    sprite.form = isCallow(ant, farm.tick) ? 'callow' : ant.sizeMm >= majorMinLengthMm ? 'major' : 'minor';
-  }
-
-  function addStreak(member: CrowdMember): void {
-    const distanceMm = Math.abs(sprite.x - member.x) + Math.abs(sprite.y - member.y);
-    if (sprite.view === 'top' && distanceMm < MAX_STREAK_LENGTH_MM) {
-      streakPoints.push({ x: member.x, y: member.y }, { x: sprite.x, y: sprite.y });
-    }
+  function getWorkerForm(ant: Ant, tick: number): AntForm {
+    return isCallow(ant, tick) ? 'callow' : ant.sizeMm >= majorMinLengthMm ? 'major' : 'minor';
   }
 
   /** Once sprites would blur, the ant nearest the center is drawn in full detail, unless the player has chosen one. */
@@ -88,50 +75,68 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
     return findDrawnAnt(camera.centerX, camera.centerY, CLOSE_UP_REACH_MM);
   }
 
+  /** The hottest loop of a frame. A standing ant keeps her pose until her next movement starts. */
+  function addCrowdSprites({ nest, tick }: Farm, { frame, visibleRect }: FarmView): void {
+    const { selectedAntId, followedAntId, time } = frame;
+    const { members } = crowd;
+    const left = visibleRect.x - CULLING_MARGIN_MM;
+    const top = visibleRect.y - CULLING_MARGIN_MM;
+    const right = visibleRect.x + visibleRect.width + CULLING_MARGIN_MM;
+    const bottom = visibleRect.y + visibleRect.height + CULLING_MARGIN_MM;
+    const hasStreaks = frame.speed >= MIN_STREAK_SPEED && !frame.isReducedMotion;
+    const hasFeaturedWorker = (selectedAntId ?? followedAntId ?? closeUpAntId) !== null;
+
+    for (let index = 0, memberCount = members.length; index < memberCount; index++) {
+      const member = members[index];
+      const { ant, sprite, opacity } = member;
+      const { id } = ant;
+      if (
+        opacity === 0 ||
+        (hasFeaturedWorker && (id === selectedAntId || id === followedAntId || id === closeUpAntId))
+      ) {
+        member.isPosed = false;
+        continue;
+      }
+      const { x: previousX, y: previousY } = sprite;
+      let x = previousX;
+      let y = previousY;
+      let hasStreak = false;
+      if (member.finalPoseTick !== ant.startTick) {
+        computeAntPose(nest, ant, time, sprite);
+        x = sprite.x;
+        y = sprite.y;
+        if (sprite.isWalking) hasStreak = hasStreaks && member.isPosed && sprite.view === 'top';
+        // A pose on the surface is never final, because the mound can grow under her.
+        else if (ant.toFooting !== 'surface') member.finalPoseTick = ant.startTick;
+      }
+      member.isPosed = true;
+      if (x <= left || x >= right || y <= top || y >= bottom) continue;
+
+      if (hasStreak) streaks.add(previousX, previousY, x, y);
+      sprite.load = ant.load;
+      if (sprite.form === 'callow') sprite.form = getWorkerForm(ant, tick);
+      setAntAnimation(sprite, id, sprite.walkedMm, frame);
+      if (opacity < 1) fadeBatches[(opacity * fadeBatches.length) | 0].addAnt(sprite);
+      else if ((id & FRONT_ANT_ID_MASK) === 0) frontBatch.addAnt(sprite);
+      else rearBatch.addAnt(sprite);
+    }
+  }
+
   function poseCrowd(farm: Farm, view: FarmView): boolean {
     closeUpAntId = findCloseUpAnt(view);
     const isFading = updateCrowd(crowd, farm, view.frame, view.elapsedS);
-    const { camera, selectedAntId, followedAntId, time, speed, isReducedMotion } = view.frame;
-    const { visibleRect } = view;
-    const [left, top] = [visibleRect.x - CULLING_MARGIN_MM, visibleRect.y - CULLING_MARGIN_MM];
-    const [right, bottom] = [
-      left + visibleRect.width + 2 * CULLING_MARGIN_MM,
-      top + visibleRect.height + 2 * CULLING_MARGIN_MM,
-    ];
-    const hasStreaks = speed >= MIN_STREAK_SPEED && !isReducedMotion;
-    streakPoints = [];
-    const colorFilter = getCrowdFilter(camera.scale);
-    for (const batch of [rearBatch, frontBatch, ...fadeBatches]) {
+    const colorFilter = getCrowdFilter(view.frame.camera.scale);
+    for (const batch of crowdBatches) {
       batch.begin(view.pixelsPerMm);
       batch.setColorFilter(colorFilter);
     }
-
-    for (let index = 0; index < crowd.members.length; index++) {
-      const member = crowd.members[index];
-      const { ant, opacity } = member;
-      const isStandingOutOfView =
-        time >= ant.arriveTick && (ant.toX < left || ant.toX > right || ant.toY < top || ant.toY > bottom);
-      const isFeatured = ant.id === selectedAntId || ant.id === followedAntId || ant.id === closeUpAntId;
-      if (opacity === 0 || isStandingOutOfView || isFeatured) {
-        member.x = NaN;
-        continue;
-      }
-      poseSprite(farm, ant, member.lengthMm, view);
-      const { x, y } = sprite;
-      if (x > left && x < right && y > top && y < bottom) {
-        if (hasStreaks && sprite.isWalking) addStreak(member);
-        if (opacity < 1) fadeBatches[(opacity * fadeBatches.length) | 0].addAnt(sprite);
-        else if (ant.id % FRONT_ANT_INTERVAL === 0) frontBatch.addAnt(sprite);
-        else rearBatch.addAnt(sprite);
-      }
-      member.x = x;
-      member.y = sprite.view === 'side' ? y - sprite.length * BODY_HEIGHT_RATIO : y;
-    }
+    streaks.begin();
+    addCrowdSprites(farm, view);
     return isFading || findCloseUpAnt(view) !== closeUpAntId;
   }
 
   function drawRearCrowd(canvas: SkCanvas): void {
-    if (streakPoints.length > 0) canvas.drawPoints(graphics.PointMode.Lines, streakPoints, streakPaint);
+    streaks.draw(canvas);
     fadeBatches.forEach((batch, index) => batch.draw(canvas, FADE_OPACITIES[index]));
     rearBatch.draw(canvas);
   }
@@ -139,10 +144,14 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   function drawFeaturedAnt(canvas: SkCanvas, farm: Farm, ant: Ant, view: FarmView): void {
     const { frame, pixelsPerMm, visibleRect } = view;
     const isQueen = ant.caste === 'queen';
-    poseSprite(farm, ant, getDrawnLengthMm(ant.sizeMm, isQueen), view);
+    const sprite = createPosedSprite(getDrawnLengthMm(ant.sizeMm, isQueen));
+    computeAntPose(farm.nest, ant, frame.time, sprite);
+    sprite.load = ant.load;
+    setAntAnimation(sprite, ant.id, sprite.walkedMm, frame);
     if (isQueen) sprite.form = ant.task === 'land' ? 'flier' : hasWings(ant) ? 'wingedQueen' : 'queen';
+    else sprite.form = getWorkerForm(ant, farm.tick);
     if (sprite.form === 'flier') sprite.gaitDistance = frame.animationTimeS * FAST_GAIT_LENGTHS_PER_SECOND * 2;
-    const centerY = sprite.view === 'side' ? sprite.y - sprite.length * BODY_HEIGHT_RATIO : sprite.y;
+    const centerY = getCenterY(sprite);
     featuredPositions.push({ id: ant.id, x: sprite.x, y: centerY });
     if (!isNearRectangle(visibleRect, sprite.x, centerY, sprite.length)) return;
 
@@ -174,10 +183,10 @@ export function createAntLayer(scope: DrawingScope, speciesId: SpeciesId, sprite
   function findDrawnAnt(xMm: number, yMm: number, maxDistanceMm: number): number | null {
     let nearestId: number | null = null;
     let nearestDistanceMm = maxDistanceMm;
-    for (const { id, x, y } of [
-      ...featuredPositions,
-      ...crowd.members.map(({ ant, x, y }) => ({ id: ant.id, x, y })),
-    ]) {
+    const nearbyPositions = crowd.members
+      .filter(({ isPosed, sprite }) => isPosed && Math.abs(sprite.x - xMm) < maxDistanceMm)
+      .map(({ ant, sprite }) => ({ id: ant.id, x: sprite.x, y: getCenterY(sprite) }));
+    for (const { id, x, y } of [...featuredPositions, ...nearbyPositions]) {
       const distanceMm = Math.hypot(x - xMm, y - yMm);
       if (distanceMm < nearestDistanceMm) [nearestId, nearestDistanceMm] = [id, distanceMm];
     }

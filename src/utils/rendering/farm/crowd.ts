@@ -4,12 +4,13 @@ import type { SceneFrame } from '../../../types/scene';
 import type { Species } from '../../../types/species';
 import { clamp } from '../../math';
 import { getDrawnLengthMm } from './antSize';
+import { createPosedSprite, type PosedSprite } from './posedSprite';
 import { claimCell, createStandingGrid, NO_CELL, releaseCell, type StandingGrid } from './standingGrid';
 
 /** A worker that is being drawn. */
 export interface CrowdMember {
   ant: Ant;
-  lengthMm: number;
+  sprite: PosedSprite;
   /** From 0 to 1. */
   opacity: number;
   isLeaving: boolean;
@@ -17,9 +18,10 @@ export interface CrowdMember {
   cellIndex: number;
   /** The startTick of the movement for which cellIndex was claimed. */
   claimTick: number;
-  /** Where the latest frame drew her, or NaN. */
-  x: number;
-  y: number;
+  /** Whether the latest frame posed sprite. */
+  isPosed: boolean;
+  /** The startTick of the movement whose final pose sprite holds, or NaN. */
+  finalPoseTick: number;
 }
 
 /** The subset of the workers that is drawn. It does not depend on the camera, so panning and zooming change nobody. */
@@ -80,16 +82,15 @@ function admitWorkers(crowd: Crowd, farm: Farm, limit: number, candidateCount: n
     if (!isRequired && isInTunnel && ant.id % TRAVELER_INTERVAL !== 0) continue;
     const cellIndex = claimCell(crowd.grid, ant.toX, ant.toY);
     if (!isRequired && !isInTunnel && cellIndex === NO_CELL) continue;
-    const lengthMm = getDrawnLengthMm(ant.sizeMm, false);
     crowd.members.push({
       ant,
-      lengthMm,
+      sprite: createPosedSprite(getDrawnLengthMm(ant.sizeMm, false)),
       opacity: 0,
       isLeaving: false,
       cellIndex,
       claimTick: ant.startTick,
-      x: NaN,
-      y: NaN,
+      isPosed: false,
+      finalPoseTick: NaN,
     });
     crowd.memberIds.add(ant.id);
   }
@@ -129,25 +130,33 @@ export function updateCrowd(
   const fadeStep = (elapsedS / FADE_DURATION_S) * Math.sqrt(Math.max(1, speed));
   let isFading = false;
   let keptCount = 0;
-  for (let index = 0; index < members.length; index++) {
+  for (let index = 0, memberCount = members.length; index < memberCount; index++) {
     const member = members[index];
-    const { ant } = member;
+    const { ant, isLeaving } = member;
     if (member.claimTick !== ant.startTick) {
       releaseCell(grid, member.cellIndex);
       member.cellIndex = claimCell(grid, ant.toX, ant.toY);
       member.claimTick = ant.startTick;
     }
-    const isHidden = member.isLeaving || (member.cellIndex === NO_CELL && isThinned && time >= ant.arriveTick);
-    if (member.opacity !== (isHidden ? 0 : 1)) {
-      member.opacity = clamp(member.opacity + (isHidden ? -fadeStep : fadeStep), 0, 1);
-      isFading ||= member.opacity !== (isHidden ? 0 : 1);
+    let hasLeft = workers[ant.workerIndex] !== ant;
+    if (isLeaving || (member.cellIndex === NO_CELL && isThinned && time >= ant.arriveTick)) {
+      if (member.opacity > fadeStep) {
+        member.opacity -= fadeStep;
+        isFading = true;
+      } else {
+        member.opacity = 0;
+        hasLeft ||= isLeaving || ant.task === 'rest';
+      }
+    } else if (member.opacity < 1) {
+      member.opacity = clamp(member.opacity + fadeStep, 0, 1);
+      isFading ||= member.opacity < 1;
     }
-    const hasLeft = member.opacity === 0 && isHidden && (member.isLeaving || ant.task === 'rest');
-    if (!hasLeft && workers[ant.workerIndex] === ant) {
-      members[keptCount++] = member;
-    } else {
+    if (hasLeft) {
       releaseCell(grid, member.cellIndex);
       crowd.memberIds.delete(ant.id);
+    } else {
+      if (keptCount !== index) members[keptCount] = member;
+      keptCount++;
     }
   }
   members.length = keptCount;

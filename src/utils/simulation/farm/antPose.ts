@@ -1,7 +1,7 @@
 import type { Ant, AntPose } from '../../../types/ant';
 import type { FarmNest, Route } from '../../../types/farmNest';
+import { FARM_WIDTH_MM } from './farmGeometry';
 import { getRoutePoints, PATH_STEP_MM } from './nest/routePath';
-import { getSurfaceY } from './nest/surface';
 
 // eslint-disable-next-line no-restricted-properties -- A pose is only drawn: no simulation state depends on it.
 const { atan2, sqrt, PI } = Math;
@@ -12,10 +12,12 @@ const TURN_DISTANCE_MM = 4;
 const LANE_FADE_MM = 9;
 /** Her greatest offset from the centre line, in tunnel radii. */
 const LANE_REACH_RATIO = 0.6;
+const LANE_REACH_PER_STEP = LANE_REACH_RATIO / PATH_STEP_MM;
+/** Scales the weave's parabolic arcs, which peak at 0.25, to 0.55 of the greatest offset. */
+const WEAVE_GAIN = 2.2;
 const WEAVE_CYCLES_PER_MM = 1 / 46;
 const GOLDEN_RATIO = 0.618034;
-/** Half the distance over which the surface's slope is measured. */
-const SLOPE_SPAN_MM = 3;
+const QUARTER_TURN = PI / 2;
 
 export function createAntPose(): AntPose {
   return { x: 0, y: 0, heading: 0, view: 'top', isWalking: false, walkedMm: 0 };
@@ -55,45 +57,21 @@ function getExitHeading({ exit, approach }: Route): number {
   return atan2(exit.y - approach.y, exit.x - approach.x);
 }
 
-function setSurfacePose(nest: FarmNest, x: number, isFacingRight: boolean, pose: AntPose): void {
-  const riseMm = getSurfaceY(nest, x + SLOPE_SPAN_MM) - getSurfaceY(nest, x - SLOPE_SPAN_MM);
-  pose.x = x;
-  pose.y = getSurfaceY(nest, x);
-  pose.heading = isFacingRight ? atan2(riseMm, 2 * SLOPE_SPAN_MM) : atan2(-riseMm, -2 * SLOPE_SPAN_MM);
-  pose.view = 'side';
-}
-
-/** Follows the route as a quadratic B-spline, weaving across the tunnel in her own phase. */
-function setRoutePose(ant: Ant, route: Route, distanceMm: number, pose: AntPose): void {
-  const position = distanceMm / PATH_STEP_MM + 0.5;
-  const index = position | 0;
+/** Reads surfaceYs directly, instead of calling getSurfaceY three times. The slope spans x ± one sample. */
+function setSurfacePose({ surfaceYs }: FarmNest, x: number, isFacingRight: boolean, pose: AntPose): void {
+  const lastIndex = surfaceYs.length - 1;
+  const stepMm = FARM_WIDTH_MM / lastIndex;
+  const position = x / stepMm;
+  const index = position < 1 ? 1 : position > lastIndex - 2 ? lastIndex - 2 : position | 0;
   const fraction = position - index;
-  const points = route.points ?? getRoutePoints(route);
-  const previous = points[index];
-  const current = points[index + 1];
-  const next = points[index + 2];
-  const inX = (current.x - previous.x) * (1 - fraction);
-  const inY = (current.y - previous.y) * (1 - fraction);
-  const outX = (next.x - current.x) * fraction;
-  const outY = (next.y - current.y) * fraction;
-  const tangentX = inX + outX;
-  const tangentY = inY + outY;
-
-  const cycle = distanceMm * WEAVE_CYCLES_PER_MM + ant.id * GOLDEN_RATIO;
-  const phase = 2 * (cycle - (cycle | 0)) - 1;
-  const weave = 4 * phase * (phase > 0 ? 1 - phase : 1 + phase);
-  const remainingMm = route.lengthMm - distanceMm;
-  const endDistanceMm = distanceMm < remainingMm ? distanceMm : remainingMm;
-  const fade = endDistanceMm < LANE_FADE_MM ? endDistanceMm / LANE_FADE_MM : 1;
-  // The queen is as wide as a tunnel, so she keeps to its centre line.
-  const reachMm = ant.caste === 'queen' ? 0 : current.radiusMm * LANE_REACH_RATIO;
-  const lane = ((0.55 * weave + (ant.id & 3) * 0.3 - 0.45) * fade * reachMm) / PATH_STEP_MM;
-
-  pose.x = current.x + (outX * fraction - inX * (1 - fraction)) / 2 - tangentY * lane;
-  pose.y = current.y + (outY * fraction - inY * (1 - fraction)) / 2 + tangentX * lane;
-  const heading = atan2(tangentY, tangentX);
-  pose.heading =
-    distanceMm < TURN_DISTANCE_MM ? turnTowards(ant.leadInHeading, heading, distanceMm / TURN_DISTANCE_MM) : heading;
+  const leftY = surfaceYs[index];
+  const rightY = surfaceYs[index + 1];
+  const leftRiseMm = rightY - surfaceYs[index - 1];
+  const riseMm = leftRiseMm + (surfaceYs[index + 2] - leftY - leftRiseMm) * fraction;
+  pose.x = x;
+  pose.y = leftY + (rightY - leftY) * fraction;
+  pose.heading = isFacingRight ? atan2(riseMm, 2 * stepMm) : atan2(-riseMm, -2 * stepMm);
+  pose.view = 'side';
 }
 
 function setLeadOutPose(ant: Ant, route: Route, distanceMm: number, pose: AntPose): void {
@@ -115,40 +93,83 @@ function setLeadInPose(ant: Ant, distanceMm: number, pose: AntPose): void {
   pose.heading = turnRatio < 1 ? turnTowards(ant.startHeading, ant.leadInHeading, turnRatio) : ant.leadInHeading;
 }
 
-function setWalkingPose(nest: FarmNest, ant: Ant, time: number, pose: AntPose): void {
-  const { route, leadInMm } = ant;
-  const ratio = time > ant.startTick ? (time - ant.startTick) / (ant.arriveTick - ant.startTick) : 0;
-  const distanceMm = ratio * ant.pathLengthMm;
-  pose.isWalking = true;
-  pose.walkedMm = ant.walkedMm + distanceMm;
-  pose.view = 'top';
-  if (route) {
-    if (distanceMm < leadInMm) setLeadInPose(ant, distanceMm, pose);
-    else if (distanceMm < leadInMm + route.lengthMm) setRoutePose(ant, route, distanceMm - leadInMm, pose);
-    else setLeadOutPose(ant, route, distanceMm - leadInMm - route.lengthMm, pose);
-  } else if (ant.toFooting === 'surface' && ant.fromFooting === 'surface') {
-    setSurfacePose(nest, ant.fromX + (ant.toX - ant.fromX) * ratio, ant.toX > ant.fromX, pose);
-  } else {
-    setLeadInPose(ant, distanceMm, pose);
-    if (ant.task === 'land') {
-      pose.heading = 0;
-      pose.view = 'side';
-    }
-    if (ant.toFooting !== 'floor' || ant.fromFooting !== 'floor') return;
+/** Poses an ant that walks without a route and has covered ratio of her straight path. */
+function setDirectWalkPose(nest: FarmNest, ant: Ant, ratio: number, pose: AntPose): void {
+  const { fromFooting, toFooting, fromX, toX } = ant;
+  if (toFooting === 'surface' && fromFooting === 'surface') {
+    setSurfacePose(nest, fromX + (toX - fromX) * ratio, toX > fromX, pose);
+    return;
+  }
+  setLeadInPose(ant, ratio * ant.pathLengthMm, pose);
+  if (toFooting === 'floor' && fromFooting === 'floor') {
     pose.heading = ant.leadInHeading;
     pose.view = 'side';
+  } else if (ant.task === 'land') {
+    pose.heading = 0;
+    pose.view = 'side';
+  } else {
+    pose.view = 'top';
   }
 }
 
-/** Writes the ant's pose at the fractional tick time into pose. */
+/** Between the lead-in and the lead-out, she follows the route as a quadratic B-spline and weaves in her own phase. */
+function setRoutePose(ant: Ant, route: Route, pathDistanceMm: number, pose: AntPose): void {
+  const distanceMm = pathDistanceMm - ant.leadInMm;
+  const remainingMm = route.lengthMm - distanceMm;
+  let fade = 1;
+  // The lead-in and the lead-out lie within this range too, so the middle of a route needs only this test.
+  if (distanceMm < LANE_FADE_MM || remainingMm < LANE_FADE_MM) {
+    if (distanceMm < 0) return setLeadInPose(ant, pathDistanceMm, pose);
+    if (remainingMm <= 0) return setLeadOutPose(ant, route, -remainingMm, pose);
+    fade = (distanceMm < remainingMm ? distanceMm : remainingMm) / LANE_FADE_MM;
+  }
+
+  const position = distanceMm / PATH_STEP_MM + 0.5;
+  const index = position | 0;
+  const fraction = position - index;
+  const points = route.points || getRoutePoints(route);
+  const previous = points[index];
+  const { x, y, radiusMm } = points[index + 1];
+  const next = points[index + 2];
+  const inX = x - previous.x;
+  const inY = y - previous.y;
+  const tangentX = inX + (next.x - x - inX) * fraction;
+  const tangentY = inY + (next.y - y - inY) * fraction;
+
+  const { id } = ant;
+  const cycle = distanceMm * WEAVE_CYCLES_PER_MM + id * GOLDEN_RATIO;
+  const phase = 2 * (cycle - (cycle | 0)) - 1;
+  const weave = WEAVE_GAIN * phase * (phase > 0 ? 1 - phase : 1 + phase);
+  // The queen is as wide as a tunnel, so she keeps to its centre line.
+  const lane = ant.caste === 'queen' ? 0 : (weave + (id & 3) * 0.3 - 0.45) * fade * radiusMm * LANE_REACH_PER_STEP;
+
+  pose.x = x + ((inX + tangentX) * fraction - inX) / 2 - tangentY * lane;
+  pose.y = y + ((inY + tangentY) * fraction - inY) / 2 + tangentX * lane;
+  const heading = atan2(tangentY, tangentX);
+  pose.heading =
+    distanceMm < TURN_DISTANCE_MM ? turnTowards(ant.leadInHeading, heading, distanceMm / TURN_DISTANCE_MM) : heading;
+}
+
+/** Writes the ant's pose at the fractional tick time into pose. pose.walkedMm is written only while she walks. */
 export function computeAntPose(nest: FarmNest, ant: Ant, time: number, pose: AntPose): void {
-  if (time < ant.arriveTick) {
-    setWalkingPose(nest, ant, time, pose);
+  const { arriveTick } = ant;
+  if (time < arriveTick) {
+    const { route, startTick } = ant;
+    const ratio = time > startTick ? (time - startTick) / (arriveTick - startTick) : 0;
+    const distanceMm = ratio * ant.pathLengthMm;
+    pose.isWalking = true;
+    pose.walkedMm = ant.walkedMm + distanceMm;
+    if (route) {
+      pose.view = 'top';
+      setRoutePose(ant, route, distanceMm, pose);
+    } else {
+      setDirectWalkPose(nest, ant, ratio, pose);
+    }
     return;
   }
+
   const { toFooting, endHeading } = ant;
   pose.isWalking = false;
-  pose.walkedMm = ant.walkedMm + ant.pathLengthMm;
   pose.x = ant.toX;
   pose.y = ant.toY;
   if (toFooting === 'wall') {
@@ -156,11 +177,11 @@ export function computeAntPose(nest: FarmNest, ant: Ant, time: number, pose: Ant
     pose.view = 'top';
     return;
   }
-  const isFacingRight = endHeading > -PI / 2 && endHeading < PI / 2;
-  if (toFooting === 'surface') {
+  const isFacingRight = endHeading > -QUARTER_TURN && endHeading < QUARTER_TURN;
+  if (toFooting === 'floor') {
+    pose.heading = isFacingRight ? 0 : PI;
+    pose.view = 'side';
+  } else {
     setSurfacePose(nest, ant.toX, isFacingRight, pose);
-    return;
   }
-  pose.heading = isFacingRight ? 0 : PI;
-  pose.view = 'side';
 }
