@@ -67,6 +67,21 @@ export function createAnt(identity: AntIdentity, caste: AdultCaste, role: AntRol
   };
 }
 
+/** Foragers and scouts swap roles on most trips, and Hermes caches a named property but not a computed one. */
+function addToRoleTotals(farm: Farm, role: AntRole, countChange: number, birthTickChange: number): void {
+  const { roleCounts, roleBirthTickSums } = farm;
+  if (role === 'forager') {
+    roleCounts.forager += countChange;
+    roleBirthTickSums.forager += birthTickChange;
+  } else if (role === 'scout') {
+    roleCounts.scout += countChange;
+    roleBirthTickSums.scout += birthTickChange;
+  } else {
+    roleCounts[role] += countChange;
+    roleBirthTickSums[role] += birthTickChange;
+  }
+}
+
 export function addAdult(farm: Farm, ant: Ant): void {
   farm.adultsById.set(ant.id, ant);
   if (ant.caste === 'queen') {
@@ -75,8 +90,7 @@ export function addAdult(farm: Farm, ant: Ant): void {
   }
   ant.workerIndex = farm.workers.length;
   farm.workers.push(ant);
-  farm.roleCounts[ant.role]++;
-  farm.roleBirthTickSums[ant.role] += ant.birthTick;
+  addToRoleTotals(farm, ant.role, 1, ant.birthTick);
 }
 
 /** Removes a worker who is not waiting in the timing wheel. */
@@ -86,18 +100,16 @@ export function removeWorker(farm: Farm, worker: Ant): void {
   farm.workers[worker.workerIndex] = last;
   farm.workers.pop();
   farm.adultsById.delete(worker.id);
-  farm.roleCounts[worker.role]--;
-  farm.roleBirthTickSums[worker.role] -= worker.birthTick;
+  addToRoleTotals(farm, worker.role, -1, -worker.birthTick);
   farm.progress.unreplacedLossCount++;
 }
 
 export function setRole(farm: Farm, worker: Ant, role: AntRole): void {
-  if (worker.role === role || worker.caste === 'queen') return;
-  farm.roleCounts[worker.role]--;
-  farm.roleBirthTickSums[worker.role] -= worker.birthTick;
+  const previousRole = worker.role;
+  if (previousRole === role || worker.caste === 'queen') return;
+  addToRoleTotals(farm, previousRole, -1, -worker.birthTick);
+  addToRoleTotals(farm, role, 1, worker.birthTick);
   worker.role = role;
-  farm.roleCounts[role]++;
-  farm.roleBirthTickSums[role] += worker.birthTick;
 }
 
 /** A newly emerged worker is pale. */

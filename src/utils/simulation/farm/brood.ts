@@ -38,8 +38,9 @@ export function findBroodItem(farm: Farm, id: number): BroodItem | null {
   let high = brood.length - 1;
   while (low <= high) {
     const middle = (low + high) >> 1;
-    if (brood[middle].id === id) return brood[middle];
-    if (brood[middle].id < id) low = middle + 1;
+    const middleId = brood[middle].id;
+    if (middleId === id) return brood[middle];
+    if (middleId < id) low = middle + 1;
     else high = middle - 1;
   }
   return null;

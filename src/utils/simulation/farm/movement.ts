@@ -23,12 +23,8 @@ const SURFACE_MARGIN_MM = 8;
 const ROOM_END_SEGMENT_COUNT = 2;
 const WALL_MARGIN_MM = 2;
 const FLOOR_CHANCE = 0.2;
+/** A power of two. */
 const POSITION_STEP_COUNT = 1024;
-
-/** Positions are multiples of 0.1 mm, so that a save holds them as integers. */
-function roundToTenth(valueMm: number): number {
-  return ((valueMm * 10 + 0.5) | 0) / 10;
-}
 
 /** Sets where the next task takes place. It must be followed by startTask. */
 export function setDestination(ant: Ant, route: Route | null, x: number, y: number, footing: Footing): void {
@@ -36,8 +32,9 @@ export function setDestination(ant: Ant, route: Route | null, x: number, y: numb
   ant.fromX = ant.toX;
   ant.fromY = ant.toY;
   ant.fromFooting = ant.toFooting;
-  ant.toX = roundToTenth(x);
-  ant.toY = roundToTenth(y);
+  // Positions are multiples of 0.1 mm, so that a save holds them as integers.
+  ant.toX = ((x * 10 + 0.5) | 0) / 10;
+  ant.toY = ((y * 10 + 0.5) | 0) / 10;
   ant.toFooting = footing;
   if (route) ant.nodeId = route.endNodeId;
 }
@@ -45,16 +42,20 @@ export function setDestination(ant: Ant, route: Route | null, x: number, y: numb
 /** Schedules the walk to the destination, followed by workTicks of task. */
 export function startTask(farm: Farm, ant: Ant, task: AntTask, workTicks: number, speedRatio = 1): void {
   measureMovement(ant);
-  const isStrolling = ant.route === null && ant.toFooting !== 'surface' && ant.fromFooting !== 'surface';
+  const { tick } = farm;
+  const { pathLengthMm } = ant;
+  const isStrolling = !ant.route && ant.toFooting !== 'surface' && ant.fromFooting !== 'surface';
   const individualRatio = (ant.nature === 'bold' ? BOLD_SPEED_RATIO : 1) * (0.88 + (ant.id % 7) * 0.04);
   const speed = (isStrolling ? ROOM_SPEED_MM_PER_TICK : TRAVEL_SPEED_MM_PER_TICK) * individualRatio * speedRatio;
-  const walkTicks = ant.pathLengthMm > 0 ? 1 + ((ant.pathLengthMm / speed) | 0) : 0;
+  const walkTicks = pathLengthMm > 0 ? 1 + ((pathLengthMm / speed) | 0) : 0;
   const totalTicks = walkTicks + workTicks;
+  const isTruncated = totalTicks > MAX_DELAY_TICKS;
+  const endTick = tick + (isTruncated ? MAX_DELAY_TICKS : totalTicks < 1 ? 1 : totalTicks);
   ant.task = task;
-  ant.startTick = farm.tick;
-  ant.endTick = farm.tick + (totalTicks < 1 ? 1 : totalTicks > MAX_DELAY_TICKS ? MAX_DELAY_TICKS : totalTicks);
-  ant.arriveTick = totalTicks > MAX_DELAY_TICKS ? ant.endTick : farm.tick + walkTicks;
-  scheduleItem(farm.wheel, ant, ant.endTick);
+  ant.startTick = tick;
+  ant.endTick = endTick;
+  ant.arriveTick = isTruncated ? endTick : tick + walkTicks;
+  scheduleItem(farm.wheel, ant, endTick);
 }
 
 /** Returns the usable room in which the ant stands, if any. */
@@ -66,7 +67,7 @@ export function getCurrentRoom(farm: Farm, ant: Ant): Room | null {
 /** Returns the route to nodeId. An ant on the surface must be at the entrance. */
 export function getRouteTo(farm: Farm, ant: Ant, nodeId: number): Route | null {
   if (ant.toFooting === 'surface') ant.nodeId = farm.nest.entranceNodeId;
-  return getShortestRoute(farm.nest, ant.nodeId, nodeId);
+  return ant.nodeId === nodeId ? null : getShortestRoute(farm.nest, ant.nodeId, nodeId);
 }
 
 /** Sets a random position on the room's floor or back wall as the destination. route must end in the room. */
@@ -75,7 +76,7 @@ export function setRoomDestination(farm: Farm, ant: Ant, route: Route | null, ro
   const endSegmentCount = isQueen ? OUTLINE_SEGMENT_COUNT * 0.4 : ROOM_END_SEGMENT_COUNT;
   // One draw supplies both coordinates.
   const draw = nextIndex(farm.random, POSITION_STEP_COUNT * POSITION_STEP_COUNT);
-  const across = (draw % POSITION_STEP_COUNT) / POSITION_STEP_COUNT;
+  const across = (draw & (POSITION_STEP_COUNT - 1)) / POSITION_STEP_COUNT;
   const height = draw / (POSITION_STEP_COUNT * POSITION_STEP_COUNT);
   const position = endSegmentCount + across * (OUTLINE_SEGMENT_COUNT - 2 * endSegmentCount);
   const index = (position + 0.5) | 0;

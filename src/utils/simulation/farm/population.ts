@@ -18,7 +18,8 @@ export function countRestingWorkers(farm: Farm): number {
   const { workers, tick } = farm;
   let count = 0;
   for (let index = 0; index < workers.length; index++) {
-    if (workers[index].task === 'rest' && workers[index].arriveTick <= tick) count++;
+    const worker = workers[index];
+    if (worker.task === 'rest' && worker.arriveTick <= tick) count++;
   }
   return count;
 }

@@ -27,7 +27,9 @@ function isFoodItemInUse(item: FoodItem): boolean {
 export function evaporateScent(farm: Farm): void {
   const { tunnels } = farm.nest;
   for (let index = 0; index < tunnels.length; index++) {
-    if (tunnels[index].scent > 0) tunnels[index].scent = getRemainingScent(tunnels[index].scent, RETAINED_RATIO);
+    const tunnel = tunnels[index];
+    const { scent } = tunnel;
+    if (scent > 0) tunnel.scent = getRemainingScent(scent, RETAINED_RATIO);
   }
   for (const item of farm.foodItems) item.trailScent = getRemainingScent(item.trailScent, SURFACE_RETAINED_RATIO);
   farm.foodItems = farm.foodItems.filter(isFoodItemInUse);

@@ -30,9 +30,8 @@ export function getInitialReserveUg(species: Species): number {
 export function getStoredUg(farm: Farm, nutrient: Nutrient): number {
   const rooms = farm.nest.usableRooms.storage;
   let totalUg = 0;
-  for (let index = 0; index < rooms.length; index++) {
-    totalUg += nutrient === 'sugar' ? rooms[index].sugarUg : rooms[index].proteinUg;
-  }
+  if (nutrient === 'sugar') for (let index = 0; index < rooms.length; index++) totalUg += rooms[index].sugarUg;
+  else for (let index = 0; index < rooms.length; index++) totalUg += rooms[index].proteinUg;
   return totalUg;
 }
 

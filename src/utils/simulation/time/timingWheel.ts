@@ -11,7 +11,9 @@ export function createTimingWheel<Item>(): TimingWheel<Item> {
 }
 
 export function scheduleItem<Item>(wheel: TimingWheel<Item>, item: Item, dueTick: number): void {
-  wheel.slots[dueTick & SLOT_MASK].push(item);
+  const slot = wheel.slots[dueTick & SLOT_MASK];
+  // On Hermes, an indexed store is cheaper than push.
+  slot[slot.length] = item;
 }
 
 export function unscheduleItem<Item>(wheel: TimingWheel<Item>, item: Item, dueTick: number): void {

@@ -52,12 +52,16 @@ export function hasSpaceForRoom(nest: FarmNest, room: RoomPlan): boolean {
   if (!isRoomInBounds(nest, room)) return false;
   const { roomGapMm } = nest.architecture;
   const verticalGapMm = roomGapMm * (1 + Math.max(0, room.floorY - GROUND_Y) / GAP_DOUBLING_DEPTH_MM);
-  return !nest.rooms.some(
-    (other) =>
-      other.floorY > room.floorY - room.plannedHeightMm - verticalGapMm &&
-      room.floorY > other.floorY - other.plannedHeightMm - verticalGapMm &&
-      Math.abs(other.x - room.x) < (other.plannedWidthMm + room.plannedWidthMm) / 2 + roomGapMm * 0.4,
-  );
+  const { rooms } = nest;
+  const { x, floorY, plannedWidthMm } = room;
+  const clearTopY = floorY - room.plannedHeightMm - verticalGapMm;
+  for (let index = 0; index < rooms.length; index++) {
+    const other = rooms[index];
+    const otherFloorY = other.floorY;
+    if (otherFloorY <= clearTopY || floorY <= otherFloorY - other.plannedHeightMm - verticalGapMm) continue;
+    if (Math.abs(other.x - x) < (other.plannedWidthMm + plannedWidthMm) / 2 + roomGapMm * 0.4) return false;
+  }
+  return true;
 }
 
 /** Returns those of points that lie within marginMm of the room's bounding box. */
@@ -65,10 +69,13 @@ export function listPointsAround(room: RoomPlan, points: readonly PathPoint[], m
   const top = room.floorY - room.plannedHeightMm - marginMm;
   const bottom = room.floorY + marginMm;
   const reachMm = room.plannedWidthMm / 2 + marginMm;
+  const left = room.x - reachMm;
+  const right = room.x + reachMm;
   const nearby: PathPoint[] = [];
-  for (let index = 0; index < points.length; index++) {
-    const { x, y } = points[index];
-    if (y > top && y < bottom && x > room.x - reachMm && x < room.x + reachMm) nearby.push(points[index]);
+  for (let index = 0, { length } = points; index < length; index++) {
+    const point = points[index];
+    const { y } = point;
+    if (y > top && y < bottom && point.x > left && point.x < right) nearby.push(point);
   }
   return nearby;
 }
@@ -83,6 +90,13 @@ function getPathBounds(path: readonly PathPoint[]): RoomPlan {
   const ys = path.map(({ y }) => y);
   const [left, right, floorY] = [Math.min(...xs), Math.max(...xs), Math.max(...ys)];
   return { x: (left + right) / 2, floorY, plannedWidthMm: right - left, plannedHeightMm: floorY - Math.min(...ys) };
+}
+
+/** Returns the rooms that come within OBSTACLE_MARGIN_MM of the vertical extent of bounds. */
+function listRoomsAtDepth({ rooms }: FarmNest, bounds: RoomPlan): RoomPlan[] {
+  const top = bounds.floorY - bounds.plannedHeightMm - OBSTACLE_MARGIN_MM;
+  const bottom = bounds.floorY + OBSTACLE_MARGIN_MM;
+  return rooms.filter((room) => room.floorY > top && room.floorY - room.plannedHeightMm < bottom);
 }
 
 function isPointInBounds(nest: FarmNest, point: PathPoint): boolean {
@@ -102,12 +116,13 @@ export function isPathClear(
   joinedRooms: readonly RoomPlan[],
   obstacles: readonly PathPoint[],
 ): boolean {
-  const nearby = listPointsAround(getPathBounds(path), obstacles, OBSTACLE_MARGIN_MM);
+  const bounds = getPathBounds(path);
+  const nearby = listPointsAround(bounds, obstacles, OBSTACLE_MARGIN_MM);
+  const otherRooms = listRoomsAtDepth(nest, bounds).filter((room) => !joinedRooms.includes(room));
   return path.every((point) => {
     if (!isPointInBounds(nest, point)) return false;
     if (joinedRooms.some((room) => isNearRoom(point, room, -point.radiusMm))) return true;
-    if (nest.rooms.some((room) => isNearRoom(point, room, MIN_WALL_MM / 2) && !joinedRooms.includes(room)))
-      return false;
+    if (otherRooms.some((room) => isNearRoom(point, room, MIN_WALL_MM / 2))) return false;
     const reachMm = point.radiusMm * 2 + MIN_WALL_MM;
     const isWithinReach = (other: PathPoint): boolean =>
       Math.abs(other.y - point.y) < reachMm && Math.abs(other.x - point.x) < reachMm;

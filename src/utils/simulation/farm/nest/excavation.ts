@@ -33,14 +33,24 @@ export function getActiveTunnel(nest: FarmNest, site: DigSite): Tunnel | null {
   return tunnelId === undefined ? null : nest.tunnels[tunnelId];
 }
 
+function findEnclosingRoom({ rooms }: FarmNest, point: PathPoint): Room | null {
+  const { y, radiusMm } = point;
+  for (let index = 0; index < rooms.length; index++) {
+    const room = rooms[index];
+    const riseMm = room.floorY - y;
+    if (riseMm >= 0 && riseMm <= room.plannedHeightMm && isNearRoom(point, room, -radiusMm)) return room;
+  }
+  return null;
+}
+
 /** Advances the face by one point if the site has enough progress. */
 function extendTunnel(nest: FarmNest, site: DigSite, tunnel: Tunnel): boolean {
   const index = Math.max(1, tunnel.dugPointCount);
   const point = tunnel.points[index];
   const previous = tunnel.points[index - 1];
   if (site.progressMm2 < WALKWAY_COST_MM2) return false;
-  const enclosingRoom = nest.rooms.find((room) => isNearRoom(point, room, -point.radiusMm));
-  const isInCavity = enclosingRoom !== undefined && enclosingRoom.growthStep > 0;
+  const enclosingRoom = findEnclosingRoom(nest, point);
+  const isInCavity = enclosingRoom !== null && enclosingRoom.growthStep > 0;
   const costMm2 = isInCavity ? WALKWAY_COST_MM2 : 2 * point.radiusMm * PATH_STEP_MM;
   if (site.progressMm2 < costMm2) return false;
 

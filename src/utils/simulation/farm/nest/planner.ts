@@ -46,8 +46,12 @@ function surveyNest(nest: FarmNest): Survey {
   const { shaftLines } = nest;
   // The queen's own two rooms may lie where a side shaft will later pass.
   const reservedLines = nest.rooms.length < 2 ? shaftLines.slice(0, 1) : shaftLines;
-  const undugPoints = reservedLines.flatMap((line, index) => line.slice(nest.shafts[index].nodeIds.length));
-  return { purpose: chooseRoomPurpose(nest), shaftLines, obstacles: undugPoints.concat(nest.nodes) };
+  const undugLines = reservedLines.map((line, index) => line.slice(nest.shafts[index].nodeIds.length));
+  return {
+    purpose: chooseRoomPurpose(nest),
+    shaftLines,
+    obstacles: ([] as PathPoint[]).concat(...undugLines, nest.nodes),
+  };
 }
 
 /** Ants prefer to dig in the mound and near the entrance, and downwards rather than sideways. */

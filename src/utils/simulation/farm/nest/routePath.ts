@@ -1,4 +1,4 @@
-import type { FarmNest, NestNode, PathPoint, Route, Tunnel } from '../../../../types/farmNest';
+import type { FarmNest, PathPoint, Room, Route, Tunnel } from '../../../../types/farmNest';
 
 /** The nominal distance between two points of a tunnel or a route. */
 export const PATH_STEP_MM = 3;
@@ -11,16 +11,11 @@ export function getOtherNodeId(tunnel: Tunnel, nodeId: number): number {
   return tunnel.fromNodeId === nodeId ? tunnel.toNodeId : tunnel.fromNodeId;
 }
 
-/** Returns the point of tunnel that lies stepCount steps from its end at nodeId. */
-function getPointFrom(tunnel: Tunnel, nodeId: number, stepCount: number): PathPoint {
-  return tunnel.points[tunnel.fromNodeId === nodeId ? stepCount : tunnel.points.length - 1 - stepCount];
-}
-
-/** Returns how many steps of tunnel, from node, cross the core of the room there. At least one step remains. */
-function countCoreSteps(tunnel: Tunnel, { room }: NestNode): number {
-  const stepCount = tunnel.points.length - 1;
-  const riseMm = tunnel.points[stepCount].y - tunnel.points[0].y;
-  if (!room || riseMm > MAX_WALKWAY_RISE_MM || riseMm < -MAX_WALKWAY_RISE_MM) return 0;
+/** Returns how many steps of tunnel cross the core of the room at its end. At least one step remains. */
+function countCoreSteps({ points }: Tunnel, room: Room): number {
+  const stepCount = points.length - 1;
+  const riseMm = points[stepCount].y - points[0].y;
+  if (riseMm > MAX_WALKWAY_RISE_MM || riseMm < -MAX_WALKWAY_RISE_MM) return 0;
   const coreStepCount = ((room.plannedWidthMm * ROOM_CORE_RATIO) / PATH_STEP_MM) | 0;
   return coreStepCount < stepCount ? coreStepCount : stepCount - 1;
 }
@@ -34,17 +29,36 @@ export function createRoute(nest: FarmNest, startNodeId: number, tunnels: Tunnel
     stepCount += tunnel.points.length - 1;
     endNodeId = tunnel.fromNodeId === endNodeId ? tunnel.toNodeId : tunnel.fromNodeId;
   }
+  return createMeasuredRoute(nest, startNodeId, endNodeId, tunnels, stepCount);
+}
+
+/** Like createRoute, for a caller that already knows endNodeId and the total stepCount of tunnels. */
+export function createMeasuredRoute(
+  { nodes }: FarmNest,
+  startNodeId: number,
+  endNodeId: number,
+  tunnels: Tunnel[],
+  stepCount: number,
+): Route {
+  const firstTunnel = tunnels[0];
   const lastTunnel = tunnels[tunnels.length - 1];
-  const skippedStepCount = countCoreSteps(tunnels[0], nest.nodes[startNodeId]);
-  const endStepCount = tunnels.length > 1 ? countCoreSteps(lastTunnel, nest.nodes[endNodeId]) : 0;
+  const startRoom = nodes[startNodeId].room;
+  const endRoom = nodes[endNodeId].room;
+  const skippedStepCount = startRoom ? countCoreSteps(firstTunnel, startRoom) : 0;
+  const endStepCount = endRoom && tunnels.length > 1 ? countCoreSteps(lastTunnel, endRoom) : 0;
+  const firstPoints = firstTunnel.points;
+  const lastPoints = lastTunnel.points;
+  const startsReversed = firstTunnel.fromNodeId !== startNodeId;
+  const endsReversed = lastTunnel.fromNodeId === endNodeId;
+  const exitIndex = endsReversed ? endStepCount : lastPoints.length - 1 - endStepCount;
   return {
     startNodeId,
     endNodeId,
     tunnels,
     skippedStepCount,
-    entry: getPointFrom(tunnels[0], startNodeId, skippedStepCount),
-    exit: getPointFrom(lastTunnel, endNodeId, endStepCount),
-    approach: getPointFrom(lastTunnel, endNodeId, endStepCount + 1),
+    entry: firstPoints[startsReversed ? firstPoints.length - 1 - skippedStepCount : skippedStepCount],
+    exit: lastPoints[exitIndex],
+    approach: lastPoints[endsReversed ? exitIndex + 1 : exitIndex - 1],
     lengthMm: (stepCount - skippedStepCount - endStepCount) * PATH_STEP_MM,
     points: null,
   };

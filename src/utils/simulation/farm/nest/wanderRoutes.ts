@@ -1,18 +1,13 @@
 import type { FarmNest, Route, Tunnel } from '../../../../types/farmNest';
 import { hashToFloat } from '../../random/hash';
 import { USABLE_GROWTH_STEP } from './roomShape';
-import { createRoute, getOtherNodeId } from './routePath';
+import { createRoute } from './routePath';
 
 export const WANDER_VARIANT_COUNT = 8;
 
 /** A wandering ant walks on through rooms until she has come this far. */
 const MIN_WANDER_TUNNEL_COUNT = 14;
 const MAX_WANDER_TUNNEL_COUNT = 40;
-
-function registerVisit({ routeCache: { wanderKeys } }: FarmNest, nodeId: number, key: number): void {
-  while (wanderKeys.length <= nodeId) wanderKeys.push([]);
-  wanderKeys[nodeId].push(key);
-}
 
 /** Call it when the node gains a tunnel or its room becomes usable. */
 export function dropWanderRoutesThrough({ routeCache }: FarmNest, nodeId: number): void {
@@ -22,22 +17,30 @@ export function dropWanderRoutesThrough({ routeCache }: FarmNest, nodeId: number
 }
 
 function traceWanderRoute(nest: FarmNest, startNodeId: number, key: number): Route | null {
+  const { nodes } = nest;
+  const { wanderKeys } = nest.routeCache;
+  while (wanderKeys.length < nodes.length) wanderKeys.push([]);
+  wanderKeys[startNodeId].push(key);
+
   const tunnels: Tunnel[] = [];
-  let node = nest.nodes[startNodeId];
+  let previous: Tunnel | null = null;
+  let nodeId = startNodeId;
   let tunnelCountToRoom = 0;
-  registerVisit(nest, startNodeId, key);
-  while (tunnels.length < MAX_WANDER_TUNNEL_COUNT) {
-    const previous = tunnels[tunnels.length - 1];
-    const exitCount = node.tunnels.length - (previous ? 1 : 0);
+  for (let tunnelCount = 0; tunnelCount < MAX_WANDER_TUNNEL_COUNT;) {
+    const exits = nodes[nodeId].tunnels;
+    const exitCount: number = exits.length - (previous ? 1 : 0);
     if (exitCount === 0) break;
-    const exit = node.tunnels[exitCount === 1 ? 0 : (hashToFloat(key, tunnels.length) * exitCount) | 0];
+    const exit: Tunnel = exits[exitCount === 1 ? 0 : (hashToFloat(key, tunnelCount) * exitCount) | 0];
     // The last tunnel stands in for the one that she came by.
-    const tunnel = exit === previous ? node.tunnels[exitCount] : exit;
-    tunnels.push(tunnel);
-    node = nest.nodes[getOtherNodeId(tunnel, node.id)];
-    registerVisit(nest, node.id, key);
-    if (!node.room || node.room.growthStep < USABLE_GROWTH_STEP) continue;
-    tunnelCountToRoom = tunnels.length;
+    const tunnel: Tunnel = exit === previous ? exits[exitCount] : exit;
+    tunnels[tunnelCount++] = tunnel;
+    previous = tunnel;
+    nodeId = tunnel.fromNodeId === nodeId ? tunnel.toNodeId : tunnel.fromNodeId;
+    const visitorKeys = wanderKeys[nodeId];
+    visitorKeys[visitorKeys.length] = key;
+    const { room } = nodes[nodeId];
+    if (!room || room.growthStep < USABLE_GROWTH_STEP) continue;
+    tunnelCountToRoom = tunnelCount;
     if (tunnelCountToRoom >= MIN_WANDER_TUNNEL_COUNT) break;
   }
   return tunnelCountToRoom > 0 ? createRoute(nest, startNodeId, tunnels.slice(0, tunnelCountToRoom)) : null;

@@ -1,4 +1,4 @@
-import type { Ant, AntTask } from '../../../../types/ant';
+import type { Ant, AntRole, AntTask } from '../../../../types/ant';
 import type { Farm } from '../../../../types/farm';
 import type { Room } from '../../../../types/farmNest';
 import { nextChance } from '../../random/randomStream';
@@ -79,24 +79,19 @@ const TASK_HANDLERS: Record<AntTask, TaskHandler | null> = {
 
 export const ANT_TASKS = Object.keys(TASK_HANDLERS) as readonly AntTask[];
 
-/** Returns true if the worker dies now. */
-function applyMortality(farm: Farm, worker: Ant, room: Room): boolean {
+function killDyingWorker(farm: Farm, worker: Ant, room: Room): void {
   if (farm.tick >= worker.deathTick) {
     farm.today.deathsAge++;
-  } else if (farm.nutrition.pendingWorkerDeaths >= 1) {
+  } else {
     farm.nutrition.pendingWorkerDeaths--;
     farm.today.deathsStarvation++;
-  } else {
-    return false;
   }
   killWorker(farm, worker, room);
-  return true;
 }
 
-function isBreakDue(farm: Farm, worker: Ant): boolean {
-  if (worker.task === 'rest' || worker.task === 'groom' || worker.task === 'meet') return false;
+function isBreakDue(farm: Farm, role: AntRole): boolean {
   // The smell of fresh food keeps the foragers going.
-  if (worker.role === 'forager' && farm.foodItems.length > 1 && farm.foodItems.some(isUneatenOffering)) return false;
+  if (role === 'forager' && farm.foodItems.length > 1 && farm.foodItems.some(isUneatenOffering)) return false;
   return nextChance(farm.random, BREAK_CHANCE);
 }
 
@@ -105,20 +100,23 @@ function chooseWorkerTask(farm: Farm, worker: Ant): void {
   if (worker.role === 'scout') setRole(farm, worker, 'forager');
   const room = getCurrentRoom(farm, worker);
   if (!room) return startPatrol(farm, worker);
-  if (applyMortality(farm, worker, room)) return;
+  const isDying = farm.tick >= worker.deathTick || farm.nutrition.pendingWorkerDeaths >= 1;
+  if (isDying) return killDyingWorker(farm, worker, room);
 
   reviewRole(farm, worker);
-  if (isBreakDue(farm, worker)) startBreak(farm, worker, room);
-  else if (worker.role === 'nurse') startNursing(farm, worker, room);
-  else if (worker.role === 'forager') startForaging(farm, worker);
-  else if (worker.role === 'digger') startDigging(farm, worker);
+  const { role, task } = worker;
+  const hasHadBreak = task === 'rest' || task === 'groom' || task === 'meet';
+  if (!hasHadBreak && isBreakDue(farm, role)) startBreak(farm, worker, room);
+  else if (role === 'nurse') startNursing(farm, worker, room);
+  else if (role === 'forager') startForaging(farm, worker);
+  else if (role === 'digger') startDigging(farm, worker);
   else startUndertaking(farm, worker);
 }
 
 /** Runs when an ant's task ends. Afterwards she is scheduled again, unless she has died or left. */
 export function runDecision(farm: Farm, ant: Ant): void {
   const handler = TASK_HANDLERS[ant.task];
-  if (handler !== null) {
+  if (handler) {
     handler(farm, ant);
     if (ant.endTick > farm.tick || ant.task === 'climbToPort') return;
   }

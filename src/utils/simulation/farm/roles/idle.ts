@@ -70,8 +70,9 @@ function startRest(farm: Farm, ant: Ant, room: Room): void {
   const restTicks = (drawUnhurriedDuration(farm, REST_TICKS.min, REST_TICKS.max) * natureRatio) | 0;
   const draw = nextFloat(farm.random);
   if (draw < REST_IN_PASSAGE_CHANCE && tryRestingInPassage(farm, ant, restTicks)) return;
-  const isQuiet = room.type !== 'midden' && room.type !== 'food' && room.type !== 'queen';
-  if (isQuiet && draw > REST_ELSEWHERE_CHANCE) walkToRoom(farm, ant, 'rest', room, restTicks);
+  const { type } = room;
+  const isStaying = draw > REST_ELSEWHERE_CHANCE && type !== 'midden' && type !== 'food' && type !== 'queen';
+  if (isStaying) walkToRoom(farm, ant, 'rest', room, restTicks);
   else wanderToRoom(farm, ant, 'rest', restTicks);
 }
 

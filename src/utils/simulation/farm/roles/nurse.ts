@@ -21,23 +21,26 @@ const QUEEN_ROOM_EGG_COUNT = 40;
 
 /** Returns true when the item lies in a room that is not meant for its stage, and a better one exists. */
 function isMisplaced(farm: Farm, item: BroodItem): boolean {
+  const { stage } = item;
   const room = farm.nest.rooms[item.roomId];
-  const suitableRooms = farm.nest.usableRooms[item.stage];
-  if (item.isCarried || suitableRooms.length === 0) return false;
-  if (item.stage === 'egg' && room.type === 'queen') {
-    return suitableRooms.length > 1 && room.broodCounts.egg > QUEEN_ROOM_EGG_COUNT;
+  if (room.broodStage === stage || item.isCarried) return false;
+  const suitableRoomCount = farm.nest.usableRooms[stage].length;
+  if (stage === 'egg' && room.type === 'queen') {
+    return suitableRoomCount > 1 && room.broodCounts.egg > QUEEN_ROOM_EGG_COUNT;
   }
-  return room.broodStage !== item.stage && (room.type !== 'fungus' || item.stage === 'egg');
+  return suitableRoomCount > 0 && (room.type !== 'fungus' || stage === 'egg');
 }
 
 function startBroodCare(farm: Farm, nurse: Ant, room: Room): void {
   let item = pickItem(farm.random, farm.brood);
-  for (let count = 1; count < INSPECTED_BROOD_COUNT && !isMisplaced(farm, item); count++) {
+  let needsMoving = isMisplaced(farm, item);
+  for (let count = 1; count < INSPECTED_BROOD_COUNT && !needsMoving; count++) {
     item = pickItem(farm.random, farm.brood);
+    needsMoving = isMisplaced(farm, item);
   }
   const broodRoom = farm.nest.rooms[item.roomId];
   const { storage } = farm.nest.usableRooms;
-  if (isMisplaced(farm, item)) {
+  if (needsMoving) {
     nurse.targetId = item.id;
     walkToRoom(farm, nurse, 'collectBrood', broodRoom, 8);
   } else if (item.stage === 'larva' && storage.length > 0 && nextChance(farm.random, FEEDING_CHANCE)) {

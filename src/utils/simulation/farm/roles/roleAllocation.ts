@@ -30,11 +30,11 @@ export function reviewRole(farm: Farm, worker: Ant): void {
   const workerCount = farm.workers.length;
   const slack = 1 + workerCount * SLACK_RATIO;
   const nurseSurplus = roleCounts.nurse - workerCount * NURSE_RATIO;
-  const foragerSurplus = roleCounts.forager + roleCounts.scout - workerCount * FORAGER_RATIO;
+  const foragerCount = roleCounts.forager + roleCounts.scout;
+  const foragerSurplus = foragerCount - workerCount * FORAGER_RATIO;
 
   if (role === 'nurse') {
-    const hasNoForager = roleCounts.forager + roleCounts.scout === 0;
-    if (hasNoForager) setRole(farm, worker, 'forager');
+    if (foragerCount === 0) setRole(farm, worker, 'forager');
     else if (nurseSurplus >= 1 && isInTurn(farm, worker, true)) setRole(farm, worker, getMiddleRole(farm));
   } else if (role === 'forager') {
     if (foragerSurplus > slack && isInTurn(farm, worker, false)) setRole(farm, worker, getMiddleRole(farm));
