@@ -93,6 +93,8 @@ export interface Route {
   startNodeId: number;
   endNodeId: number;
   tunnels: Tunnel[];
+  /** The distance between the two nodes, in path steps. */
+  stepCount: number;
   /** The steps left out at the start. A route begins and ends just inside a room, not at its centre. */
   skippedStepCount: number;
   entry: PathPoint;

@@ -1,10 +1,10 @@
 import type { Island, IslandAnt, Trail } from '../../../types/island';
-import type { IslandPoint } from '../../../types/terrain';
+import type { IslandBounds, IslandPoint } from '../../../types/terrain';
 import { DAYS_PER_YEAR, TICKS_PER_DAY } from '../time/calendar';
 import { delayAnt, getAntPoint } from './antMovement';
 import { isExposed, killAnt } from './ants';
 import { isNearBounds } from './geometry';
-import { getCellIndex, getCellSizeM } from './terrain/terrainGrid';
+import { getCellCenter, getCellIndex, getCellSizeM } from './terrain/terrainGrid';
 
 /** Scorched ground is fully green again after this long. */
 export const REGROWTH_TICKS = DAYS_PER_YEAR * TICKS_PER_DAY;
@@ -31,13 +31,26 @@ export function isHazardAt(island: Island, x: number, y: number): boolean {
   return hasHazards(island) && island.hazardCounts[getCellIndex(island.terrain, x, y)] > 0;
 }
 
-function isTrailCrossed(island: Island, { kind, path }: Trail): boolean {
-  if (kind === 'tube') return false;
-  const marginM = getCellSizeM(island.terrain);
+/** Returns a rectangle that contains every burning or flooded cell, so that most ants and trails need no cell look-up. */
+function measureHazardBounds({ terrain, burningCells, floods }: Island): IslandBounds {
+  const cellSizeM = getCellSizeM(terrain);
+  const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  function includeSquare({ x, y }: IslandPoint, halfSizeM: number): void {
+    if (x - halfSizeM < bounds.minX) bounds.minX = x - halfSizeM;
+    if (x + halfSizeM > bounds.maxX) bounds.maxX = x + halfSizeM;
+    if (y - halfSizeM < bounds.minY) bounds.minY = y - halfSizeM;
+    if (y + halfSizeM > bounds.maxY) bounds.maxY = y + halfSizeM;
+  }
+  burningCells.forEach(({ cellIndex }) => includeSquare(getCellCenter(terrain, cellIndex), cellSizeM));
+  floods.forEach((flood) => includeSquare(flood, flood.radiusM + cellSizeM));
+  return bounds;
+}
+
+function isTrailCrossed(island: Island, { kind, path }: Trail, hazardBounds: IslandBounds): boolean {
+  const { minX, minY, maxX, maxY } = path.bounds;
   const isNearHazard =
-    island.burningCells.length > 0 ||
-    island.floods.some((flood) => isNearBounds(path.bounds, flood.x, flood.y, flood.radiusM + marginM));
-  return isNearHazard && path.points.some((point) => isHazardAt(island, point.x, point.y));
+    maxX >= hazardBounds.minX && minX <= hazardBounds.maxX && maxY >= hazardBounds.minY && minY <= hazardBounds.maxY;
+  return kind !== 'tube' && isNearHazard && path.points.some((point) => isHazardAt(island, point.x, point.y));
 }
 
 /** Samples several points, because a path can clip just the corner of a flooded or burning cell. */
@@ -53,18 +66,20 @@ function isHazardAhead(island: Island, ant: IslandAnt, tick: number): boolean {
 export function applyHazards(island: Island, tick: number): void {
   const { trails, ants } = island;
   const firstIndex = tick % CHECK_INTERVAL_TICKS;
-  const isAnyHazard = hasHazards(island);
+  const hazardBounds = hasHazards(island) ? measureHazardBounds(island) : null;
   for (let index = firstIndex; index < trails.length; index += CHECK_INTERVAL_TICKS) {
-    trails[index].isBlocked = isAnyHazard && isTrailCrossed(island, trails[index]);
+    trails[index].isBlocked = hazardBounds !== null && isTrailCrossed(island, trails[index], hazardBounds);
   }
-  if (!isAnyHazard) return;
+  if (hazardBounds === null) return;
 
   // A removal moves the last ant to another index, so one of her checks can come late; LOOK_AHEAD_TICKS allows for it.
   for (let index = firstIndex; index < ants.length; index += CHECK_INTERVAL_TICKS) {
     const ant = ants[index];
-    const isAtRisk = ant.trail
-      ? ant.trail.isBlocked
-      : isHazardAt(island, ant.toX, ant.toY) || isHazardAt(island, ant.fromX, ant.fromY);
+    const { trail, fromX, fromY, toX, toY } = ant;
+    const isAtRisk = trail
+      ? trail.isBlocked
+      : (isNearBounds(hazardBounds, toX, toY, 0) && isHazardAt(island, toX, toY)) ||
+        (isNearBounds(hazardBounds, fromX, fromY, 0) && isHazardAt(island, fromX, fromY));
     if (!isAtRisk) continue;
     getAntPoint(ant, tick, scratchPoint);
     const isInHazard = isHazardAt(island, scratchPoint.x, scratchPoint.y);

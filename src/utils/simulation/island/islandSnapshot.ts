@@ -16,6 +16,9 @@ import { createTrailPath } from './trailPath';
 const ACTIVITIES = Object.keys(ACTIVITY_ROLES) as IslandActivity[];
 const LOADS: readonly (IslandLoad | null)[] = [null, 'seeds', 'honeydew', 'insect', 'leaves', 'brood', 'soil'];
 
+/** A trail's path never changes, so only its first save converts it. */
+const coordinatesByPath = new WeakMap<Trail['path'], number[]>();
+
 function toMillimeters(valueM: number): number {
   return Math.round(valueM * MILLIMETERS_PER_METER);
 }
@@ -62,9 +65,10 @@ function createTrailRecord({
   isBlocked,
   path,
 }: Trail): TrailRecord {
-  const coordinates: number[] = [];
-  for (const point of path.points) coordinates.push(toMillimeters(point.x), toMillimeters(point.y));
-  return { id, kind, factionId, fromNestId, toNestId, strength, isBlocked, path: coordinates };
+  const coordinates =
+    coordinatesByPath.get(path) ?? path.points.flatMap(({ x, y }) => [toMillimeters(x), toMillimeters(y)]);
+  coordinatesByPath.set(path, coordinates);
+  return { id, kind, factionId, fromNestId, toNestId, strength, isBlocked, path: coordinates.slice() };
 }
 
 function createNestRecord({ foodSources, individualCount, ...record }: OutdoorNest): NestRecord {

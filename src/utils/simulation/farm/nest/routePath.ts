@@ -55,6 +55,7 @@ export function createMeasuredRoute(
     startNodeId,
     endNodeId,
     tunnels,
+    stepCount,
     skippedStepCount,
     entry: firstPoints[startsReversed ? firstPoints.length - 1 - skippedStepCount : skippedStepCount],
     exit: lastPoints[exitIndex],

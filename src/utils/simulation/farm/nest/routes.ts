@@ -39,11 +39,32 @@ function relaxDistances({ nodes }: FarmNest, distances: number[], startNodeId: n
   }
 }
 
+function searchDistances(nest: FarmNest, goalNodeId: number): number[] {
+  const distances = new Array<number>(nest.nodes.length).fill(UNREACHABLE);
+  distances[goalNodeId] = 0;
+  relaxDistances(nest, distances, goalNodeId);
+  return distances;
+}
+
+/** A way of equal length counts too, because a route traced after a reload could take it. */
+function dropRoutesShortenedBy(nest: FarmNest, tunnel: Tunnel): void {
+  const { routes } = nest.routeCache;
+  const fromDistances = searchDistances(nest, tunnel.fromNodeId);
+  const toDistances = searchDistances(nest, tunnel.toNodeId);
+  routes.forEach(({ startNodeId, endNodeId, stepCount }, key) => {
+    const forwardStepCount = fromDistances[startNodeId] + toDistances[endNodeId];
+    const backwardStepCount = toDistances[startNodeId] + fromDistances[endNodeId];
+    const shortcutStepCount = Math.min(forwardStepCount, backwardStepCount) + tunnel.points.length - 1;
+    if (shortcutStepCount <= stepCount) routes.delete(key);
+  });
+}
+
 /** A tunnel into new soil leaves every shortest route valid; one that closes a loop may shorten any of them. */
-export function updateRouteCache(nest: FarmNest, { fromNodeId, toNodeId }: Tunnel): void {
+export function updateRouteCache(nest: FarmNest, tunnel: Tunnel): void {
+  const { fromNodeId, toNodeId } = tunnel;
   const { routeCache } = nest;
   const isLoop = nest.nodes[toNodeId].tunnels.length > 1;
-  if (isLoop) routeCache.routes.clear();
+  if (isLoop) dropRoutesShortenedBy(nest, tunnel);
   // Lengthening a dead end creates no junction, so it changes no branch.
   if (isLoop || nest.nodes[fromNodeId].tunnels.length > 2) routeCache.branches.clear();
   dropWanderRoutesThrough(nest, fromNodeId);
@@ -67,10 +88,7 @@ function measureDistances(nest: FarmNest, goalNodeId: number): number[] {
     distances[goalNodeId] = 0;
     return distances;
   }
-  const distances = new Array<number>(nest.nodes.length).fill(UNREACHABLE);
-  distances[goalNodeId] = 0;
-  relaxDistances(nest, distances, goalNodeId);
-  return distances;
+  return searchDistances(nest, goalNodeId);
 }
 
 /** Returns each node's distance from goalNodeId, in path steps. */
