@@ -64,6 +64,8 @@ for (const scenarioName of SCENARIO_NAMES) {
       page.getByText(/\d rows$/),
     );
     await tapButton('Back')();
-    if (await getButton('Map').isEnabled()) await time('Map', tapButton('Map'), page.getByText(/^\d+ m$/));
+    // The scale bar appears as soon as the map is the shown scene, which then reports when it has loaded.
+    const openMap = () => tapButton('Map')().then(() => page.getByText(/^\d+ m$/).waitFor());
+    if (await getButton('Map').isEnabled()) await time('Map', openMap, loadedScene);
   });
 }
